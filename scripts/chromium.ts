@@ -1,0 +1,13 @@
+import type { LaunchOptions } from "@playwright/test";
+import which from "which";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome"];
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`None of ${EXECUTABLE_NAMES.join(", ")} is on PATH. Set CHROMIUM_PATH to a Chromium executable.`);
+  }
+  return { executablePath, args: ["--disable-gpu", "--disable-quic"] };
+}
