@@ -1,0 +1,11 @@
+import { readFileSync } from "node:fs";
+import type { FontWeight } from "@/text/measure-text";
+
+const FONT_MODULES: Record<FontWeight, string> = {
+  regular: "@expo-google-fonts/roboto-condensed/400Regular/RobotoCondensed_400Regular.ttf",
+  bold: "@expo-google-fonts/roboto-condensed/700Bold/RobotoCondensed_700Bold.ttf",
+};
+
+export function readSheetFont(fontWeight: FontWeight): Buffer {
+  return readFileSync(require.resolve(FONT_MODULES[fontWeight]));
+}
