@@ -1,0 +1,37 @@
+import type { Coordinates, Drawing } from "./elements";
+import { drawLine, drawPath, getPolarPoint } from "./shapes";
+import { alignDrawing } from "./transforms";
+
+const HEAD_LENGTH = 10;
+const HEAD_WIDTH = 6;
+const ADJUSTMENT_ARROW_LENGTH = 45;
+
+/** A stroke that ends this far behind the tip is hidden by the head. One that reaches the tip makes it blunt. */
+export const ARROW_SHAFT_INSET = 6;
+
+/** A solid head at `tip` that points away from `tail`. */
+export function drawArrowhead(tail: Coordinates, tip: Coordinates): Drawing {
+  return alignDrawing(drawPath(`M0 0L${HEAD_LENGTH} ${-HEAD_WIDTH / 2}v${HEAD_WIDTH}Z`, "solid"), tip, tail);
+}
+
+function getShaftEnd([tailX, tailY]: Coordinates, [tipX, tipY]: Coordinates): Coordinates {
+  const fraction = ARROW_SHAFT_INSET / Math.hypot(tipX - tailX, tipY - tailY);
+  return [tipX + (tailX - tipX) * fraction, tipY + (tailY - tipY) * fraction];
+}
+
+export function drawArrow(tail: Coordinates, tip: Coordinates): Drawing {
+  return [drawLine(tail, getShaftEnd(tail, tip)), drawArrowhead(tail, tip)];
+}
+
+export function drawDoubleArrow(start: Coordinates, end: Coordinates): Drawing {
+  return [
+    drawLine(getShaftEnd(end, start), getShaftEnd(start, end)),
+    drawArrowhead(start, end),
+    drawArrowhead(end, start),
+  ];
+}
+
+/** Crosses the adjustable element at `center`. `angle` is in degrees, clockwise from the positive x axis. */
+export function drawAdjustmentArrow(center: Coordinates, angle = -60, length = ADJUSTMENT_ARROW_LENGTH): Drawing {
+  return drawArrow(getPolarPoint(center, -length / 2, angle), getPolarPoint(center, length / 2, angle));
+}
