@@ -4,6 +4,7 @@ import type { LineType, PortDefinition, SymbolDefinition } from "@/symbols/types
 import { buildArtwork, getArtworkBounds } from "./artwork";
 import type { Coordinates, Drawing } from "./drawing/elements";
 import { drawLine } from "./drawing/shapes";
+import { placePortLabels } from "./port-labels";
 
 export type PortLabels = readonly [isoLabel: string, ansiLabel: string];
 
@@ -43,11 +44,12 @@ function drawStub({ port, stubStart }: PortSource): Drawing {
 
 export function defineSymbol({ ports, drawing, ...details }: SymbolSource): SymbolDefinition {
   const artwork = buildArtwork([drawing, ports.map(drawStub)]);
+  const bounds = getArtworkBounds(artwork);
   return {
     ...details,
     prefix: CATEGORY_DETAILS[details.category].prefix,
-    bounds: getArtworkBounds(artwork),
-    ports: ports.map(({ port }) => port),
+    bounds,
+    ports: placePortLabels({ key: details.key, bounds, ports: ports.map(({ port }) => port), artwork }),
     artwork,
   };
 }

@@ -1,10 +1,12 @@
-import { range } from "es-toolkit";
+import { range, zip } from "es-toolkit";
 import svgpath from "svgpath";
 import type { Point } from "@/geometry/point";
 
 /** 0.1 units is 0.025 mm on paper. */
 const COORDINATE_PRECISION = 1;
 const SEGMENTS_PER_CURVE = 8;
+
+export type Segment = readonly [start: Point, end: Point];
 
 export function roundCoordinate(value: number): number {
   // Adding 0 converts -0 to 0, which is the value that JSON serialization returns.
@@ -40,7 +42,7 @@ function evaluateCubic(start: number, control1: number, control2: number, end: n
 }
 
 /** Approximates normalized path data by one polyline per subpath. */
-export function convertPathToPolylines(data: string): Point[][] {
+function convertPathToPolylines(data: string): Point[][] {
   const polylines: Point[][] = [];
   let polyline: Point[] = [];
   svgpath(data).iterate((segment, _index, startX, startY) => {
@@ -63,4 +65,9 @@ export function convertPathToPolylines(data: string): Point[][] {
     }
   });
   return polylines;
+}
+
+/** Approximates normalized path data by straight segments. */
+export function convertPathToSegments(data: string): Segment[] {
+  return convertPathToPolylines(data).flatMap((points) => zip(points.slice(0, -1), points.slice(1)));
 }

@@ -1,0 +1,117 @@
+import { minBy, range, sortBy } from "es-toolkit";
+import { type Box, expandBox, getBoxFromCorners, hasOverlap, type Size } from "@/geometry/box";
+import { SIDE_DIRECTIONS } from "@/geometry/placement";
+import { getDistance, type Point } from "@/geometry/point";
+import { CONNECTION_STROKES } from "@/symbols/strokes";
+import { type Artwork, PORT_LABEL_FONT_SIZE, type PortDefinition } from "@/symbols/types";
+import { CAP_HEIGHT_RATIO, measureText } from "@/text/measure-text";
+import { createOverlapTest, getTextBox, type TextOrientation } from "./artwork";
+
+const LABEL_HEIGHT = Math.ceil(PORT_LABEL_FONT_SIZE * CAP_HEIGHT_RATIO);
+const CLEARANCE = 1;
+
+/** Gaps between a label and the center line of its stub. The smallest clears a junction dot. */
+const STUB_GAPS = range(3, 16);
+/** Distances from a port, along its stub, to the center of its label. A negative inset is outside the bounds. */
+const INSETS = range(-20, 17);
+const PREFERRED_INSET = 11;
+const CONNECTION_LENGTH = 60;
+
+// Costs are relative to a displacement of one unit along the stub.
+const STUB_GAP_COST = 4;
+const OPPOSITE_SIDE_COST = 24;
+const OVERHANG_COST = 2;
+
+interface LabeledShape {
+  readonly key: string;
+  readonly bounds: Box;
+  readonly ports: readonly PortDefinition[];
+  readonly artwork: Artwork;
+}
+
+function hasVerticalStub(port: PortDefinition): boolean {
+  return SIDE_DIRECTIONS[port.side].x === 0;
+}
+
+/** Returns the direction across the stub, 1 or -1, that points away from the nearest port. */
+function getPreferredSign(port: PortDefinition, ports: readonly PortDefinition[]): number {
+  const axis = hasVerticalStub(port) ? "x" : "y";
+  const offsetPorts = ports.filter((other) => other[axis] !== port[axis]);
+  const sameSidePorts = offsetPorts.filter((other) => other.side === port.side);
+  const neighbors = sameSidePorts.length > 0 ? sameSidePorts : offsetPorts;
+  const nearestPort = minBy(neighbors, (other) => getDistance(other, port));
+  if (!nearestPort) return hasVerticalStub(port) ? 1 : -1;
+  return Math.sign(port[axis] - nearestPort[axis]);
+}
+
+function getLabelSize({ isoLabel, ansiLabel }: PortDefinition): Size {
+  const widths = [isoLabel, ansiLabel].map((label) => measureText(label, PORT_LABEL_FONT_SIZE, "regular"));
+  return { width: Math.ceil(Math.max(...widths)), height: LABEL_HEIGHT };
+}
+
+/** Returns the greatest distance by which `box` extends past an edge of `bounds`. */
+function getOverhang(box: Box, bounds: Box): number {
+  return Math.max(
+    0,
+    bounds.x - box.x,
+    bounds.y - box.y,
+    box.x + box.width - bounds.x - bounds.width,
+    box.y + box.height - bounds.y - bounds.height,
+  );
+}
+
+/** Returns every candidate box for the label of `port`, lowest cost first. */
+function listCandidateBoxes(port: PortDefinition, shape: LabeledShape, orientation: TextOrientation): Box[] {
+  const { width, height } = getTextBox(port, getLabelSize(port), orientation);
+  const direction = SIDE_DIRECTIONS[port.side];
+  const preferredSign = getPreferredSign(port, shape.ports);
+
+  function createCandidate(sign: number, gap: number, inset: number) {
+    const offset = hasVerticalStub(port)
+      ? { x: sign * (gap + width / 2), y: -direction.y * inset }
+      : { x: -direction.x * inset, y: sign * (gap + height / 2) };
+    const box = { x: port.x + offset.x - width / 2, y: port.y + offset.y - height / 2, width, height };
+    const cost =
+      Math.abs(inset - PREFERRED_INSET) +
+      gap * STUB_GAP_COST +
+      getOverhang(box, shape.bounds) * OVERHANG_COST +
+      (sign === preferredSign ? 0 : OPPOSITE_SIDE_COST);
+    return { box, cost };
+  }
+
+  const candidates = [1, -1].flatMap((sign) =>
+    STUB_GAPS.flatMap((gap) => INSETS.map((inset) => createCandidate(sign, gap, inset))),
+  );
+  return sortBy(candidates, ["cost"]).map(({ box }) => box);
+}
+
+/** Returns the area of a line that leaves `port` in the direction of its stub. */
+function getConnectionBox(port: PortDefinition): Box {
+  const direction = SIDE_DIRECTIONS[port.side];
+  const end: Point = { x: port.x + direction.x * CONNECTION_LENGTH, y: port.y + direction.y * CONNECTION_LENGTH };
+  return expandBox(getBoxFromCorners(port, end), CONNECTION_STROKES.working.width / 2);
+}
+
+/** Returns a function that places one label per call, clear of the labels of earlier calls. */
+function createLabelPlacer(shape: LabeledShape, orientation: TextOrientation): (port: PortDefinition) => Box {
+  const overlapsArtwork = createOverlapTest(shape.artwork, orientation);
+  const occupiedBoxes = shape.ports.map(getConnectionBox);
+  const isClear = (box: Box) => !occupiedBoxes.some((other) => hasOverlap(box, other)) && !overlapsArtwork(box);
+
+  return (port) => {
+    const labelBox = listCandidateBoxes(port, shape, orientation).find((box) => isClear(expandBox(box, CLEARANCE)));
+    if (!labelBox) throw new Error(`Port ${port.id} of ${shape.key} has no clear area for its ${orientation} label.`);
+    occupiedBoxes.push(labelBox);
+    return labelBox;
+  };
+}
+
+/** Returns the ports of `shape`, with `labelBounds` on each that has a label. */
+export function placePortLabels(shape: LabeledShape): PortDefinition[] {
+  const placeHorizontalLabel = createLabelPlacer(shape, "horizontal");
+  const placeVerticalLabel = createLabelPlacer(shape, "vertical");
+  return shape.ports.map((port) => {
+    if (!port.isoLabel && !port.ansiLabel) return port;
+    return { ...port, labelBounds: { horizontal: placeHorizontalLabel(port), vertical: placeVerticalLabel(port) } };
+  });
+}
