@@ -1,0 +1,122 @@
+import type { Point } from "@/geometry/point";
+import { getSegments } from "@/geometry/polyline";
+import { GRID_STEP } from "@/geometry/units";
+import { LINE_TYPES, type LineType } from "@/symbols/types";
+import {
+  type Direction,
+  getBranchDirections,
+  getDirection,
+  HORIZONTAL_BRANCHES,
+  OPPOSITE_DIRECTIONS,
+  VERTICAL_BRANCHES,
+} from "./directions";
+
+export interface LinePolyline {
+  readonly lineType: LineType;
+  readonly points: readonly Point[];
+}
+
+export interface MergedRoutes {
+  /** Each stretch occurs once, in the heaviest line type on it. */
+  readonly polylines: readonly LinePolyline[];
+  /** Points where three or more branches meet. */
+  readonly junctions: readonly Point[];
+}
+
+/** Branch masks by point key. */
+type BranchMap = Map<number, number>;
+
+// A point key packs a column and a row into one small integer. The range exceeds the coordinate limits.
+const KEY_ROW_LENGTH = 4096;
+const KEY_ORIGIN = KEY_ROW_LENGTH / 2;
+const KEY_STEPS = [1, KEY_ROW_LENGTH, -1, -KEY_ROW_LENGTH] as const;
+
+function encodePoint({ x, y }: Point): number {
+  return (y / GRID_STEP + KEY_ORIGIN) * KEY_ROW_LENGTH + x / GRID_STEP + KEY_ORIGIN;
+}
+
+function decodePoint(key: number): Point {
+  return {
+    x: ((key % KEY_ROW_LENGTH) - KEY_ORIGIN) * GRID_STEP,
+    y: (Math.floor(key / KEY_ROW_LENGTH) - KEY_ORIGIN) * GRID_STEP,
+  };
+}
+
+/** Adds each grid step of `route` that `netBranches` lacks to both maps. */
+function addNewSteps(route: readonly Point[], netBranches: BranchMap, newBranches: BranchMap): void {
+  for (const { start, end } of getSegments(route)) {
+    const direction = getDirection(start, end);
+    const forwardBit = 1 << direction;
+    const backwardBit = 1 << OPPOSITE_DIRECTIONS[direction];
+    const keyStep = KEY_STEPS[direction];
+    const stepCount = Math.abs(end.x - start.x + end.y - start.y) / GRID_STEP;
+    for (let index = 0, key = encodePoint(start); index <= stepCount; index++, key += keyStep) {
+      const netMask = netBranches.get(key) ?? 0;
+      const newMask = ((index < stepCount ? forwardBit : 0) | (index > 0 ? backwardBit : 0)) & ~netMask;
+      if (newMask === 0) continue;
+      netBranches.set(key, netMask | newMask);
+      newBranches.set(key, netMask === 0 ? newMask : (newBranches.get(key) ?? 0) | newMask);
+    }
+  }
+}
+
+/** Follows a line around corners and straight through junctions, and removes it from `branches`. */
+function extractPolyline(branches: BranchMap, startKey: number, startDirection: Direction): Point[] {
+  const points = [decodePoint(startKey)];
+  branches.set(startKey, (branches.get(startKey) ?? 0) & ~(1 << startDirection));
+  let key = startKey;
+  let direction: Direction | undefined = startDirection;
+  while (direction !== undefined) {
+    key += KEY_STEPS[direction];
+    const onwardMask: number = (branches.get(key) ?? 0) & ~(1 << OPPOSITE_DIRECTIONS[direction]);
+    if (!(onwardMask & (1 << direction))) {
+      points.push(decodePoint(key));
+      const turnDirections = getBranchDirections(onwardMask);
+      direction = turnDirections.length === 1 ? turnDirections[0] : undefined;
+    }
+    branches.set(key, direction === undefined ? onwardMask : onwardMask & ~(1 << direction));
+  }
+  return points;
+}
+
+/** Returns the keys of the ends, corners and junctions. */
+function getVertexKeys(branches: BranchMap): number[] {
+  const keys: number[] = [];
+  branches.forEach((mask, key) => {
+    if (mask !== HORIZONTAL_BRANCHES && mask !== VERTICAL_BRANCHES) keys.push(key);
+  });
+  return keys;
+}
+
+/** Polylines are as long as possible, so that a dash pattern continues around corners. */
+function extractPolylines(branches: BranchMap): Point[][] {
+  const polylines: Point[][] = [];
+  const vertexKeys = getVertexKeys(branches);
+  // Free ends come first, then the stems of tees. Whatever still has a corner after that is a closed loop.
+  for (const branchCounts of [[1], [1, 3], [2]]) {
+    for (const key of vertexKeys) {
+      const directions = getBranchDirections(branches.get(key) ?? 0);
+      if (!branchCounts.includes(directions.length)) continue;
+      const direction = directions.find((candidate) => !directions.includes(OPPOSITE_DIRECTIONS[candidate]));
+      if (direction !== undefined) polylines.push(extractPolyline(branches, key, direction));
+    }
+  }
+  return polylines;
+}
+
+/** `routes` are the valid routes of one net. */
+export function mergeRoutes(routes: readonly LinePolyline[]): MergedRoutes {
+  const netBranches: BranchMap = new Map();
+  // LINE_TYPES is ordered heaviest first, so the heaviest type claims a shared stretch.
+  const polylines = LINE_TYPES.flatMap((lineType) => {
+    const typeRoutes = routes.filter((route) => route.lineType === lineType);
+    if (typeRoutes.length === 0) return [];
+    const typeBranches: BranchMap = new Map();
+    for (const { points } of typeRoutes) addNewSteps(points, netBranches, typeBranches);
+    return extractPolylines(typeBranches).map((points) => ({ lineType, points }));
+  });
+  const junctions = getVertexKeys(netBranches)
+    .filter((key) => getBranchDirections(netBranches.get(key) ?? 0).length >= 3)
+    .map(decodePoint);
+  return { polylines, junctions };
+}

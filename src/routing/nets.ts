@@ -1,0 +1,65 @@
+import type { Connection, PortReference, Sheet } from "@/project/types";
+
+/** A set of ports joined by connections, blocked connections included. */
+export interface Net {
+  readonly ports: readonly PortReference[];
+  /** Oldest first. */
+  readonly connections: readonly Connection[];
+}
+
+/** An element of a union-find structure. */
+interface PortNode {
+  readonly port: PortReference;
+  parent?: PortNode;
+}
+
+const netCache = new WeakMap<readonly Connection[], readonly Net[]>();
+
+function findRoot(node: PortNode): PortNode {
+  let root = node;
+  while (root.parent) {
+    root.parent = root.parent.parent ?? root.parent;
+    root = root.parent;
+  }
+  return root;
+}
+
+function groupConnections(connections: readonly Connection[]): Net[] {
+  const nodes: PortNode[] = [];
+  const nodesBySymbolId = new Map<string, PortNode[]>();
+
+  function getNode(symbolId: string, portId: string): PortNode {
+    const symbolNodes = nodesBySymbolId.get(symbolId) ?? [];
+    const existingNode = symbolNodes.find(({ port }) => port.portId === portId);
+    if (existingNode) return existingNode;
+    const node = { port: { symbolId, portId }, parent: undefined };
+    nodes.push(node);
+    symbolNodes.push(node);
+    nodesBySymbolId.set(symbolId, symbolNodes);
+    return node;
+  }
+
+  const members = connections.map((connection) => {
+    const fromRoot = findRoot(getNode(connection.fromSymbolId, connection.fromPortId));
+    const toRoot = findRoot(getNode(connection.toSymbolId, connection.toPortId));
+    if (fromRoot !== toRoot) toRoot.parent = fromRoot;
+    return { connection, node: fromRoot };
+  });
+
+  const netsByRoot = new Map<PortNode, { ports: PortReference[]; connections: Connection[] }>();
+  for (const { connection, node } of members) {
+    const root = findRoot(node);
+    const net = netsByRoot.get(root);
+    if (net) net.connections.push(connection);
+    else netsByRoot.set(root, { ports: [], connections: [connection] });
+  }
+  for (const node of nodes) netsByRoot.get(findRoot(node))?.ports.push(node.port);
+  return [...netsByRoot.values()];
+}
+
+/** Returns the nets in the order of their oldest connections. A port without a connection is in no net. */
+export function findNets({ connections }: Pick<Sheet, "connections">): readonly Net[] {
+  const nets = netCache.get(connections) ?? groupConnections(connections);
+  netCache.set(connections, nets);
+  return nets;
+}
