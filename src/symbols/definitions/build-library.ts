@@ -2,6 +2,8 @@ import { SYMBOL_CATEGORIES } from "@/symbols/categories";
 import type { SymbolDefinition, SymbolLibrary } from "@/symbols/types";
 import { PUMPS } from "./families/pumps";
 import { SPOOL_VALVES } from "./families/spool-valves";
+import { OPERATORS } from "./spools/operator-list";
+import { SPOOLS } from "./spools/spool-list";
 
 /** The palette lists the symbols of a category in this order, so the commonest come first. */
 const FAMILIES: readonly (readonly SymbolDefinition[])[] = [PUMPS, SPOOL_VALVES];
@@ -10,7 +12,7 @@ export function buildLibrary(): SymbolLibrary {
   const symbols = FAMILIES.flat();
   return {
     symbols: SYMBOL_CATEGORIES.flatMap((category) => symbols.filter((symbol) => symbol.category === category)),
-    spools: [{ key: "4-3-tandem", name: "valve, 4/3 tandem center", operatorKeys: ["lever-centered"] }],
-    operators: [{ key: "lever-centered", name: "lever, spring centered" }],
+    spools: SPOOLS.map(({ key, name, operatorKeys }) => ({ key, name, operatorKeys })),
+    operators: OPERATORS.map(({ key, name }) => ({ key, name })),
   };
 }
