@@ -1,6 +1,7 @@
 import type { Box } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
 import type { Stroke } from "@/symbols/strokes";
+import type { FontWeight } from "@/text/measure-text";
 
 // Every coordinate and length in a scene is in sheet units.
 
@@ -20,7 +21,9 @@ export interface SceneText extends Point {
   readonly kind: "designator" | "note" | "portLabel" | "letter" | "legend" | "titleBlock";
   readonly text: string;
   readonly fontSize: number;
-  readonly fontWeight: "regular" | "bold";
+  readonly fontWeight: FontWeight;
+  /** Number of leading UTF-16 code units that are bold whatever `fontWeight` is. */
+  readonly boldPrefixLength?: number;
   /** Measured advance width. */
   readonly width: number;
   readonly color: SceneColor;

@@ -1,0 +1,64 @@
+import { memo } from "react";
+import { Path, Text, TSpan } from "react-native-svg";
+import { type DisplayList, getTextKey } from "@/scene/display-list";
+import type { ScenePath, SceneText } from "@/scene/types";
+import tokens from "@/theme/tokens.json";
+
+// Android resolves a bundled font only by its family name, so each weight is its own family.
+const FONT_FAMILIES = { regular: tokens.fontFamilies.sheetRegular, bold: tokens.fontFamilies.sheetBold };
+
+interface DisplayListViewProps {
+  displayList: DisplayList;
+  /** Replaces the color of every path and text. */
+  color?: string;
+}
+
+function ScenePathView({ path, color }: { path: ScenePath; color: string }) {
+  const { styleName, pathData, stroke } = path;
+  const testID = `scene-path-${styleName}`;
+  if (!stroke) return <Path testID={testID} d={pathData} fill={color} />;
+  return (
+    <Path
+      testID={testID}
+      d={pathData}
+      fill="none"
+      stroke={color}
+      strokeWidth={stroke.width}
+      strokeDasharray={stroke.dashArray}
+      strokeLinejoin="round"
+    />
+  );
+}
+
+const SceneTextView = memo(function SceneTextView({ sceneText, color }: { sceneText: SceneText; color: string }) {
+  const { kind, text, x, y, fontSize, fontWeight, boldPrefixLength } = sceneText;
+  const textProps = {
+    testID: `scene-text-${kind}`,
+    x,
+    y,
+    fontSize,
+    fontFamily: FONT_FAMILIES[fontWeight],
+    fill: color,
+  };
+  if (!boldPrefixLength) return <Text {...textProps}>{text}</Text>;
+  return (
+    <Text {...textProps}>
+      <TSpan fontFamily={FONT_FAMILIES.bold}>{text.slice(0, boldPrefixLength)}</TSpan>
+      {text.slice(boldPrefixLength)}
+    </Text>
+  );
+});
+
+/** Draws in sheet units. Mount it inside an `<Svg>`, after the sheet fonts have loaded. */
+export const DisplayListView = memo(function DisplayListView({ displayList, color }: DisplayListViewProps) {
+  return (
+    <>
+      {displayList.paths.map((path) => (
+        <ScenePathView key={path.styleName} path={path} color={color ?? tokens.colors[path.color]} />
+      ))}
+      {displayList.texts.map((text) => (
+        <SceneTextView key={getTextKey(text)} sceneText={text} color={color ?? tokens.colors[text.color]} />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,21 @@
+import { memo } from "react";
+import Svg from "react-native-svg";
+import { formatViewBox } from "@/scene/path-data";
+import { buildSymbolPreview } from "@/scene/symbol-preview";
+import { DisplayListView } from "./DisplayListView";
+
+interface SymbolPreviewProps {
+  defKey: string;
+  width: number;
+  height: number;
+  color: string;
+}
+
+export const SymbolPreview = memo(function SymbolPreview({ defKey, width, height, color }: SymbolPreviewProps) {
+  const { viewBox, displayList } = buildSymbolPreview(defKey, { width, height });
+  return (
+    <Svg width={width} height={height} viewBox={formatViewBox(viewBox)} pointerEvents="none">
+      <DisplayListView displayList={displayList} color={color} />
+    </Svg>
+  );
+});

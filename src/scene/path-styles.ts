@@ -1,0 +1,44 @@
+import type { Point } from "@/geometry/point";
+import { ARTWORK_STROKES, CONNECTION_STROKES, JUNCTION_RADIUS, type Stroke } from "@/symbols/strokes";
+import type { ArtworkStyle, LineType } from "@/symbols/types";
+import { formatCircle } from "./path-data";
+import type { ScenePath } from "./types";
+
+/** Below this print scale, lines of exact weight on adjacent grid lines would merge. */
+const MIN_EXACT_WEIGHT_SCALE = 0.4;
+
+export const MAX_JUNCTION_RADIUS = JUNCTION_RADIUS / MIN_EXACT_WEIGHT_SCALE;
+
+/** Returns the factor by which a line widens in sheet units to keep its weight on paper at print scale `scale`. */
+function getLineWeightFactor(scale: number): number {
+  return 1 / Math.max(scale, MIN_EXACT_WEIGHT_SCALE);
+}
+
+export function scaleStroke(stroke: Stroke, factor: number): Stroke {
+  return { width: stroke.width * factor, dashArray: stroke.dashArray?.map((length) => length * factor) };
+}
+
+function getArtworkStroke(style: ArtworkStyle, scale: number): Stroke | undefined {
+  if (style === "solid") return undefined;
+  const factor = getLineWeightFactor(scale);
+  // At the full factor, the outline of a small detail such as a spring would fill it in.
+  const isOutline = style === "outline" || style === "enclosure";
+  return scaleStroke(ARTWORK_STROKES[style], isOutline ? Math.sqrt(factor) : factor);
+}
+
+export function createArtworkPath(style: ArtworkStyle, pathData: string, scale: number): ScenePath {
+  return { styleName: `symbol-${style}`, pathData, stroke: getArtworkStroke(style, scale), color: "sheetForeground" };
+}
+
+export function createConnectionPath(lineType: LineType, pathData: string, scale: number): ScenePath {
+  const stroke = scaleStroke(CONNECTION_STROKES[lineType], getLineWeightFactor(scale));
+  return { styleName: `connection-${lineType}`, pathData, stroke, color: "sheetForeground" };
+}
+
+/** Returns one path with a dot at each of `centers`, or no path when `centers` is empty. */
+export function createJunctionPaths(styleName: string, centers: readonly Point[], scale: number): ScenePath[] {
+  if (centers.length === 0) return [];
+  const radius = JUNCTION_RADIUS * getLineWeightFactor(scale);
+  const pathData = centers.map((center) => formatCircle(center, radius)).join("");
+  return [{ styleName, pathData, color: "sheetForeground" }];
+}
