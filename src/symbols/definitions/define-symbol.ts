@@ -45,11 +45,12 @@ function drawStub({ port, stubStart }: PortSource): Drawing {
 export function defineSymbol({ ports, drawing, ...details }: SymbolSource): SymbolDefinition {
   const artwork = buildArtwork([drawing, ports.map(drawStub)]);
   const bounds = getArtworkBounds(artwork);
+  const labeledPorts = placePortLabels({ key: details.key, bounds, ports: ports.map(({ port }) => port), artwork });
   return {
     ...details,
     prefix: CATEGORY_DETAILS[details.category].prefix,
-    bounds,
-    ports: placePortLabels({ key: details.key, bounds, ports: ports.map(({ port }) => port), artwork }),
+    bounds: expandBoundsForLabels(bounds, labeledPorts),
+    ports: labeledPorts,
     artwork,
   };
 }

@@ -1,7 +1,8 @@
 import { minBy, range, sortBy } from "es-toolkit";
 import { type Box, expandBox, getBoxFromCorners, hasOverlap, type Size } from "@/geometry/box";
-import { SIDE_DIRECTIONS } from "@/geometry/placement";
+import { type Side, SIDE_DIRECTIONS } from "@/geometry/placement";
 import { getDistance, type Point } from "@/geometry/point";
+import { GRID_STEP } from "@/geometry/units";
 import { CONNECTION_STROKES } from "@/symbols/strokes";
 import { type Artwork, PORT_LABEL_FONT_SIZE, type PortDefinition } from "@/symbols/types";
 import { CAP_HEIGHT_RATIO, measureText } from "@/text/measure-text";
@@ -16,11 +17,14 @@ const STUB_GAPS = range(3, 16);
 const INSETS = range(-20, 17);
 const PREFERRED_INSET = 11;
 const CONNECTION_LENGTH = 60;
+/** Lines run one grid step outside the bounds, so a label may extend this far past them. */
+const MAX_OVERHANG = 7;
 
 // Costs are relative to a displacement of one unit along the stub.
 const STUB_GAP_COST = 4;
 const OPPOSITE_SIDE_COST = 24;
 const OVERHANG_COST = 2;
+const EXCESS_OVERHANG_COST = 40;
 
 interface LabeledShape {
   readonly key: string;
@@ -49,15 +53,14 @@ function getLabelSize({ isoLabel, ansiLabel }: PortDefinition): Size {
   return { width: Math.ceil(Math.max(...widths)), height: LABEL_HEIGHT };
 }
 
-/** Returns the greatest distance by which `box` extends past an edge of `bounds`. */
-function getOverhang(box: Box, bounds: Box): number {
-  return Math.max(
-    0,
-    bounds.x - box.x,
-    bounds.y - box.y,
-    box.x + box.width - bounds.x - bounds.width,
-    box.y + box.height - bounds.y - bounds.height,
-  );
+/** Returns the distance by which `box` extends past each side of `bounds`. */
+function getOverhangs(box: Box, bounds: Box): Record<Side, number> {
+  return {
+    left: bounds.x - box.x,
+    top: bounds.y - box.y,
+    right: box.x + box.width - bounds.x - bounds.width,
+    bottom: box.y + box.height - bounds.y - bounds.height,
+  };
 }
 
 /** Returns every candidate box for the label of `port`, lowest cost first. */
@@ -71,10 +74,12 @@ function listCandidateBoxes(port: PortDefinition, shape: LabeledShape, orientati
       ? { x: sign * (gap + width / 2), y: -direction.y * inset }
       : { x: -direction.x * inset, y: sign * (gap + height / 2) };
     const box = { x: port.x + offset.x - width / 2, y: port.y + offset.y - height / 2, width, height };
+    const overhang = Math.max(0, ...Object.values(getOverhangs(box, shape.bounds)));
     const cost =
       Math.abs(inset - PREFERRED_INSET) +
       gap * STUB_GAP_COST +
-      getOverhang(box, shape.bounds) * OVERHANG_COST +
+      overhang * OVERHANG_COST +
+      (overhang > MAX_OVERHANG ? EXCESS_OVERHANG_COST : 0) +
       (sign === preferredSign ? 0 : OPPOSITE_SIDE_COST);
     return { box, cost };
   }
@@ -114,4 +119,20 @@ export function placePortLabels(shape: LabeledShape): PortDefinition[] {
     if (!port.isoLabel && !port.ansiLabel) return port;
     return { ...port, labelBounds: { horizontal: placeHorizontalLabel(port), vertical: placeVerticalLabel(port) } };
   });
+}
+
+/** Widens the bounds of a narrow symbol until no label extends more than MAX_OVERHANG past a side without ports. */
+export function expandBoundsForLabels(bounds: Box, ports: readonly PortDefinition[]): Box {
+  const boxes = ports.flatMap(({ labelBounds }) => (labelBounds ? [labelBounds.horizontal, labelBounds.vertical] : []));
+
+  function getMargin(side: Side): number {
+    if (ports.some((port) => port.side === side)) return 0;
+    const excess = Math.max(0, ...boxes.map((box) => getOverhangs(box, bounds)[side] - MAX_OVERHANG));
+    return Math.ceil(excess / GRID_STEP) * GRID_STEP;
+  }
+
+  return getBoxFromCorners(
+    { x: bounds.x - getMargin("left"), y: bounds.y - getMargin("top") },
+    { x: bounds.x + bounds.width + getMargin("right"), y: bounds.y + bounds.height + getMargin("bottom") },
+  );
 }

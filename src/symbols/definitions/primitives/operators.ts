@@ -35,12 +35,12 @@ export function drawSolenoid(): Drawing {
 }
 
 export function drawProportionalSolenoid(): Drawing {
-  return [drawSolenoid(), drawArrow([-3, 17], [-33, -17])];
+  return [drawSolenoid(), drawArrow([-8, 17], [-32, -22])];
 }
 
 /** A proportional solenoid with two opposed windings. */
 export function drawTorqueMotor(): Drawing {
-  return [drawOperatorBox(), drawPath("M-12 10 L-4 -10 M-18 10 L-26 -10"), drawArrow([-3, 17], [-33, -17])];
+  return [drawOperatorBox(), drawPath("M-10 10 L-3 -10 M-20 10 L-27 -10"), drawArrow([-19, 19], [-7, -24])];
 }
 
 export function drawPilotOperator(medium: "oil" | "air" = "oil"): Drawing {
