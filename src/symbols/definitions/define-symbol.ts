@@ -4,7 +4,7 @@ import type { LineType, PortDefinition, SymbolDefinition } from "@/symbols/types
 import { buildArtwork, getArtworkBounds } from "./artwork";
 import type { Coordinates, Drawing } from "./drawing/elements";
 import { drawLine } from "./drawing/shapes";
-import { placePortLabels } from "./port-labels";
+import { expandBoundsForLabels, placePortLabels } from "./port-labels";
 
 export type PortLabels = readonly [isoLabel: string, ansiLabel: string];
 

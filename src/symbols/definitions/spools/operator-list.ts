@@ -1,9 +1,10 @@
 import type { OperatorDefinition } from "@/symbols/types";
 import { definePort, type PortLabels, type PortSource } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
-import { drawLetter, drawPath } from "../drawing/shapes";
+import { drawPath } from "../drawing/shapes";
 import { SPRING_LENGTH } from "../drawing/spring";
 import { mirrorDrawing, scaleDrawing, translateDrawing } from "../drawing/transforms";
+import { drawLetteredTransducerBox } from "../primitives/instruments";
 import {
   drawCenteringSpring,
   drawDetent,
@@ -70,8 +71,9 @@ function drawOverrideLever(): Drawing {
 }
 
 function drawPositionTransducer(): Drawing {
-  const box = [drawPath("M-15 -15 H15 V15 H-15 Z M-15 15 L15 -15"), drawLetter("G", [7, 7], 11)];
-  return [drawPath("M-30 -5 H-40 M-30 5 H-40"), translateDrawing(mirrorDrawing(box), [-55, 0])];
+  // The right end is mirrored, so the box is mirrored in advance to keep its letter on the right.
+  const box = mirrorDrawing(drawLetteredTransducerBox("G"));
+  return [drawPath("M-30 -5 H-40 M-30 5 H-40"), translateDrawing(box, [-55, 0])];
 }
 
 function definePilotPort(id: string, labels: PortLabels, endX: number): PortSource {
