@@ -9,6 +9,14 @@ const MIN_EXACT_WEIGHT_SCALE = 0.4;
 
 export const MAX_JUNCTION_RADIUS = JUNCTION_RADIUS / MIN_EXACT_WEIGHT_SCALE;
 
+/** Widths are in paper units. */
+export const PAGE_STYLES = {
+  frame: { width: 2.8, color: "sheetForeground" },
+  "table-border": { width: 1.4, color: "sheetForeground" },
+  "table-cell": { width: 0.8, color: "sheetForeground" },
+  "table-row": { width: 0.4, color: "sheetForegroundSecondary" },
+} as const;
+
 /** Returns the factor by which a line widens in sheet units to keep its weight on paper at print scale `scale`. */
 function getLineWeightFactor(scale: number): number {
   return 1 / Math.max(scale, MIN_EXACT_WEIGHT_SCALE);
@@ -41,4 +49,10 @@ export function createJunctionPaths(styleName: string, centers: readonly Point[]
   const radius = JUNCTION_RADIUS * getLineWeightFactor(scale);
   const pathData = centers.map((center) => formatCircle(center, radius)).join("");
   return [{ styleName, pathData, color: "sheetForeground" }];
+}
+
+/** Returns a path of the frame, legend or title block. It has the same width on paper at every print scale. */
+export function createPagePath(styleName: keyof typeof PAGE_STYLES, pathData: string, scale: number): ScenePath {
+  const { width, color } = PAGE_STYLES[styleName];
+  return { styleName, pathData, stroke: { width: width / scale }, color };
 }

@@ -1,0 +1,40 @@
+import { type Box, hasOverlap } from "./box";
+
+const CELL_SIZE = 200;
+/** A cell key is `row * KEY_ROW_LENGTH + column`. Cells that share a key only make a search slower. */
+const KEY_ROW_LENGTH = 4096;
+
+function getCellKeys({ x, y, width, height }: Box): number[] {
+  const firstColumn = Math.floor(x / CELL_SIZE);
+  const lastColumn = Math.floor((x + width) / CELL_SIZE);
+  const lastRow = Math.floor((y + height) / CELL_SIZE);
+  const keys: number[] = [];
+  for (let row = Math.floor(y / CELL_SIZE); row <= lastRow; row++) {
+    for (let column = firstColumn; column <= lastColumn; column++) keys.push(row * KEY_ROW_LENGTH + column);
+  }
+  return keys;
+}
+
+/** A uniform grid that finds the boxes in an area. */
+export class BoxIndex<Entry extends Box> {
+  private readonly cells = new Map<number, Entry[]>();
+
+  insert(entry: Entry): void {
+    for (const key of getCellKeys(entry)) {
+      const cell = this.cells.get(key);
+      if (cell) cell.push(entry);
+      else this.cells.set(key, [entry]);
+    }
+  }
+
+  /** Returns each entry that overlaps `area` once, in no specified order. */
+  search(area: Box): Entry[] {
+    const entries = new Set<Entry>();
+    for (const key of getCellKeys(area)) {
+      this.cells.get(key)?.forEach((entry) => {
+        if (hasOverlap(entry, area)) entries.add(entry);
+      });
+    }
+    return Array.from(entries);
+  }
+}

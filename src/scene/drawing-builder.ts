@@ -1,0 +1,84 @@
+import type { Box } from "@/geometry/box";
+import { formatLinkDestination, getLinkDestination } from "@/project/sheet-links";
+import { getSymbolGeometry } from "@/project/symbol-geometry";
+import type { Connection, Convention, Project, Sheet, SymbolInstance } from "@/project/types";
+import { getNetGeometries, type NetGeometry } from "@/routing/net-geometry";
+import { buildLabelItem, layOutLabelTexts, type PlacedLabel } from "./labels/label-text";
+import { getNetArea, getSegmentBoxes, getSymbolArea } from "./labels/obstacles";
+import { placeLabels } from "./labels/place-labels";
+import { buildBlockedConnectionItem, buildNetItem, getBlockedCurve } from "./line-items";
+import { memoizeByKey } from "./memoize-by-key";
+import { buildSymbolItem } from "./symbol-item";
+import type { SceneItem, SceneLabel } from "./types";
+
+/** The positions of a sheet's symbols, lines and labels. They depend on neither the convention nor the paper. */
+interface DrawingLayout {
+  readonly symbols: readonly SymbolInstance[];
+  readonly nets: readonly NetGeometry[];
+  readonly blockedConnections: readonly Connection[];
+  readonly placedLabels: readonly PlacedLabel[];
+  readonly labels: readonly SceneLabel[];
+  /** Everything that must be on the page. */
+  readonly boxes: readonly Box[];
+}
+
+/** Returns the text beneath a symbol's designator: where a linked connector continues, then the note. */
+export function getLabelNote(project: Project, symbol: SymbolInstance): string {
+  const destination = getLinkDestination(project, symbol);
+  return destination ? `${formatLinkDestination(destination)}\n${symbol.note}` : symbol.note;
+}
+
+function measureSymbol(symbol: SymbolInstance, labelNote: string) {
+  const portLabels: SceneLabel[] = [];
+  for (const { labelBounds } of getSymbolGeometry(symbol).ports) {
+    if (labelBounds) portLabels.push({ symbolId: symbol.id, kind: "port", bounds: labelBounds });
+  }
+  return { symbol, texts: layOutLabelTexts(symbol.designator, labelNote), area: getSymbolArea(symbol), portLabels };
+}
+
+function getNetKey(net: NetGeometry): string {
+  return net.connectionIds[0] ?? "";
+}
+
+/** Builds the drawing of one sheet, and reuses its earlier work for each symbol and net that has not changed. */
+export function createDrawingBuilder() {
+  const getSymbolMeasurements = memoizeByKey(measureSymbol);
+  const getCachedNetArea = memoizeByKey(getNetArea);
+  const getSymbolItem = memoizeByKey(buildSymbolItem);
+  const getNetItem = memoizeByKey(buildNetItem);
+  const getLabelItem = memoizeByKey(buildLabelItem);
+
+  /** `labelNotes` holds the result of `getLabelNote` for each symbol of `sheet`. */
+  function layOutDrawing(sheet: Sheet, labelNotes: readonly string[]): DrawingLayout {
+    const { symbols } = sheet;
+    const nets = getNetGeometries(sheet);
+    const blockedConnections = sheet.connections.filter((connection) => connection.isRouteBlocked);
+    const measurements = symbols.map((symbol, index) =>
+      getSymbolMeasurements(symbol.id, symbol, labelNotes[index] ?? ""),
+    );
+    const areas = measurements.map(({ area }) => area).concat(nets.map((net) => getCachedNetArea(getNetKey(net), net)));
+    const placedLabels = placeLabels(measurements, areas);
+
+    const labels = placedLabels
+      .map(({ symbol, bounds }): SceneLabel => ({ symbolId: symbol.id, kind: "designator", bounds }))
+      .concat(...measurements.map(({ portLabels }) => portLabels));
+    const boxes = placedLabels
+      .map(({ bounds }) => bounds)
+      .concat(
+        ...areas.map((area) => area.boxes),
+        ...blockedConnections.map(({ route = [] }) => getSegmentBoxes(getBlockedCurve(route))),
+      );
+    return { symbols, nets, blockedConnections, placedLabels, labels, boxes };
+  }
+
+  function buildDrawingItems(layout: DrawingLayout, convention: Convention, scale: number): SceneItem[] {
+    return [
+      ...layout.nets.map((net) => getNetItem(getNetKey(net), net, scale)),
+      ...layout.blockedConnections.map((connection) => buildBlockedConnectionItem(connection, scale)),
+      ...layout.symbols.map((symbol) => getSymbolItem(symbol.id, symbol, convention, scale)),
+      ...layout.placedLabels.map((label) => getLabelItem(label.symbol.id, label)),
+    ];
+  }
+
+  return { layOutDrawing, buildDrawingItems };
+}

@@ -1,0 +1,61 @@
+import { type Box, containsBox, expandBox, getBoxFromCorners } from "@/geometry/box";
+import { SIDE_DIRECTIONS } from "@/geometry/placement";
+import type { Point } from "@/geometry/point";
+import { getSegments } from "@/geometry/polyline";
+import { GRID_STEP } from "@/geometry/units";
+import { getSymbolGeometry, type PortGeometry } from "@/project/symbol-geometry";
+import type { SymbolInstance } from "@/project/types";
+import type { NetGeometry } from "@/routing/net-geometry";
+import { MAX_JUNCTION_RADIUS } from "../path-styles";
+
+/** Minimum distance from a label to a symbol's bounds, a port label or the center of a line. */
+export const LABEL_CLEARANCE = 4;
+/** Larger than LABEL_CLEARANCE, so that two labels do not read as one. */
+const LABEL_SEPARATION = 7;
+
+/** An area that a label must not overlap. It includes the clearance. */
+export interface Obstacle extends Box {
+  /** Set on the bounds of a symbol. */
+  readonly symbolId?: string;
+}
+
+/** The space that one symbol or net occupies, in either convention and at any print scale. */
+export interface OccupiedArea {
+  /** Boxes that must be on the page. */
+  readonly boxes: readonly Box[];
+  readonly obstacles: readonly Obstacle[];
+}
+
+export function getSegmentBoxes(points: readonly Point[]): Box[] {
+  return getSegments(points).map(({ start, end }) => getBoxFromCorners(start, end));
+}
+
+/** A label stays out of the first grid step of a line from `port`, even before the port is connected. */
+function getPortExitBox(port: PortGeometry): Box {
+  const direction = SIDE_DIRECTIONS[port.side];
+  return getBoxFromCorners(port, { x: port.x + direction.x * GRID_STEP, y: port.y + direction.y * GRID_STEP });
+}
+
+export function getSymbolArea(symbol: SymbolInstance): OccupiedArea {
+  const { bounds, ports } = getSymbolGeometry(symbol);
+  const boxes = [bounds];
+  const obstacles: Obstacle[] = [{ ...expandBox(bounds, LABEL_CLEARANCE), symbolId: symbol.id }];
+  for (const port of ports) {
+    obstacles.push(expandBox(getPortExitBox(port), LABEL_CLEARANCE));
+    if (port.labelBounds && !containsBox(bounds, port.labelBounds)) {
+      boxes.push(port.labelBounds);
+      obstacles.push(expandBox(port.labelBounds, LABEL_CLEARANCE));
+    }
+  }
+  return { boxes, obstacles };
+}
+
+export function getNetArea({ polylines, junctions }: NetGeometry): OccupiedArea {
+  const boxes = polylines.flatMap(({ points }) => getSegmentBoxes(points));
+  const dotObstacles = junctions.map((center) => expandBox(getBoxFromCorners(center, center), MAX_JUNCTION_RADIUS + 1));
+  return { boxes, obstacles: boxes.map((box) => expandBox(box, LABEL_CLEARANCE)).concat(dotObstacles) };
+}
+
+export function getLabelObstacle(labelBounds: Box): Obstacle {
+  return expandBox(labelBounds, LABEL_SEPARATION);
+}

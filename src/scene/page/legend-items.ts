@@ -1,0 +1,63 @@
+import { range } from "es-toolkit";
+import type { Box } from "@/geometry/box";
+import { createMeasuredText } from "@/text/wrap-text";
+import { formatBox, formatPolyline } from "../path-data";
+import { createPagePath, PAGE_STYLES } from "../path-styles";
+import { createSceneText, getCenteredBaseline, type TextStyle } from "../scene-text";
+import type { SceneItem } from "../types";
+import { LEGEND_HEADER_HEIGHT, type LegendCell, type LegendLayout } from "./legend-layout";
+import { LEGEND_HORIZONTAL_PADDING, LEGEND_LINE_HEIGHT } from "./legend-row-text";
+import { type LocalTransform, mapBoxToSheet, mapTextToSheet } from "./local-transform";
+
+const HEADER_STYLE: TextStyle = { kind: "legend", fontSize: 12, fontWeight: "bold", color: "sheetForeground" };
+const HEADER_TEXT = createSceneText(
+  createMeasuredText("LEGEND", HEADER_STYLE),
+  HEADER_STYLE,
+  LEGEND_HORIZONTAL_PADDING,
+  getCenteredBaseline((PAGE_STYLES.frame.width + LEGEND_HEADER_HEIGHT) / 2, HEADER_STYLE.fontSize),
+);
+
+function buildBorderItem(columnCount: number, bounds: Box, scale: number): SceneItem {
+  const headerBounds = { ...bounds, height: LEGEND_HEADER_HEIGHT / scale };
+  const columnDividers = range(1, columnCount).map((columnIndex) => {
+    const x = bounds.x + (bounds.width * columnIndex) / columnCount;
+    const pathData = formatPolyline([
+      { x, y: bounds.y + headerBounds.height },
+      { x, y: bounds.y + bounds.height },
+    ]);
+    return createPagePath("table-cell", pathData, scale);
+  });
+  return {
+    bounds,
+    paths: [
+      ...columnDividers,
+      createPagePath("table-cell", formatBox(headerBounds), scale),
+      createPagePath("table-border", formatBox(bounds), scale),
+    ],
+    texts: [mapTextToSheet(HEADER_TEXT, { x: bounds.x, y: bounds.y, factor: 1 / scale })],
+  };
+}
+
+function buildRowItem(cell: LegendCell, transform: LocalTransform, scale: number): SceneItem {
+  const bounds = mapBoxToSheet(cell.bounds, transform);
+  const padding = (cell.bounds.height - cell.lines.length * LEGEND_LINE_HEIGHT) / 2;
+  const lineTransform = { x: bounds.x, y: bounds.y + padding * transform.factor, factor: transform.factor };
+  const y = bounds.y + bounds.height;
+  const pathData = formatPolyline([
+    { x: bounds.x, y },
+    { x: bounds.x + bounds.width, y },
+  ]);
+  return {
+    bounds,
+    paths: [createPagePath("table-row", pathData, scale)],
+    texts: cell.lines.map((line) => mapTextToSheet(line, lineTransform)),
+  };
+}
+
+/** (x, y) is the top-left corner of the legend in sheet units. */
+export function buildLegendItems(layout: LegendLayout, x: number, y: number, scale: number): SceneItem[] {
+  const bounds = { x, y, width: layout.width / scale, height: layout.height / scale };
+  const transform = { x, y: y + LEGEND_HEADER_HEIGHT / scale, factor: layout.fontScale / scale };
+  const rowItems = layout.cells.map((cell) => buildRowItem(cell, transform, scale));
+  return [buildBorderItem(layout.columnCount, bounds, scale), ...rowItems];
+}

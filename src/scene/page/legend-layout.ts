@@ -1,0 +1,111 @@
+import { memoize, sum } from "es-toolkit";
+import type { Box, Size } from "@/geometry/box";
+import type { SceneText } from "../types";
+import { LEGEND_LINE_HEIGHT, type WrapLegendRow } from "./legend-row-text";
+import { TITLE_BLOCK_SIZE } from "./title-block";
+
+const MAX_FRAME_WIDTH_FRACTION = 0.4;
+/** In paper units. */
+export const LEGEND_HEADER_HEIGHT = 26;
+
+// These lengths are in legend units.
+const MAX_COLUMN_WIDTH = TITLE_BLOCK_SIZE.width;
+const MIN_COLUMN_WIDTH = 200;
+/** Rows wrap at one of few widths, so that their cached lines serve most layouts. Ordered widest first. */
+const WRAP_WIDTHS = [MAX_COLUMN_WIDTH, 280, MIN_COLUMN_WIDTH];
+const REGULAR_ROW_PADDING = 5;
+const COMPACT_ROW_PADDING = 2;
+
+const FONT_SCALE_STEP_RATIO = 0.95;
+
+export interface LegendCell {
+  /** In legend units, from the bottom-left corner of the header. */
+  readonly bounds: Box;
+  readonly lines: readonly SceneText[];
+}
+
+/** `width` and `height` are in paper units and include the header. */
+export interface LegendLayout extends Size {
+  /** Paper units per legend unit, at most 1. */
+  readonly fontScale: number;
+  readonly columnCount: number;
+  readonly cells: readonly LegendCell[];
+}
+
+interface LegendFormat {
+  readonly fontScale: number;
+  readonly columnCount: number;
+  readonly rowPadding: number;
+}
+
+/** Yields formats in order of preference: one column, then more columns, then ever smaller fonts. */
+function* generateFormats(maxWidth: number): Generator<LegendFormat, never> {
+  const getMaxColumnCount = (fontScale: number) => Math.floor(maxWidth / fontScale / MIN_COLUMN_WIDTH);
+  for (let columnCount = 1; columnCount <= getMaxColumnCount(1); columnCount++) {
+    yield { fontScale: 1, columnCount, rowPadding: REGULAR_ROW_PADDING };
+    yield { fontScale: 1, columnCount, rowPadding: COMPACT_ROW_PADDING };
+  }
+  for (let fontScale = FONT_SCALE_STEP_RATIO; ; fontScale *= FONT_SCALE_STEP_RATIO) {
+    const maxColumnCount = getMaxColumnCount(fontScale);
+    if (maxColumnCount > 1) yield { fontScale, columnCount: maxColumnCount - 1, rowPadding: COMPACT_ROW_PADDING };
+    yield { fontScale, columnCount: maxColumnCount, rowPadding: COMPACT_ROW_PADDING };
+  }
+}
+
+/** Fills columns from top to bottom. Returns undefined when the rows need more than `maxSize`. */
+function layOutColumns(
+  getRows: (wrapWidth: number) => WrappedRows,
+  { fontScale, columnCount, rowPadding }: LegendFormat,
+  maxSize: Size,
+): LegendLayout | undefined {
+  const width = Math.min(maxSize.width, columnCount * MAX_COLUMN_WIDTH);
+  const columnWidth = width / fontScale / columnCount;
+  const maxColumnHeight = (maxSize.height - LEGEND_HEADER_HEIGHT) / fontScale;
+  const { rows, lineCount, maxLineCount } = getRows(
+    WRAP_WIDTHS.find((value) => value <= columnWidth) ?? MIN_COLUMN_WIDTH,
+  );
+
+  const meanColumnHeight = (lineCount * LEGEND_LINE_HEIGHT + rows.length * 2 * rowPadding) / columnCount;
+  const maxRowHeight = maxLineCount * LEGEND_LINE_HEIGHT + 2 * rowPadding;
+  if (Math.max(meanColumnHeight, maxRowHeight) > maxColumnHeight) return undefined;
+
+  const cells: LegendCell[] = [];
+  let columnIndex = 0;
+  let y = 0;
+  let bottom = 0;
+  for (const lines of rows) {
+    const height = lines.length * LEGEND_LINE_HEIGHT + 2 * rowPadding;
+    // Ending a column at the mean height balances the columns.
+    if (y >= meanColumnHeight || y + height > maxColumnHeight) {
+      columnIndex++;
+      y = 0;
+    }
+    if (columnIndex === columnCount) return undefined;
+    cells.push({ bounds: { x: columnIndex * columnWidth, y, width: columnWidth, height }, lines });
+    y += height;
+    bottom = Math.max(bottom, y);
+  }
+  return { width, height: LEGEND_HEADER_HEIGHT + bottom * fontScale, fontScale, columnCount, cells };
+}
+
+type WrappedRows = ReturnType<typeof wrapRows>;
+
+function wrapRows(rowWrappers: readonly WrapLegendRow[], wrapWidth: number) {
+  const rows = rowWrappers.map((wrapRow) => wrapRow(wrapWidth));
+  const lineCounts = rows.map((lines) => lines.length);
+  return { rows, lineCount: sum(lineCounts), maxLineCount: Math.max(0, ...lineCounts) };
+}
+
+/** Fits every row above the title block of a frame of `frameWidth` by `frameHeight` paper units. */
+export function layOutLegend(
+  rowWrappers: readonly WrapLegendRow[],
+  frameWidth: number,
+  frameHeight: number,
+): LegendLayout {
+  const maxSize = { width: frameWidth * MAX_FRAME_WIDTH_FRACTION, height: frameHeight - TITLE_BLOCK_SIZE.height };
+  const getRows = memoize((wrapWidth: number) => wrapRows(rowWrappers, wrapWidth));
+  const formats = generateFormats(maxSize.width);
+  let layout: LegendLayout | undefined;
+  while (!layout) layout = layOutColumns(getRows, formats.next().value, maxSize);
+  return layout;
+}
