@@ -1,17 +1,41 @@
-import { definePort, defineSymbol } from "../define-symbol";
-import { drawCircle, drawPath } from "../drawing/shapes";
+import { PUMP_DUMP } from "./pumps/dump";
+import {
+  PUMP_AIR_DRIVEN,
+  PUMP_ELECTRIC_MOTOR,
+  PUMP_ENGINE,
+  PUMP_FIXED,
+  PUMP_FIXED_DRAIN,
+  PUMP_HAND,
+  PUMP_HAND_RESERVOIR,
+  PUMP_RELIEF,
+} from "./pumps/fixed";
+import { PUMP_DOUBLE, PUMP_TRIPLE, PUMP_TWO_STAGE } from "./pumps/multi-section";
+import { POWER_UNIT, POWER_UNIT_DOUBLE_ACTING, POWER_UNIT_SINGLE_ACTING } from "./pumps/power-units";
+import { PUMP_FIXED_REVERSIBLE, PUMP_HYDROSTATIC, PUMP_VARIABLE_REVERSIBLE } from "./pumps/reversible";
+import { PUMP_LOAD_SENSING, PUMP_PRESSURE_COMPENSATED, PUMP_PROPORTIONAL, PUMP_VARIABLE } from "./pumps/variable";
 
+/** In palette order, commonest first. */
 export const PUMPS = [
-  defineSymbol({
-    key: "pump-fixed",
-    category: "pump",
-    name: "pump",
-    aliases: ["gear pump", "vane pump", "fixed displacement", "pto pump", "clutch pump"],
-    ports: [definePort("P", ["P", "OUT"], [0, -30], [0, -50]), definePort("S", ["S", "IN"], [0, 30], [0, 50])],
-    drawing: [
-      drawCircle([0, 0], 30),
-      drawPath("M0 -30 L10 -12.7 H-10 Z", "solid"),
-      drawPath("M-29.6 -5 H-60 M-29.6 5 H-60"),
-    ],
-  }),
+  PUMP_FIXED,
+  PUMP_TWO_STAGE,
+  PUMP_ELECTRIC_MOTOR,
+  PUMP_ENGINE,
+  POWER_UNIT_SINGLE_ACTING,
+  POWER_UNIT_DOUBLE_ACTING,
+  POWER_UNIT,
+  PUMP_VARIABLE,
+  PUMP_PRESSURE_COMPENSATED,
+  PUMP_LOAD_SENSING,
+  PUMP_DOUBLE,
+  PUMP_HAND,
+  PUMP_HAND_RESERVOIR,
+  PUMP_AIR_DRIVEN,
+  PUMP_RELIEF,
+  PUMP_DUMP,
+  PUMP_FIXED_DRAIN,
+  PUMP_HYDROSTATIC,
+  PUMP_VARIABLE_REVERSIBLE,
+  PUMP_FIXED_REVERSIBLE,
+  PUMP_TRIPLE,
+  PUMP_PROPORTIONAL,
 ];

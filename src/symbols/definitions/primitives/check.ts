@@ -31,10 +31,10 @@ export const SPRING_CHECK_ELEMENT: InlineElement = {
  * direction and rejoins the axis at `-inletY`.
  */
 export function drawBypass(check: InlineElement, x: number, inletY: number): Drawing {
-  const cornerLength = Math.sign(inletY);
+  const checkInletY = 20 * Math.sign(inletY);
   return [
-    drawPath(`M0 ${inletY} H${x} v${-cornerLength} M0 ${-inletY} H${x} v${cornerLength}`, "working"),
-    drawInline(check, [x, inletY], [x, -inletY]),
+    drawPath(`M0 ${inletY} H${x} V${checkInletY} M0 ${-inletY} H${x} V${-checkInletY}`, "working"),
+    drawInline(check, [x, checkInletY], [x, -checkInletY]),
     drawJunctions([0, inletY], [0, -inletY]),
   ];
 }

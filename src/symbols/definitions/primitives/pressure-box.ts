@@ -2,7 +2,8 @@ import { drawArrow } from "../drawing/arrows";
 import type { Coordinates, Drawing } from "../drawing/elements";
 import { drawJunctions, drawPath, drawPolyline, drawRectangle } from "../drawing/shapes";
 import { drawSpring, SPRING_LENGTH } from "../drawing/spring";
-import { flipDrawing } from "../drawing/transforms";
+import { flipDrawing, mirrorDrawing, translateDrawing } from "../drawing/transforms";
+import { drawProportionalSolenoid } from "./operators";
 
 export function drawPressureBox(): Drawing {
   return drawRectangle([-20, -20], [20, 20]);
@@ -47,4 +48,9 @@ export const SPRING_DRAIN_END: Coordinates = [30, 34];
 
 export function drawSpringDrain(): Drawing {
   return drawPolyline([[16, 20], [16, 34], SPRING_DRAIN_END], "drain");
+}
+
+/** A spring whose preload is set by a proportional solenoid at its outer end. */
+export function drawProportionalSpring(): Drawing {
+  return [drawFixedSpring(), translateDrawing(mirrorDrawing(drawProportionalSolenoid()), [20 + SPRING_LENGTH, 0])];
 }

@@ -1,0 +1,24 @@
+import { CHECK, CHECK_ANTI_CAVITATION_DUAL, CHECK_SPRING, VELOCITY_FUSE } from "./check-valves/direct-acting";
+import {
+  CHECK_PILOT_OPERATED,
+  CHECK_PILOT_OPERATED_DRAIN,
+  CHECK_PILOT_OPERATED_DUAL,
+  CHECK_PILOT_TO_CLOSE,
+  PREFILL,
+} from "./check-valves/piloted";
+import { SHUTTLE, SHUTTLE_FLUSHING } from "./check-valves/shuttles";
+
+/** In palette order, commonest first. */
+export const CHECK_VALVES = [
+  CHECK,
+  CHECK_SPRING,
+  CHECK_PILOT_OPERATED,
+  CHECK_PILOT_OPERATED_DUAL,
+  SHUTTLE,
+  VELOCITY_FUSE,
+  CHECK_ANTI_CAVITATION_DUAL,
+  CHECK_PILOT_OPERATED_DRAIN,
+  PREFILL,
+  SHUTTLE_FLUSHING,
+  CHECK_PILOT_TO_CLOSE,
+];

@@ -1,0 +1,72 @@
+import { definePort, defineSymbol } from "../../define-symbol";
+import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
+import { rotateDrawing, translateDrawing } from "../../drawing/transforms";
+import { drawFixedSpring, drawRelief } from "../../primitives/pressure-box";
+import { drawProportionalRails, drawSpool, getEdgePoint, type Spool } from "../../primitives/spool";
+import { drawAdjustableThrottle, drawCompensationArrowhead } from "../../primitives/throttle";
+import { defineInlineValvePorts } from "../inline-ports";
+
+const COMPENSATED_THROTTLE = [drawAdjustableThrottle(), drawCompensationArrowhead()];
+
+export const FLOW_CONTROL_PRIORITY = defineSymbol({
+  key: "flow-control-priority",
+  category: "pressureFlowValve",
+  name: "valve, priority flow control",
+  aliases: ["3-port flow control", "bypass flow regulator", "motor speed control"],
+  ports: [...defineInlineValvePorts(0, 60), definePort("OUT2", ["B", "EF"], [40, 0], [40, -60])],
+  drawing: [
+    drawRectangle([-30, -40], [55, 40]),
+    COMPENSATED_THROTTLE,
+    drawPath("M0 28 H40 V0", "working"),
+    drawJunctions([0, 28]),
+  ],
+});
+
+export const FLOW_CONTROL_PRIORITY_RELIEF = defineSymbol({
+  key: "flow-control-priority-relief",
+  category: "pressureFlowValve",
+  name: "valve, priority flow control, with relief",
+  aliases: ["adjustable flow control with relief", "spreader valve", "conveyor speed"],
+  ports: [
+    definePort("IN", ["P", "IN"], [-40, 0], [-40, 90]),
+    definePort("OUT", ["A", "CF"], [-40, 0], [-40, -100]),
+    definePort("OUT2", ["B", "EF"], [50, 0], [50, -100]),
+  ],
+  drawing: [
+    drawRectangle([-70, -80], [65, 70]),
+    translateDrawing(COMPENSATED_THROTTLE, [-40, 30]),
+    translateDrawing(rotateDrawing(drawRelief(), -90), [12, -20]),
+    drawPath("M-40 58 H50 V0 M-40 -20 H-8 M32 -20 H50", "working"),
+    drawJunctions([-40, 58], [-40, -20], [50, -20]),
+  ],
+});
+
+const PRIORITY_SPOOL: Spool = {
+  boxWidth: 40,
+  ports: [
+    { id: "IN", labels: ["P", "IN"], side: "bottom", x: -10 },
+    { id: "OUT", labels: ["A", "CF"], side: "top", x: -10 },
+    { id: "OUT2", labels: ["B", "EF"], side: "top", x: 10 },
+  ],
+  positions: [{ flowPaths: [["IN", "OUT2"]] }, { flowPaths: [["IN", "OUT"]] }],
+  normalPosition: 1,
+};
+
+export const PRIORITY_LOAD_SENSING = defineSymbol({
+  key: "priority-load-sensing",
+  category: "pressureFlowValve",
+  name: "valve, priority, load sensing",
+  aliases: ["steering priority", "priority on demand"],
+  ports: [
+    ...PRIORITY_SPOOL.ports.map((port) =>
+      definePort(port.id, port.labels, getEdgePoint(port), [port.x, port.side === "top" ? -60 : 50]),
+    ),
+    definePort("X", ["X", "LS"], [20, 10], [60, 10], "pilot"),
+  ],
+  drawing: [
+    [drawSpool(PRIORITY_SPOOL), drawProportionalRails(PRIORITY_SPOOL)],
+    translateDrawing(drawFixedSpring(), [0, -9]),
+    drawPath("M-60 0 H-80 V-39 H-10", "pilot"),
+    drawJunctions([-10, -39]),
+  ],
+});

@@ -1,0 +1,65 @@
+import { definePort, defineSymbol } from "../../define-symbol";
+import { drawJunctions, drawPath } from "../../drawing/shapes";
+import { rotateDrawing, translateDrawing } from "../../drawing/transforms";
+import { CONTROL_PILOT_INLET, drawDisplacementControl } from "../../primitives/displacement-control";
+import { drawCaseDrain, drawDisplacementArrow, drawPump, drawShaft } from "../../primitives/machine";
+import { drawPilotOperator, drawProportionalSolenoid, OPERATOR_LENGTH } from "../../primitives/operators";
+import { drawAdjustableSpring } from "../../primitives/pressure-box";
+import { defineCaseDrainPort, definePumpPorts } from "../machine-ports";
+
+export const PUMP_VARIABLE = defineSymbol({
+  key: "pump-variable",
+  category: "pump",
+  name: "pump, variable displacement",
+  aliases: ["piston pump", "swash plate"],
+  ports: [...definePumpPorts(), defineCaseDrainPort()],
+  drawing: [drawPump(), drawShaft(-30, -60), drawDisplacementArrow(), drawCaseDrain()],
+});
+
+// The shaft extends past the control, so that a drive can touch its end.
+const COMPENSATED_PUMP = [
+  [drawPump(), drawShaft(-30, -100), drawCaseDrain()],
+  drawDisplacementControl(drawAdjustableSpring(0)),
+  drawPath(`M${CONTROL_PILOT_INLET.join(" ")} V-40 H0`, "pilot"),
+  drawJunctions([0, -40]),
+];
+
+export const PUMP_PRESSURE_COMPENSATED = defineSymbol({
+  key: "pump-pressure-compensated",
+  category: "pump",
+  name: "pump, pressure compensated",
+  aliases: ["pc pump", "compensator", "closed center pump", "piston pump"],
+  ports: [...definePumpPorts(-60, 80), defineCaseDrainPort(80)],
+  drawing: COMPENSATED_PUMP,
+});
+
+export const PUMP_LOAD_SENSING = defineSymbol({
+  key: "pump-load-sensing",
+  category: "pump",
+  name: "pump, load sensing",
+  aliases: ["ls pump", "pressure flow compensated", "pfc"],
+  ports: [
+    ...definePumpPorts(-60, 110),
+    defineCaseDrainPort(110),
+    definePort("X", ["X", "LS"], [-30, 100], [-100, 100], "pilot"),
+  ],
+  drawing: [
+    COMPENSATED_PUMP,
+    drawPath("M-50 50 H-40"),
+    translateDrawing(rotateDrawing(drawPilotOperator(), -90), [-30, 50]),
+    drawPath("M-33 100 H-30 V80", "pilot"),
+  ],
+});
+
+export const PUMP_PROPORTIONAL = defineSymbol({
+  key: "pump-proportional",
+  category: "pump",
+  name: "pump, electric displacement control",
+  aliases: ["proportional pump", "edc", "electrohydraulic pump"],
+  ports: [...definePumpPorts(-50, 80), defineCaseDrainPort(80)],
+  drawing: [
+    [drawPump(), drawShaft(-30, -110), drawDisplacementArrow(), drawCaseDrain()],
+    translateDrawing(drawPilotOperator(), [-45, 45]),
+    translateDrawing(drawProportionalSolenoid(), [-45 - OPERATOR_LENGTH, 45]),
+  ],
+});
