@@ -1,0 +1,16 @@
+import type { LineType } from "@/symbols/types";
+import type { ConnectState } from "./connect-state";
+import type { Selection } from "./selection";
+
+export type Tool = "select" | "connect";
+
+/** Editor state that determines what a touch does. It is neither saved nor recorded in the history. */
+export interface Interaction {
+  readonly tool: Tool;
+  /** The type of the next connection. */
+  readonly lineType: LineType;
+  /** When true, a tap toggles a symbol and a one-finger drag on empty canvas draws a marquee. */
+  readonly isMultiSelect: boolean;
+  readonly selection: Selection;
+  readonly connectState: ConnectState;
+}

@@ -1,0 +1,45 @@
+import { clamp } from "es-toolkit";
+import { type Box, expandBox, type Size } from "@/geometry/box";
+import { type Camera, getRelativeCamera, toSheetBox } from "./camera";
+
+/** Android rasterizes an `<Svg>` into one bitmap of 4 bytes per pixel, and crashes at about 100 MB. */
+const MAX_RENDER_PIXEL_COUNT = 10_000_000;
+const MAX_OVERSCAN = 200;
+/** Keeps the camera arithmetic finite when a panel covers the whole canvas. */
+const MIN_VISIBLE_HEIGHT = 96;
+
+/** The size of the canvas. All lengths are in screen points. */
+export interface Viewport extends Size {
+  /** Height of the panel that covers the bottom of the canvas. */
+  readonly bottomInset: number;
+  /** Margin that is drawn around the canvas, so that a pan shows content without rendering. */
+  readonly overscan: number;
+}
+
+export function createViewport({ width, height }: Size, bottomInset: number, pixelRatio: number): Viewport {
+  // Solves (width + 2 × overscan) × (height + 2 × overscan) = maxArea.
+  const maxArea = MAX_RENDER_PIXEL_COUNT / pixelRatio ** 2;
+  const overscanAtMaxArea = (Math.sqrt((width - height) ** 2 + 4 * maxArea) - width - height) / 4;
+  return { width, height, bottomInset, overscan: clamp(Math.floor(overscanAtMaxArea), 0, MAX_OVERSCAN) };
+}
+
+export function getVisibleArea({ width, height, bottomInset }: Viewport): Box {
+  return { x: 0, y: 0, width, height: Math.max(height - bottomInset, MIN_VISIBLE_HEIGHT) };
+}
+
+export function getRenderArea({ width, height, overscan }: Viewport): Box {
+  return expandBox({ x: 0, y: 0, width, height }, overscan);
+}
+
+/** Returns whether a layer drawn with `renderedCamera` still covers the canvas at `liveCamera`. */
+export function isWithinOverscan(liveCamera: Camera, renderedCamera: Camera, viewport: Viewport): boolean {
+  "worklet";
+  const { width, height, overscan } = viewport;
+  const shownArea = toSheetBox(getRelativeCamera(liveCamera, renderedCamera), { x: 0, y: 0, width, height });
+  return (
+    shownArea.x >= -overscan &&
+    shownArea.y >= -overscan &&
+    shownArea.x + shownArea.width <= width + overscan &&
+    shownArea.y + shownArea.height <= height + overscan
+  );
+}
