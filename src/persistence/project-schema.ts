@@ -1,0 +1,125 @@
+import { z } from "zod";
+import { ROTATIONS } from "@/geometry/placement";
+import type { Point } from "@/geometry/point";
+import { GRID_STEP } from "@/geometry/units";
+import {
+  conventionSchema,
+  noteSchema,
+  paperSchema,
+  projectNameSchema,
+  sheetTitleSchema,
+  titleBlockSchema,
+} from "@/project/field-schemas";
+import {
+  MAX_BENDS_PER_CONNECTION,
+  MAX_CONNECTIONS_PER_SHEET,
+  MAX_COORDINATE,
+  MAX_SHEET_COUNT,
+  MAX_SYMBOLS_PER_SHEET,
+  MIN_COORDINATE,
+} from "@/project/limits";
+import type { Project } from "@/project/types";
+import { LINE_TYPES } from "@/symbols/types";
+
+// Users read the messages, each after the location of its value.
+
+const COORDINATE_RANGE_MESSAGE = `Positions run from ${MIN_COORDINATE} to ${MAX_COORDINATE}.`;
+const MAX_LABEL_OFFSET = MAX_COORDINATE - MIN_COORDINATE;
+/** A route may pass around a symbol that stands at the coordinate limit. */
+const MAX_ROUTE_COORDINATE = MAX_COORDINATE + 2000;
+
+const idSchema = z
+  .string()
+  .min(1)
+  .max(100)
+  .refine((id) => !(id in Object.prototype));
+
+const coordinateSchema = z
+  .number()
+  .min(MIN_COORDINATE, COORDINATE_RANGE_MESSAGE)
+  .max(MAX_COORDINATE, COORDINATE_RANGE_MESSAGE)
+  .multipleOf(GRID_STEP, `Positions must be on the ${GRID_STEP}-unit grid.`);
+
+const labelOffsetSchema = z.number().min(-MAX_LABEL_OFFSET).max(MAX_LABEL_OFFSET);
+
+/** Checks the length first, so that an oversized array is refused without validating its items. */
+function createListSchema<Item extends z.ZodType>(itemSchema: Item, maxLength: number, message: string) {
+  return z.custom((value) => !Array.isArray(value) || value.length <= maxLength, message).pipe(z.array(itemSchema));
+}
+
+function isRouteCoordinate(value: unknown): boolean {
+  return typeof value === "number" && value % GRID_STEP === 0 && Math.abs(value) <= MAX_ROUTE_COORDINATE;
+}
+
+function isRoutePoint(point: Partial<Point> | null): boolean {
+  return isRouteCoordinate(point?.x) && isRouteCoordinate(point?.y);
+}
+
+/** A route is derived data, so a malformed one is discarded and the connection is routed again. */
+const routeSchema = z
+  .custom<Point[]>((value) => Array.isArray(value) && value.length > 0 && value.every(isRoutePoint))
+  .optional()
+  .catch(undefined);
+
+const symbolSchema = z.object({
+  id: idSchema,
+  defKey: idSchema,
+  designator: z.string().regex(/^[A-Z]{1,4}[1-9]\d{0,14}$/, "Use capital letters and a number, such as V3."),
+  x: coordinateSchema,
+  y: coordinateSchema,
+  rotation: z.literal(ROTATIONS),
+  note: noteSchema,
+  isMirrored: z.boolean().optional(),
+  labelOffset: z.object({ x: labelOffsetSchema, y: labelOffsetSchema }).optional(),
+  linkedSymbolId: z.string().optional(),
+});
+
+const connectionSchema = z.object({
+  id: idSchema,
+  fromSymbolId: z.string(),
+  fromPortId: z.string(),
+  toSymbolId: z.string(),
+  toPortId: z.string(),
+  lineType: z.enum(LINE_TYPES),
+  bends: createListSchema(
+    z.object({ x: coordinateSchema, y: coordinateSchema }),
+    MAX_BENDS_PER_CONNECTION,
+    `A line can have up to ${MAX_BENDS_PER_CONNECTION} bends.`,
+  ),
+  route: routeSchema,
+  isRouteBlocked: z.boolean().optional(),
+});
+
+const timestampSchema = z.iso.datetime({ offset: true });
+
+const sheetSchema = z.object({
+  id: idSchema,
+  title: sheetTitleSchema,
+  createdAt: timestampSchema,
+  symbols: createListSchema(
+    symbolSchema,
+    MAX_SYMBOLS_PER_SHEET,
+    `A sheet can hold up to ${MAX_SYMBOLS_PER_SHEET} symbols.`,
+  ),
+  connections: createListSchema(
+    connectionSchema,
+    MAX_CONNECTIONS_PER_SHEET,
+    `A sheet can hold up to ${MAX_CONNECTIONS_PER_SHEET} lines.`,
+  ),
+});
+
+/** Validates each value. `findIntegrityViolation` validates the references between them. */
+export const projectSchema: z.ZodType<Project> = z.object({
+  id: idSchema,
+  name: projectNameSchema,
+  convention: conventionSchema,
+  ...paperSchema.shape,
+  titleBlock: titleBlockSchema,
+  designatorCounters: z.record(z.string().regex(/^[A-Z]{1,4}$/), z.int().nonnegative()),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  sheets: createListSchema(sheetSchema, MAX_SHEET_COUNT, `A project can have up to ${MAX_SHEET_COUNT} sheets.`).refine(
+    (sheets) => sheets.length > 0,
+    "A project needs at least 1 sheet.",
+  ),
+});
