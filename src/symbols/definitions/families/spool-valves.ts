@@ -1,12 +1,12 @@
 import type { SymbolDefinition } from "@/symbols/types";
 import { definePort, defineSymbol, type PortSource } from "../define-symbol";
-import { getEdgePoint, getSpoolEnds, type SpoolPort } from "../primitives/spool";
+import { getEdgePoint, getSpoolEnds } from "../primitives/spool";
 import { drawOperatedSpool } from "../primitives/spool-valve";
 import { getOperator, type OperatorSource } from "../spools/operator-list";
 import { SPOOLS } from "../spools/spool-list";
-import type { SpoolSource } from "../spools/spool-source";
+import type { LabeledSpoolPort, SpoolSource } from "../spools/spool-source";
 
-function defineSpoolPort(port: SpoolPort): PortSource {
+function defineSpoolPort(port: LabeledSpoolPort): PortSource {
   return definePort(port.id, port.labels, getEdgePoint(port), [port.x, port.side === "top" ? -40 : 40]);
 }
 

@@ -1,5 +1,5 @@
+import { difference } from "es-toolkit";
 import { ARROW_SHAFT_INSET, drawArrow, drawArrowhead, drawDoubleArrow } from "../drawing/arrows";
-import type { PortLabels } from "../define-symbol";
 import type { Coordinates, Drawing } from "../drawing/elements";
 import { drawCircle, drawJunctions, drawLine, drawPath, drawRectangle } from "../drawing/shapes";
 import { flipDrawing, translateDrawing } from "../drawing/transforms";
@@ -10,7 +10,6 @@ const RAIL_OFFSET = HALF_HEIGHT + 5;
 
 export interface SpoolPort {
   readonly id: string;
-  readonly labels: PortLabels;
   readonly side: "top" | "bottom";
   /** Offset from the center of a box. */
   readonly x: number;
@@ -23,21 +22,20 @@ export interface SpoolPosition {
   readonly isBidirectional?: boolean;
   readonly seatedPorts?: readonly string[];
   readonly throttledPorts?: readonly string[];
+  /** Bottom ports that sense the pressure in the first flow path, which runs from bottom to top. */
+  readonly sensingPorts?: readonly string[];
 }
 
-export interface PortLayout {
+export interface Spool {
   readonly boxWidth: number;
   readonly ports: readonly SpoolPort[];
-}
-
-export interface Spool extends PortLayout {
   /** One per box, from left to right. */
   readonly positions: readonly SpoolPosition[];
   /** Index of the position at rest, whose box is centered on the origin. */
   readonly normalPosition: number;
 }
 
-function getSpoolPort({ ports }: PortLayout, id: string): SpoolPort {
+function getSpoolPort({ ports }: Spool, id: string): SpoolPort {
   const port = ports.find((candidate) => candidate.id === id);
   if (!port) throw new Error(`A flow path refers to port "${id}", which the spool does not have.`);
   return port;
@@ -85,6 +83,13 @@ function drawFlowPath(ports: readonly SpoolPort[], position: SpoolPosition): Dra
   return drawJoinedPorts(ports);
 }
 
+function drawSensingLine(port: SpoolPort, [inlet, outlet]: readonly SpoolPort[]): Drawing {
+  if (!inlet || !outlet) throw new Error(`Sensing port "${port.id}" is in a position that has no flow path.`);
+  const y = HALF_HEIGHT / 2;
+  const x = inlet.x + (outlet.x - inlet.x) / 4;
+  return [drawPath(`M${port.x} ${HALF_HEIGHT} V${y} H${x}`), drawJunctions([x, y])];
+}
+
 /** A ball in a 90° seat whose apex is at the origin and points up, and the line from the ball to `lineEndY`. */
 function drawSeat(ballRadius: number, lineEndY?: number): Drawing {
   const ballY = ballRadius * Math.SQRT2;
@@ -114,17 +119,19 @@ function drawSeatedPort(port: SpoolPort): Drawing {
   return moveToPort(mark, port);
 }
 
-function drawPosition(layout: PortLayout, position: SpoolPosition): Drawing {
-  const getPorts = (ids: readonly string[] = []) => ids.map((id) => getSpoolPort(layout, id));
+function drawPosition(spool: Spool, position: SpoolPosition): Drawing {
+  const getPorts = (ids: readonly string[] = []) => ids.map((id) => getSpoolPort(spool, id));
   const seatedPorts = getPorts(position.seatedPorts);
-  if (layout.ports.length === 2 && seatedPorts.length > 0) return drawPoppetChecks(seatedPorts);
+  if (spool.ports.length === 2 && seatedPorts.length > 0) return drawPoppetChecks(seatedPorts);
 
   const openPorts = getPorts(position.flowPaths.flat());
-  const blockedPorts = layout.ports.filter((port) => !openPorts.includes(port) && !seatedPorts.includes(port));
+  const sensingPorts = getPorts(position.sensingPorts);
+  const blockedPorts = difference(spool.ports, [...openPorts, ...seatedPorts, ...sensingPorts]);
   return [
     position.flowPaths.map((ids) => drawFlowPath(getPorts(ids), position)),
     blockedPorts.map((port) => moveToPort(drawPath("M0 20 V10 M-5 10 H5"), port)),
     seatedPorts.map(drawSeatedPort),
+    sensingPorts.map((port) => drawSensingLine(port, openPorts)),
     getPorts(position.throttledPorts).map((port) =>
       moveToPort(drawPath("M-5 5 A8 8 0 0 1 -5 17 M5 5 A8 8 0 0 0 5 17"), port),
     ),

@@ -1,5 +1,4 @@
-import type { PortLayout } from "../primitives/spool";
-import { CROSSED_POSITION, PARALLEL_POSITION, type SpoolSource } from "./spool-source";
+import { CROSSED_POSITION, PARALLEL_POSITION, type PortLayout, type SpoolSource } from "./spool-source";
 
 const FOUR_WAY_LAYOUT: PortLayout = {
   boxWidth: 40,

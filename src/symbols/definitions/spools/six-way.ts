@@ -1,5 +1,4 @@
-import type { PortLayout } from "../primitives/spool";
-import { CROSSED_POSITION, PARALLEL_POSITION, type SpoolSource } from "./spool-source";
+import { CROSSED_POSITION, PARALLEL_POSITION, type PortLayout, type SpoolSource } from "./spool-source";
 
 /** The pump line connects to both P and P2. The left column is the bypass from P2 to N. */
 const POWER_BEYOND_LAYOUT: PortLayout = {

@@ -1,9 +1,17 @@
 import type { SpoolDefinition } from "@/symbols/types";
-import type { Spool, SpoolPosition } from "../primitives/spool";
+import type { PortLabels } from "../define-symbol";
+import type { Spool, SpoolPort, SpoolPosition } from "../primitives/spool";
+
+export interface LabeledSpoolPort extends SpoolPort {
+  readonly labels: PortLabels;
+}
 
 export interface SpoolSource extends Spool, SpoolDefinition {
   readonly aliases: readonly string[];
+  readonly ports: readonly LabeledSpoolPort[];
 }
+
+export type PortLayout = Pick<SpoolSource, "boxWidth" | "ports">;
 
 export const PARALLEL_POSITION: SpoolPosition = {
   flowPaths: [

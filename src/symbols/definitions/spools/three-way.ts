@@ -1,5 +1,4 @@
-import type { PortLayout } from "../primitives/spool";
-import type { SpoolSource } from "./spool-source";
+import type { PortLayout, SpoolSource } from "./spool-source";
 
 const THREE_WAY_LAYOUT: PortLayout = {
   boxWidth: 40,

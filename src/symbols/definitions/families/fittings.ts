@@ -1,0 +1,95 @@
+import { definePort, defineSymbol, type PortLabels, type PortSource } from "../define-symbol";
+import { drawArrowhead } from "../drawing/arrows";
+import type { Drawing } from "../drawing/elements";
+import { drawArc, drawCircle, drawJunctions, drawPath, getPolarPoint } from "../drawing/shapes";
+import { mirrorDrawing, rotateDrawing, translateDrawing } from "../drawing/transforms";
+import { CHECK_ELEMENT } from "../primitives/check";
+
+const NO_LABELS: PortLabels = ["", ""];
+
+function defineInlinePorts(bodyHalfWidth: number, portX: number): PortSource[] {
+  return [
+    definePort("P", NO_LABELS, [-bodyHalfWidth, 0], [-portX, 0]),
+    definePort("A1", NO_LABELS, [bodyHalfWidth, 0], [portX, 0]),
+  ];
+}
+
+/** The left half, from the ball at x = -21 to the joint at x = 0. Line pressure holds the ball on its seat. */
+function drawCouplerCheck(): Drawing {
+  return [translateDrawing(rotateDrawing(CHECK_ELEMENT.drawing, -90), [-16, 0]), drawPath("M-8 0 H0", "working")];
+}
+
+function drawConnectorFlag(): Drawing {
+  return drawPath("M-20 -10 H10 L20 0 L10 10 H-20 Z");
+}
+
+function drawSwivelArrow(): Drawing {
+  const radius = 20;
+  const arrowhead = drawArrowhead(getPolarPoint([0, 0], radius, -64), getPolarPoint([0, 0], radius, -35));
+  return [drawArc([0, 0], radius, [-125, -55]), arrowhead, mirrorDrawing(arrowhead)];
+}
+
+export const FITTINGS = [
+  defineSymbol({
+    key: "hose",
+    category: "manifold",
+    name: "hose",
+    aliases: ["flexible line", "hose assembly", "whip"],
+    ports: defineInlinePorts(20, 40),
+    drawing: [drawPath("M-20 0 A22.67 22.67 0 0 0 20 0", "working"), drawJunctions([-20, 0], [20, 0])],
+  }),
+  defineSymbol({
+    key: "quick-coupler",
+    category: "manifold",
+    name: "coupler, quick, connected",
+    aliases: ["quick disconnect", "qd", "flat face", "ag coupler", "quick connect"],
+    ports: defineInlinePorts(21, 40),
+    drawing: [drawCouplerCheck(), mirrorDrawing(drawCouplerCheck()), drawPath("M0 -5 V5")],
+  }),
+  defineSymbol({
+    key: "quick-coupler-half",
+    category: "manifold",
+    name: "coupler, quick, half",
+    aliases: ["remote outlet", "auxiliary coupler", "disconnected", "qd nipple"],
+    ports: [definePort("P", NO_LABELS, [-21, 0], [-40, 0])],
+    drawing: [drawCouplerCheck(), drawPath("M10 -5 H0 V5 H10")],
+  }),
+  defineSymbol({
+    key: "plug",
+    category: "manifold",
+    name: "plug or cap",
+    aliases: ["plugged port", "blank", "blocked port", "cap"],
+    ports: [definePort("P", NO_LABELS, [0, 0], [-20, 0])],
+    drawing: drawPath("M-5 -5 L5 5 M-5 5 L5 -5"),
+  }),
+];
+
+export const OFF_SHEET_CONNECTORS = [
+  defineSymbol({
+    key: "off-sheet-connector-outgoing",
+    category: "manifold",
+    name: "connector, to other sheet",
+    aliases: ["off-sheet", "off page", "continuation", "goes to"],
+    notation: "outgoingConnector",
+    ports: [definePort("P", NO_LABELS, [-20, 0], [-40, 0])],
+    drawing: drawConnectorFlag(),
+  }),
+  defineSymbol({
+    key: "off-sheet-connector-incoming",
+    category: "manifold",
+    name: "connector, from other sheet",
+    aliases: ["off-sheet", "off page", "continuation", "comes from"],
+    notation: "incomingConnector",
+    ports: [definePort("P", NO_LABELS, [20, 0], [40, 0])],
+    drawing: drawConnectorFlag(),
+  }),
+];
+
+export const SWIVEL = defineSymbol({
+  key: "swivel",
+  category: "manifold",
+  name: "swivel joint",
+  aliases: ["rotary union", "live swivel", "hose reel"],
+  ports: defineInlinePorts(10, 30),
+  drawing: [drawCircle([0, 0], 10), drawSwivelArrow()],
+});

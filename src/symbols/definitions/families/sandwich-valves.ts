@@ -1,0 +1,152 @@
+import { defineSymbol } from "../define-symbol";
+import type { Drawing } from "../drawing/elements";
+import { drawJunctions, drawPath } from "../drawing/shapes";
+import { flipDrawing, mirrorDrawing, scaleDrawing, translateDrawing } from "../drawing/transforms";
+import { CHECK_ELEMENT, drawCrossPilotedChecks, SPRING_CHECK_ELEMENT } from "../primitives/check";
+import { drawInline } from "../primitives/inline";
+import { createPlate, type Passage, PASSAGE_OFFSETS, PASSAGES, PLATE_VALVE_SCALE } from "../primitives/plate";
+import {
+  drawAdjustableSpring,
+  drawClosedPressureBox,
+  drawOpenPressureBox,
+  drawPilotLoop,
+} from "../primitives/pressure-box";
+import { drawReliefBranch } from "../primitives/relief-branch";
+import { drawAdjustableThrottle } from "../primitives/throttle";
+
+const SANDWICH_ALIASES = ["modular valve", "stack valve"];
+
+/** Repeats the components of passage A in passage B. */
+function drawBothWorkPassages(passageA: Drawing): Drawing {
+  return [passageA, mirrorDrawing(passageA)];
+}
+
+function drawPassageRelief(inlet: Passage, outlet: Passage, { centerX = 0, y = 0 } = {}): Drawing {
+  return drawReliefBranch({
+    inletX: PASSAGE_OFFSETS[inlet],
+    outletX: PASSAGE_OFFSETS[outlet],
+    centerX,
+    y,
+    scale: PLATE_VALVE_SCALE,
+  });
+}
+
+function drawPilotChecks(): Drawing {
+  return [
+    translateDrawing(flipDrawing(drawCrossPilotedChecks(80)), [0, -5]),
+    drawBothWorkPassages(drawPath("M-110 -50 V-38 H-80 V-25 M-80 35 V38 H-110 V50", "working")),
+  ];
+}
+
+/** The checks are free downward, so the throttles meter the oil that returns to the valve face. */
+function drawMeterOutControls(): Drawing {
+  return drawFlowControls(drawInline(CHECK_ELEMENT, [-58, -20], [-58, 20]));
+}
+
+function drawMeterInControls(): Drawing {
+  return drawFlowControls(drawInline(CHECK_ELEMENT, [-58, 20], [-58, -20]));
+}
+
+function drawFlowControls(bypassCheck: Drawing): Drawing {
+  return drawBothWorkPassages([
+    drawPath("M-110 -50 V-30 H-58 V-20 M-110 50 V30 H-58 V20 M-93 -30 V30", "working"),
+    drawJunctions([-93, -30], [-93, 30]),
+    translateDrawing(drawAdjustableThrottle(), [-93, 0]),
+    bypassCheck,
+  ]);
+}
+
+function drawReducingValve(): Drawing {
+  const valve = scaleDrawing([drawOpenPressureBox(), drawPilotLoop(), drawAdjustableSpring()], PLATE_VALVE_SCALE);
+  return [
+    translateDrawing(valve, [PASSAGE_OFFSETS.P, 0]),
+    drawPath("M-40 -50 V-16 M-40 16 V50", "working"),
+    drawPath("M-27 16 V31 H40", "drain"),
+    drawJunctions([PASSAGE_OFFSETS.T, 31]),
+  ];
+}
+
+function drawCounterbalanceValves(): Drawing {
+  const valve = [flipDrawing([drawClosedPressureBox(), drawPilotLoop({ edgeY: -10 })]), drawAdjustableSpring()];
+  const workLines = drawPath(
+    "M-110 -100 V-80 H-100 V-60 H-55 V-26 M-110 100 V80 H-100 V60 H-55 V6 M-100 -60 V0",
+    "working",
+  );
+  const externalPilot = [drawPath("M-39 -18 H-26 L26 -46 H55", "pilot"), drawJunctions([55, -46])];
+  const supplyPassage = drawPath("M-40 -100 V-80 H-10 V80 H-40 V100", "working");
+  return drawBothWorkPassages([
+    translateDrawing(scaleDrawing(mirrorDrawing(valve), PLATE_VALVE_SCALE), [-55, -10]),
+    drawInline(CHECK_ELEMENT, [-100, 0], [-100, 60]),
+    drawJunctions([-100, -60], [-100, 60]),
+    [workLines, externalPilot, supplyPassage],
+  ]);
+}
+
+export const SANDWICH_VALVES = [
+  defineSymbol({
+    key: "sandwich-relief",
+    name: "sandwich valve, relief",
+    aliases: ["p to t relief", ...SANDWICH_ALIASES],
+    ...createPlate({ height: 100, straightPassages: PASSAGES, contents: drawPassageRelief("P", "T") }),
+  }),
+  defineSymbol({
+    key: "sandwich-pilot-check",
+    name: "sandwich valve, dual pilot check",
+    aliases: ["po check", "lock module", ...SANDWICH_ALIASES],
+    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawPilotChecks() }),
+  }),
+  defineSymbol({
+    key: "sandwich-meter-out",
+    name: "sandwich valve, dual meter-out",
+    aliases: ["flow control", "throttle check", ...SANDWICH_ALIASES],
+    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawMeterOutControls() }),
+  }),
+  defineSymbol({
+    key: "sandwich-meter-in",
+    name: "sandwich valve, dual meter-in",
+    aliases: ["flow control", "throttle check", ...SANDWICH_ALIASES],
+    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawMeterInControls() }),
+  }),
+  defineSymbol({
+    key: "sandwich-reducing",
+    name: "sandwich valve, pressure reducing",
+    aliases: ["reducer module", ...SANDWICH_ALIASES],
+    ...createPlate({ height: 100, straightPassages: ["A", "T", "B"], contents: drawReducingValve() }),
+  }),
+  defineSymbol({
+    key: "sandwich-counterbalance",
+    name: "sandwich valve, dual counterbalance",
+    aliases: ["overcenter module", ...SANDWICH_ALIASES],
+    ...createPlate({ height: 200, contents: drawCounterbalanceValves() }),
+  }),
+  defineSymbol({
+    key: "sandwich-crossover-relief",
+    name: "sandwich valve, crossover relief",
+    aliases: ["cross port relief", "cushion module", ...SANDWICH_ALIASES],
+    ...createPlate({
+      height: 200,
+      straightPassages: PASSAGES,
+      contents: [drawPassageRelief("A", "B", { y: -40 }), drawPassageRelief("B", "A", { y: 50 })],
+    }),
+  }),
+  defineSymbol({
+    key: "sandwich-port-relief",
+    name: "sandwich valve, dual port relief",
+    aliases: ["work port relief", "a and b to tank", ...SANDWICH_ALIASES],
+    ...createPlate({
+      height: 100,
+      straightPassages: PASSAGES,
+      contents: [drawPassageRelief("A", "T", { centerX: -70 }), drawPassageRelief("B", "T", { centerX: 70 })],
+    }),
+  }),
+  defineSymbol({
+    key: "sandwich-check",
+    name: "sandwich valve, check",
+    aliases: ["load check", "p port check", ...SANDWICH_ALIASES],
+    ...createPlate({
+      height: 60,
+      straightPassages: ["A", "T", "B"],
+      contents: drawInline(SPRING_CHECK_ELEMENT, [PASSAGE_OFFSETS.P, 30], [PASSAGE_OFFSETS.P, -30]),
+    }),
+  }),
+];

@@ -1,0 +1,48 @@
+import { definePort, type PortSource, type SymbolSource } from "../define-symbol";
+import type { Drawing } from "../drawing/elements";
+import { drawPath, drawRectangle } from "../drawing/shapes";
+
+/** From left to right. In this order, lines reach a valve above the face without crossing. */
+export const PASSAGES = ["A", "P", "T", "B"] as const;
+export type Passage = (typeof PASSAGES)[number];
+
+export const PASSAGE_OFFSETS: Record<Passage, number> = { A: -110, P: -40, T: 40, B: 110 };
+export const PLATE_HALF_WIDTH = 120;
+/** At this scale a pressure valve fits between two passages and clears the enclosure. */
+export const PLATE_VALVE_SCALE = 0.8;
+
+const BOTTOM_PORT_IDS: Record<Passage, string> = { A: "A1", P: "P", T: "T", B: "B1" };
+
+/** The four ports on which the valve of one station mounts. */
+export function defineValveFacePorts(stationNumber: number, centerX: number, edgeY: number): PortSource[] {
+  return PASSAGES.map((passage) => {
+    const x = centerX + PASSAGE_OFFSETS[passage];
+    return definePort(`VALVE_${passage}${stationNumber}`, [passage, passage], [x, edgeY], [x, edgeY - 20]);
+  });
+}
+
+interface PlateOptions {
+  readonly height: number;
+  /** Passages that run from the valve face to the bottom edge without a component. */
+  readonly straightPassages?: readonly Passage[];
+  readonly contents?: Drawing;
+  readonly hasValveFace?: boolean;
+}
+
+export function createPlate(options: PlateOptions): Pick<SymbolSource, "category" | "ports" | "drawing"> {
+  const { height, straightPassages = [], contents = [], hasValveFace = true } = options;
+  const edgeY = height / 2;
+  const bottomPorts = PASSAGES.map((passage) => {
+    const x = PASSAGE_OFFSETS[passage];
+    return definePort(BOTTOM_PORT_IDS[passage], [passage, passage], [x, edgeY], [x, edgeY + 20]);
+  });
+  return {
+    category: "manifold",
+    ports: [...bottomPorts, ...(hasValveFace ? defineValveFacePorts(1, 0, -edgeY) : [])],
+    drawing: [
+      drawRectangle([-PLATE_HALF_WIDTH, -edgeY], [PLATE_HALF_WIDTH, edgeY], "enclosure"),
+      straightPassages.map((passage) => drawPath(`M${PASSAGE_OFFSETS[passage]} ${-edgeY} V${edgeY}`, "working")),
+      contents,
+    ],
+  };
+}
