@@ -4,7 +4,7 @@ import { rotateDrawing, translateDrawing } from "../../drawing/transforms";
 import { drawFixedSpring, drawRelief } from "../../primitives/pressure-box";
 import { drawProportionalRails, drawSpool, getEdgePoint, type Spool } from "../../primitives/spool";
 import { drawAdjustableThrottle, drawCompensationArrowhead } from "../../primitives/throttle";
-import { defineInlineValvePorts } from "../inline-ports";
+import { defineUpwardPorts } from "../inline-ports";
 
 const COMPENSATED_THROTTLE = [drawAdjustableThrottle(), drawCompensationArrowhead()];
 
@@ -13,7 +13,7 @@ export const FLOW_CONTROL_PRIORITY = defineSymbol({
   category: "pressureFlowValve",
   name: "valve, priority flow control",
   aliases: ["3-port flow control", "bypass flow regulator", "motor speed control"],
-  ports: [...defineInlineValvePorts(0, 60), definePort("OUT2", ["B", "EF"], [40, 0], [40, -60])],
+  ports: [...defineUpwardPorts(["P", "IN"], ["A", "CF"], 0, 60), definePort("OUT2", ["B", "EF"], [40, 0], [40, -60])],
   drawing: [
     drawRectangle([-30, -40], [55, 40]),
     COMPENSATED_THROTTLE,
