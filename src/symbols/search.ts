@@ -1,0 +1,105 @@
+import { memoize, once, sumBy, uniq } from "es-toolkit";
+import MiniSearch, { type SearchOptions } from "minisearch";
+import { CATEGORY_DETAILS, SYMBOL_CATEGORIES } from "./categories";
+import { SYMBOL_LIBRARY } from "./library";
+import { joinAdjacentTerms, mergeCompoundTerms, removeStopWords, splitTerms } from "./search-terms";
+import type { SymbolDefinition } from "./types";
+import { collapseVariants, getCategorySymbols, getVariantGroupKey } from "./variants";
+
+/** A name or an alias. */
+interface Phrase {
+  readonly terms: readonly string[];
+  /** `terms` and each adjacent pair joined, so that "logsplitter" matches "log splitter". */
+  readonly indexedTerms: readonly string[];
+  readonly letterCount: number;
+}
+
+interface SearchEntry {
+  /** Index in the library. */
+  readonly id: number;
+  readonly definition: SymbolDefinition;
+  readonly name: Phrase;
+  readonly aliases: readonly Phrase[];
+  readonly category: Phrase;
+  /** Index of the symbol's tile in its category, which lists the commonest first. */
+  readonly tileIndex: number;
+}
+
+const MATCH_RANKS = { wholeName: 0, nameTermsOrWholeAlias: 1, namePrefixes: 2, aliasPrefixes: 3, other: 4 };
+
+const PREFIX_OPTIONS: SearchOptions = { combineWith: "AND", prefix: true };
+/** Allows one typing error in a term of 4 to 7 letters, and two in a longer term. */
+const FUZZY_OPTIONS: SearchOptions = { ...PREFIX_OPTIONS, fuzzy: (term) => term.length >= 4 && 0.2, maxFuzzy: 2 };
+
+/** Skips "valve", so that "sequence" counts as the whole of the name "valve, sequence". */
+function countLetters(terms: readonly string[]): number {
+  return sumBy(removeStopWords(terms), (term) => (term === "valve" ? 0 : term.length));
+}
+
+const parsePhrase = memoize((text: string): Phrase => {
+  const terms = splitTerms(text);
+  return { terms, indexedTerms: [...terms, ...joinAdjacentTerms(terms)], letterCount: countLetters(terms) };
+});
+
+function getPhrases({ name, aliases, category }: SearchEntry): Phrase[] {
+  return [name, ...aliases, category];
+}
+
+function buildEntries(): SearchEntry[] {
+  const tileIndexes = new Map(
+    SYMBOL_CATEGORIES.flatMap((category) =>
+      getCategorySymbols(category).map((definition, index) => [getVariantGroupKey(definition), index] as const),
+    ),
+  );
+  return SYMBOL_LIBRARY.symbols.map((definition, id) => ({
+    id,
+    definition,
+    name: parsePhrase(definition.name),
+    aliases: definition.aliases.map((alias) => parsePhrase(alias)),
+    category: parsePhrase(CATEGORY_DETAILS[definition.category].title),
+    tileIndex: tileIndexes.get(getVariantGroupKey(definition)) ?? 0,
+  }));
+}
+
+/** The index is built for the first query, which keeps it out of the app's start-up. */
+const getSearchIndex = once(() => {
+  const entries = buildEntries();
+  const termIndex = new MiniSearch({ fields: ["text"], tokenize: (text) => text.split(" ") });
+  for (const entry of entries) {
+    termIndex.add({ id: entry.id, text: uniq(getPhrases(entry).flatMap((phrase) => phrase.indexedTerms)).join(" ") });
+  }
+  const vocabulary = new Set(entries.flatMap(getPhrases).flatMap((phrase) => phrase.terms));
+  return { entries, termIndex, vocabulary };
+});
+
+// MiniSearch's own score favors rare terms and short texts, which ranks special parts above the common ones.
+function getMatchRank({ name, aliases }: SearchEntry, terms: readonly string[], letterCount: number): number {
+  const hasTerms = ({ indexedTerms }: Phrase) => terms.every((term) => indexedTerms.includes(term));
+  const isWholeMatch = (phrase: Phrase) => phrase.letterCount === letterCount && hasTerms(phrase);
+  const hasPrefixes = ({ indexedTerms }: Phrase) =>
+    terms.every((term) => indexedTerms.some((indexedTerm) => indexedTerm.startsWith(term)));
+
+  if (isWholeMatch(name)) return MATCH_RANKS.wholeName;
+  if (hasTerms(name) || aliases.some(isWholeMatch)) return MATCH_RANKS.nameTermsOrWholeAlias;
+  if (hasPrefixes(name)) return MATCH_RANKS.namePrefixes;
+  return aliases.some(hasPrefixes) ? MATCH_RANKS.aliasPrefixes : MATCH_RANKS.other;
+}
+
+/** Returns the symbols that match every term of `query`, best first. Each spool appears once, with its best operator. */
+export function searchSymbols(query: string): SymbolDefinition[] {
+  const { entries, termIndex, vocabulary } = getSearchIndex();
+  const terms = mergeCompoundTerms(removeStopWords(splitTerms(query)), vocabulary);
+  if (terms.length === 0) return [];
+
+  const text = uniq(terms).join(" ");
+  const prefixResults = termIndex.search(text, PREFIX_OPTIONS);
+  const results = prefixResults.length > 0 ? prefixResults : termIndex.search(text, FUZZY_OPTIONS);
+  const resultIds = new Set(results.map((result): unknown => result.id));
+
+  const letterCount = countLetters(terms);
+  const matches = entries
+    .filter((entry) => resultIds.has(entry.id))
+    .map((entry) => ({ entry, rank: getMatchRank(entry, terms, letterCount) }))
+    .sort((first, second) => first.rank - second.rank || first.entry.tileIndex - second.entry.tileIndex);
+  return collapseVariants(matches.map((match) => match.entry.definition));
+}
