@@ -1,0 +1,17 @@
+import { useWindowDimensions } from "react-native";
+
+const MIN_TABLET_SIDE = 600;
+const MIN_REGULAR_HEIGHT = 640;
+
+export function useScreenLayout() {
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  return {
+    width,
+    height,
+    isTablet,
+    isLandscape: width > height,
+    isShort: height < MIN_REGULAR_HEIGHT,
+    screenPadding: isTablet ? 32 : 20,
+  };
+}
