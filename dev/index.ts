@@ -1,0 +1,18 @@
+import "@expo/metro-runtime";
+import { Platform } from "react-native";
+import { createDeviceServices } from "@/services/device-services";
+import { createExportServices } from "@/services/export-services";
+import { createStorageServices } from "@/services/storage-services";
+import { registerApp } from "../register-app";
+import { createDevBillingServices } from "./billing/billing-services";
+import { createBrowserDeviceServices } from "./browser/device-services";
+import { createBrowserExportServices } from "./browser/export-services";
+import { createBrowserStorageServices } from "./browser/storage-services";
+
+// On a phone only billing is replaced.
+const platformServices =
+  Platform.OS === "web"
+    ? { ...createBrowserStorageServices(), ...createBrowserExportServices(), ...createBrowserDeviceServices() }
+    : { ...createStorageServices(), ...createExportServices(), ...createDeviceServices() };
+
+registerApp({ ...platformServices, ...createDevBillingServices() });
