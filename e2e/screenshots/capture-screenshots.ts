@@ -1,0 +1,63 @@
+// Usage: capture-screenshots.ts OUTPUT_DIRECTORY [--state NAME_PREFIX]... [--size WIDTHxHEIGHT]...
+import { join } from "node:path";
+import { parseArgs } from "node:util";
+import { type Browser, chromium } from "@playwright/test";
+import { getChromiumLaunchOptions } from "../../scripts/chromium";
+import { startServer } from "../support/server";
+import { createTouchScreen } from "../support/touch";
+import { loadScreenStates, type ScreenState } from "./screen-state";
+
+/** Viewport sizes, with the safe area insets of a typical device of each size. */
+const SAFE_AREA_INSETS = {
+  "320x568": { top: 20 },
+  "390x844": { top: 47, bottom: 34 },
+  "844x390": { left: 47, right: 47, bottom: 21 },
+  "820x1180": { top: 24, bottom: 20 },
+  "1180x820": { top: 24, bottom: 20 },
+};
+const ANIMATION_DURATION = 350;
+
+async function captureState(browser: Browser, baseURL: string, state: ScreenState, size: string, path: string) {
+  const [width, height] = size.split("x").map(Number);
+  const options = { baseURL, viewport: { width, height }, deviceScaleFactor: 2, hasTouch: true, isMobile: true };
+  const page = await browser.newPage(options);
+  page.setDefaultTimeout(15_000);
+  page.on("pageerror", (error) => console.error(`${state.name} at ${size}: ${error.message}`));
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS[size] ?? {} });
+  try {
+    await state.openState({ page, touch: await createTouchScreen(page) });
+    await page.waitForTimeout(ANIMATION_DURATION);
+  } catch (error) {
+    console.error(`${state.name} at ${size}: ${error.message}`);
+    process.exitCode = 1;
+  }
+  await page.screenshot({ path });
+  await page.close();
+}
+
+async function main() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      state: { type: "string", multiple: true, default: [""] },
+      size: { type: "string", multiple: true, default: Object.keys(SAFE_AREA_INSETS) },
+    },
+  });
+  const [outputDirectory] = positionals;
+  if (!outputDirectory) throw new Error("The OUTPUT_DIRECTORY argument is required.");
+
+  const states = loadScreenStates().filter(({ name }) => values.state.some((prefix) => name.startsWith(prefix)));
+  const { url, stopServer } = await startServer();
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  for (const size of values.size) {
+    for (const state of states) {
+      await captureState(browser, url, state, size, join(outputDirectory, size, `${state.name}.png`));
+    }
+  }
+  await browser.close();
+  stopServer();
+  console.log(`Wrote ${states.length * values.size.length} screenshots to ${outputDirectory}`);
+}
+
+void main();
