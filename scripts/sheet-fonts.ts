@@ -9,3 +9,7 @@ const FONT_MODULES: Record<FontWeight, string> = {
 export function readSheetFont(fontWeight: FontWeight): Buffer {
   return readFileSync(require.resolve(FONT_MODULES[fontWeight]));
 }
+
+export function readBase64SheetFonts(): Record<FontWeight, string> {
+  return { regular: readSheetFont("regular").toString("base64"), bold: readSheetFont("bold").toString("base64") };
+}

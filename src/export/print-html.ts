@@ -64,7 +64,7 @@ function formatPage(scene: Scene, blockSize: Size): string {
 
 /**
  * Returns a self-contained document with one page per routed sheet, to print at `getPageSizeInPoints(project)`.
- * Yields to the event loop before each sheet. Rejects with an error named "AbortError" when `signal` aborts.
+ * Yields to the event loop before each sheet. Rejects with the AbortError of es-toolkit when `signal` aborts.
  */
 export async function buildPrintHtml(project: Project, options: PrintHtmlOptions): Promise<string> {
   const { fonts, onProgress, signal } = options;
