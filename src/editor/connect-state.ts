@@ -17,9 +17,7 @@ type ConnectionTargetTap =
   | { readonly kind: "lineTap"; readonly connectionId: string; readonly point: Point };
 
 export type ConnectEvent =
-  | ConnectionTargetTap
-  | { readonly kind: "canvasTap"; readonly point: Point }
-  | { readonly kind: "removeLastBend" };
+  ConnectionTargetTap | { readonly kind: "canvasTap"; readonly point: Point } | { readonly kind: "removeLastBend" };
 
 export interface ConnectionRequest extends PendingConnection {
   readonly target: ConnectionTargetTap;

@@ -1,3 +1,5 @@
+import type { Sheet } from "@/project/types";
+import type { Scene } from "@/scene/types";
 import type { LineType } from "@/symbols/types";
 import type { ConnectState } from "./connect-state";
 import type { Selection } from "./selection";
@@ -13,4 +15,13 @@ export interface Interaction {
   readonly isMultiSelect: boolean;
   readonly selection: Selection;
   readonly connectState: ConnectState;
+}
+
+/** Everything that the meaning of a touch depends on. */
+export interface TouchContext {
+  readonly sheet: Sheet;
+  readonly scene: Scene;
+  readonly interaction: Interaction;
+  /** Screen points per sheet unit. */
+  readonly zoom: number;
 }

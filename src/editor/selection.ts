@@ -1,6 +1,6 @@
 import { xor } from "es-toolkit";
 import { findConnection, findSymbol } from "@/project/lookup";
-import type { Sheet, SymbolInstance } from "@/project/types";
+import type { Connection, Sheet, SymbolInstance } from "@/project/types";
 
 export type Selection =
   | { readonly kind: "none" }
@@ -20,6 +20,10 @@ export function getSelectedSymbolIds(selection: Selection): readonly string[] {
 
 export function getSelectedSymbols(sheet: Sheet, selection: Selection): SymbolInstance[] {
   return getSelectedSymbolIds(selection).flatMap((symbolId) => findSymbol(sheet, symbolId) ?? []);
+}
+
+export function getSelectedConnection(sheet: Sheet, selection: Selection): Connection | undefined {
+  return selection.kind === "connection" ? findConnection(sheet, selection.connectionId) : undefined;
 }
 
 export function toggleSymbol(selection: Selection, symbolId: string): Selection {
