@@ -7,8 +7,8 @@ const MAX_RETRY_DELAY_MILLISECONDS = 30_000;
 interface AutosaveOptions {
   /** Throws when the write fails. */
   readonly saveProject: (project: Project) => void;
-  readonly onSaved: (project: Project) => void;
   /** `isRetry` is true when the backoff timer, not an edit or a flush, started the attempt. */
+  readonly onSaved: (project: Project, isRetry: boolean) => void;
   readonly onFailed: (project: Project, isRetry: boolean) => void;
 }
 
@@ -35,7 +35,7 @@ export function createAutosave({ saveProject, onSaved, onFailed }: AutosaveOptio
     const [error] = attempt(() => saveProject(project));
     if (error === null) {
       cancelSave(project.id);
-      onSaved(project);
+      onSaved(project, failureCount > 0);
       return;
     }
     const retryDelay = Math.min(SAVE_DELAY_MILLISECONDS * 2 ** failureCount, MAX_RETRY_DELAY_MILLISECONDS);

@@ -36,6 +36,12 @@ export function createProjectIndex({ repository, keyValueStore, writeThumbnail, 
     void attemptAsync(() => keyValueStore.setItem(PROJECT_INDEX_KEY, JSON.stringify(Array.from(summaries.values()))));
   }
 
+  function isCurrent(summary: ProjectSummary | undefined): boolean {
+    if (!summary?.fingerprint) return false;
+    const [, fingerprint] = attempt(() => repository.getFingerprint(summary.id));
+    return summary.fingerprint === fingerprint;
+  }
+
   function indexSavedProject(project: Project): void {
     // The fingerprint is recorded last, so that it also vouches for the thumbnail.
     const [, fingerprint] = attempt(() => {
@@ -69,9 +75,8 @@ export function createProjectIndex({ repository, keyValueStore, writeThumbnail, 
     for (const projectId of repository.listProjectIds()) {
       if (summaries.has(projectId)) continue;
       const storedSummary = storedSummaries.get(projectId);
-      const [, fingerprint] = attempt(() => repository.getFingerprint(projectId));
       if (storedSummary) summaries.set(projectId, storedSummary);
-      if (storedSummary?.fingerprint !== fingerprint) staleIds.push(projectId);
+      if (!isCurrent(storedSummary)) staleIds.push(projectId);
     }
     isStoredIndexRead = true;
 
@@ -88,13 +93,13 @@ export function createProjectIndex({ repository, keyValueStore, writeThumbnail, 
 
   return {
     loadIndex,
-    /** Updates the list only; the stored index and the thumbnail stay stale until `recordSavedProject`. */
-    recordEditedProject(project: Project): void {
+    recordUnsavedProject(project: Project): void {
       summaries.set(project.id, summarizeProject(project));
       publishSummaries();
     },
     /** `project` must equal the latest save in its files. */
     recordSavedProject(project: Project): void {
+      if (isCurrent(summaries.get(project.id))) return;
       indexSavedProject(project);
       commitSummaries();
     },

@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
-import type { FileStore, KeyValueStore } from "@/persistence/storage-types";
+import type { StorageBackends } from "@/persistence/project-storage";
+import type { FileStore } from "@/persistence/storage-types";
 
 export interface PickedFile {
   /** In bytes. */
@@ -9,10 +10,7 @@ export interface PickedFile {
   readonly readText: () => Promise<string>;
 }
 
-export interface StorageServices {
-  readonly keyValueStore: KeyValueStore;
-  readonly projectFiles: FileStore;
-  readonly thumbnailFiles: FileStore;
+export interface StorageServices extends StorageBackends {
   /** Opens the system file picker. Resolves to undefined when the user cancels. */
   readonly pickFile: () => Promise<PickedFile | undefined>;
 }
