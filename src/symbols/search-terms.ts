@@ -12,6 +12,8 @@ const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(\d)\W*pos[a-z]*\W*(\d)\W*(?:way|port)s?/g, "$2/$1"],
   // "4-3", "4 3", "4x3" and "43"
   [/(^|[^\d/])([2-6])\s*[/\\x×–-]?\s*([2-4])(?![\d/])/g, "$1$2/$3"],
+  [/\bgu?age/g, "gauge"],
+  [/\bdcv\b|directional control/g, "directional"],
   // British spellings
   [/(cent|met)red/g, "$1ered"],
   [/(cent|met)re/g, "$1er"],

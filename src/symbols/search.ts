@@ -19,17 +19,19 @@ interface SearchEntry {
   readonly id: number;
   readonly definition: SymbolDefinition;
   readonly name: Phrase;
+  /** `name` without its accessories: "gauge, pressure" for "gauge, pressure, with shutoff". */
+  readonly baseName: Phrase;
   readonly aliases: readonly Phrase[];
   readonly category: Phrase;
   /** Index of the symbol's tile in its category, which lists the commonest first. */
   readonly tileIndex: number;
 }
 
-const MATCH_RANKS = { wholeName: 0, nameTermsOrWholeAlias: 1, namePrefixes: 2, aliasPrefixes: 3, other: 4 };
+const MATCH_RANKS = { wholeName: 0, baseNameTermsOrWholeAlias: 1, baseNamePrefixes: 2, namePrefixes: 3, aliasPrefixes: 4, other: 5 };
 
-const PREFIX_OPTIONS: SearchOptions = { combineWith: "AND", prefix: true };
-/** Allows one typing error in a term of 4 to 7 letters, and two in a longer term. */
-const FUZZY_OPTIONS: SearchOptions = { ...PREFIX_OPTIONS, fuzzy: (term) => term.length >= 4 && 0.2, maxFuzzy: 2 };
+const MIN_CORRECTED_TERM_LENGTH = 4;
+/** Allows one typing error in a term of up to 7 letters, and two in a longer term. */
+const CORRECTION_OPTIONS: SearchOptions = { prefix: false, fuzzy: 0.2, maxFuzzy: 2 };
 
 /** Skips "valve", so that "sequence" counts as the whole of the name "valve, sequence". */
 function countLetters(terms: readonly string[]): number {
@@ -55,6 +57,7 @@ function buildEntries(): SearchEntry[] {
     id,
     definition,
     name: parsePhrase(definition.name),
+    baseName: parsePhrase(definition.name.replace(/, with .*/, "")),
     aliases: definition.aliases.map((alias) => parsePhrase(alias)),
     category: parsePhrase(CATEGORY_DETAILS[definition.category].title),
     tileIndex: tileIndexes.get(getVariantGroupKey(definition)) ?? 0,
@@ -64,7 +67,7 @@ function buildEntries(): SearchEntry[] {
 /** The index is built for the first query, which keeps it out of the app's start-up. */
 const getSearchIndex = once(() => {
   const entries = buildEntries();
-  const termIndex = new MiniSearch({ fields: ["text"], tokenize: (text) => text.split(" ") });
+  const termIndex = new MiniSearch({ fields: ["text"], tokenize: (text) => text.split(" "), searchOptions: { combineWith: "AND", prefix: true } });
   for (const entry of entries) {
     termIndex.add({ id: entry.id, text: uniq(getPhrases(entry).flatMap((phrase) => phrase.indexedTerms)).join(" ") });
   }
@@ -73,33 +76,39 @@ const getSearchIndex = once(() => {
 });
 
 // MiniSearch's own score favors rare terms and short texts, which ranks special parts above the common ones.
-function getMatchRank({ name, aliases }: SearchEntry, terms: readonly string[], letterCount: number): number {
+function getMatchRank({ name, baseName, aliases }: SearchEntry, terms: readonly string[], letterCount: number): number {
   const hasTerms = ({ indexedTerms }: Phrase) => terms.every((term) => indexedTerms.includes(term));
   const isWholeMatch = (phrase: Phrase) => phrase.letterCount === letterCount && hasTerms(phrase);
   const hasPrefixes = ({ indexedTerms }: Phrase) =>
     terms.every((term) => indexedTerms.some((indexedTerm) => indexedTerm.startsWith(term)));
 
   if (isWholeMatch(name)) return MATCH_RANKS.wholeName;
-  if (hasTerms(name) || aliases.some(isWholeMatch)) return MATCH_RANKS.nameTermsOrWholeAlias;
+  if (hasTerms(baseName) || aliases.some(isWholeMatch)) return MATCH_RANKS.baseNameTermsOrWholeAlias;
+  if (hasPrefixes(baseName)) return MATCH_RANKS.baseNamePrefixes;
   if (hasPrefixes(name)) return MATCH_RANKS.namePrefixes;
   return aliases.some(hasPrefixes) ? MATCH_RANKS.aliasPrefixes : MATCH_RANKS.other;
 }
 
-/** Returns the symbols that match every term of `query`, best first. Each spool appears once, with its best operator. */
-export function searchSymbols(query: string): SymbolDefinition[] {
-  const { entries, termIndex, vocabulary } = getSearchIndex();
-  const terms = mergeCompoundTerms(removeStopWords(splitTerms(query)), vocabulary);
-  if (terms.length === 0) return [];
-
-  const text = uniq(terms).join(" ");
-  const prefixResults = termIndex.search(text, PREFIX_OPTIONS);
-  const results = prefixResults.length > 0 ? prefixResults : termIndex.search(text, FUZZY_OPTIONS);
-  const resultIds = new Set(results.map((result): unknown => result.id));
-
+function findMatches(terms: readonly string[]): SymbolDefinition[] {
+  const { entries, termIndex } = getSearchIndex();
+  const resultIds = new Set(termIndex.search(uniq(terms).join(" ")).map((result): unknown => result.id));
   const letterCount = countLetters(terms);
-  const matches = entries
+  return entries
     .filter((entry) => resultIds.has(entry.id))
     .map((entry) => ({ entry, rank: getMatchRank(entry, terms, letterCount) }))
-    .sort((first, second) => first.rank - second.rank || first.entry.tileIndex - second.entry.tileIndex);
-  return collapseVariants(matches.map((match) => match.entry.definition));
+    .sort((first, second) => first.rank - second.rank || first.entry.tileIndex - second.entry.tileIndex)
+    .map((match) => match.entry.definition);
+}
+
+function correctSpelling(term: string): string {
+  const { termIndex } = getSearchIndex();
+  if (term.length < MIN_CORRECTED_TERM_LENGTH || termIndex.search(term).length > 0) return term;
+  return termIndex.search(term, CORRECTION_OPTIONS)[0]?.terms[0] ?? term;
+}
+
+/** Returns the symbols that match every term of `query`, best first. Each spool appears once, with its best operator. */
+export function searchSymbols(query: string): SymbolDefinition[] {
+  const terms = mergeCompoundTerms(removeStopWords(splitTerms(query)), getSearchIndex().vocabulary);
+  const matches = findMatches(terms);
+  return collapseVariants(matches.length > 0 ? matches : findMatches(terms.map(correctSpelling)));
 }
