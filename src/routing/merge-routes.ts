@@ -2,14 +2,7 @@ import type { Point } from "@/geometry/point";
 import { getSegments } from "@/geometry/polyline";
 import { GRID_STEP } from "@/geometry/units";
 import { LINE_TYPES, type LineType } from "@/symbols/types";
-import {
-  type Direction,
-  getBranchDirections,
-  getDirection,
-  HORIZONTAL_BRANCHES,
-  OPPOSITE_DIRECTIONS,
-  VERTICAL_BRANCHES,
-} from "./directions";
+import { type Direction, getBranchDirections, getDirection, isStraightMask, OPPOSITE_DIRECTIONS } from "./directions";
 
 export interface LinePolyline {
   readonly lineType: LineType;
@@ -83,7 +76,7 @@ function extractPolyline(branches: BranchMap, startKey: number, startDirection: 
 function getVertexKeys(branches: BranchMap): number[] {
   const keys: number[] = [];
   branches.forEach((mask, key) => {
-    if (mask !== HORIZONTAL_BRANCHES && mask !== VERTICAL_BRANCHES) keys.push(key);
+    if (!isStraightMask(mask)) keys.push(key);
   });
   return keys;
 }

@@ -1,8 +1,10 @@
 import { type Box, expandBox, getBoxFromCorners, getUnionBox, hasOverlap } from "@/geometry/box";
 import { type Side, SIDE_DIRECTIONS } from "@/geometry/placement";
 import type { Point } from "@/geometry/point";
-import { getPolylineLength, getSegments, simplifyOrthogonalPolyline } from "@/geometry/polyline";
+import { getPolylineLength, simplifyOrthogonalPolyline } from "@/geometry/polyline";
 import { GRID_STEP, snapToGrid } from "@/geometry/units";
+import { getMiddleCoordinate } from "./center-jogs";
+import { entersAnyBox } from "./contact";
 
 /** A port has a `side` and the `bounds` of its symbol. A bend or a point on a line has neither. */
 export interface PatternEnd {
@@ -14,13 +16,9 @@ export interface PatternEnd {
 const CLEARANCE = 2 * GRID_STEP;
 const VERTEX_COST = 5 * GRID_STEP;
 
-function getExitPoint({ point, side }: PatternEnd): Point {
+export function getExitPoint({ point, side }: PatternEnd): Point {
   if (!side) return point;
   return { x: point.x + SIDE_DIRECTIONS[side].x * CLEARANCE, y: point.y + SIDE_DIRECTIONS[side].y * CLEARANCE };
-}
-
-function getMiddleCoordinate(first: number, second: number): number {
-  return Math.floor((first + second) / 2 / GRID_STEP) * GRID_STEP;
 }
 
 /** Returns straight, L, Z and U shapes within `area`, cheapest first. */
@@ -41,13 +39,6 @@ function listPatterns(from: PatternEnd, to: PatternEnd, area: Box): Point[][] {
     .map(({ points }) => points);
 }
 
-function avoidsBoxes(points: readonly Point[], boxes: readonly Box[]): boolean {
-  return getSegments(points).every(({ start, end }) => {
-    const segmentBox = getBoxFromCorners(start, end);
-    return !boxes.some((box) => hasOverlap(box, segmentBox));
-  });
-}
-
 /**
  * Returns the cheapest simple shape between two ends, without a search and regardless of other lines.
  * It avoids `obstacles` if any shape does, and otherwise only the symbols at its ends.
@@ -59,8 +50,8 @@ export function findPatternRoute(from: PatternEnd, to: PatternEnd, obstacles: re
   const nearbyBounds = [...endBounds, ...obstacles.filter((obstacle) => hasOverlap(obstacle, area))];
   const patterns = listPatterns(from, to, area);
   return (
-    patterns.find((points) => avoidsBoxes(points, nearbyBounds)) ??
-    patterns.find((points) => avoidsBoxes(points, endBounds)) ??
+    patterns.find((points) => !entersAnyBox(points, nearbyBounds)) ??
+    patterns.find((points) => !entersAnyBox(points, endBounds)) ??
     simplifyOrthogonalPolyline([from.point, { x: from.point.x, y: to.point.y }, to.point])
   );
 }

@@ -1,24 +1,80 @@
-import { isSamePoint } from "@/geometry/point";
-import type { Sheet } from "@/project/types";
-import { type ConnectionEnd, getConnectionEnds, indexSymbols } from "./connection-ends";
-import { findPatternRoute } from "./patterns";
+import { isEqual, omit } from "es-toolkit";
+import type { Point } from "@/geometry/point";
+import { getSymbolGeometry } from "@/project/symbol-geometry";
+import type { Connection, Sheet } from "@/project/types";
+import { invalidateTasks, shouldRetryBlockedTask } from "./invalidation";
+import { routeWithRipUp } from "./rip-up";
+import type { RoutingJob } from "./route-stages";
+import { createRouteTasks, type RouteTask } from "./route-task";
+import { endsOnPorts } from "./route-validation";
+import { getSheetChanges } from "./sheet-changes";
 
-function getPatternEnd({ port, symbol }: ConnectionEnd) {
-  return { point: { x: port.x, y: port.y }, side: port.side, bounds: symbol.bounds };
+/** Asks that the new route of a connection joins the lines of its `to` port at `point`. */
+export interface TeeRequest {
+  readonly connectionId: string;
+  readonly point: Point;
 }
 
-/** Keeps the routes that end on their ports and routes the rest. Returns `sheet` itself when nothing changes. */
-export function repairRoutes(sheet: Sheet, previousSheet?: Sheet): Sheet {
-  if (sheet === previousSheet) return sheet;
-  const symbolsById = indexSymbols(sheet);
-  const connections = sheet.connections.map((connection) => {
-    const { from, to } = getConnectionEnds(symbolsById, connection);
-    const start = connection.route?.[0];
-    const end = connection.route?.at(-1);
-    if (start && end && isSamePoint(start, from.port) && isSamePoint(end, to.port)) return connection;
-    return { ...connection, route: findPatternRoute(getPatternEnd(from), getPatternEnd(to), []) };
-  });
-  return connections.every((connection, index) => connection === sheet.connections[index])
-    ? sheet
-    : { ...sheet, connections };
+// Budgets count search expansions instead of time, so every device computes the same routes.
+const BASE_SEARCH_BUDGET = 50_000;
+const SEARCH_BUDGET_PER_ROUTE = 1000;
+const MAX_SEARCH_BUDGET = 600_000;
+const EDIT_OPTIMIZATION_BUDGET = 300;
+const LOAD_OPTIMIZATION_BUDGET = 60_000;
+/** Above this number of new routes, the optimization budget would reach too few nets to be worth its time. */
+const MAX_OPTIMIZED_ROUTE_COUNT = 100;
+
+/** Returns whether the connection was already blocked with its ports where they are now. */
+function isKnownBlocked(task: RouteTask): boolean {
+  const { isRouteBlocked = false, route } = task.connection;
+  return isRouteBlocked && route?.length === 2 && endsOnPorts(route, task);
+}
+
+function createJob(sheet: Sheet, tasks: readonly RouteTask[], isEdit: boolean): RoutingJob {
+  const newRouteCount = tasks.filter((task) => !task.storedRoute && !task.connection.isRouteBlocked).length;
+  const optimizationBudget = isEdit ? EDIT_OPTIMIZATION_BUDGET : LOAD_OPTIMIZATION_BUDGET;
+  return {
+    symbols: sheet.symbols.map(getSymbolGeometry),
+    searchBudget: {
+      expansionCount: Math.min(BASE_SEARCH_BUDGET + newRouteCount * SEARCH_BUDGET_PER_ROUTE, MAX_SEARCH_BUDGET),
+    },
+    optimizationBudget: { expansionCount: newRouteCount > MAX_OPTIMIZED_ROUTE_COUNT ? 0 : optimizationBudget },
+  };
+}
+
+/** Returns the task's connection with `route`, or flagged as blocked when `route` is undefined. */
+function applyRoute(task: RouteTask, route: readonly Point[] | undefined): Connection {
+  const { connection, from, to } = task;
+  if (!route) {
+    if (isKnownBlocked(task)) return connection;
+    return { ...connection, route: [from, to].map(({ x, y }) => ({ x, y })), isRouteBlocked: true };
+  }
+  if (!connection.isRouteBlocked && (route === connection.route || isEqual(route, connection.route))) return connection;
+  return { ...omit(connection, ["isRouteBlocked"]), route };
+}
+
+/**
+ * Keeps the valid routes of `sheet` and routes the other connections. Returns `sheet` itself when nothing changes.
+ * After an edit, `previousSheet` decides which of two conflicting lines gives way and which blocked lines are retried.
+ * Without it, as on load, a blocked line stays blocked, so that a reopened sheet shows the same drawing.
+ */
+export function repairRoutes(sheet: Sheet, previousSheet?: Sheet, tee?: TeeRequest): Sheet {
+  if (sheet.connections.length === 0) return sheet;
+  const changes = previousSheet && getSheetChanges(sheet, previousSheet);
+  if (changes && changes.placedSymbols.size + changes.changedConnections.size + changes.vacatedAreas.length === 0)
+    return sheet;
+
+  const activeTasks = createRouteTasks(sheet)
+    .filter((task) => !isKnownBlocked(task) || (changes && shouldRetryBlockedTask(task, changes)))
+    .map((task) => (task.connection.id === tee?.connectionId ? { ...task, teePoint: tee.point } : task));
+  const tasks = changes ? invalidateTasks(sheet, activeTasks, changes) : activeTasks;
+  const routes = routeWithRipUp(createJob(sheet, tasks, changes !== undefined), tasks);
+
+  const replacements = new Map<Connection, Connection>();
+  for (const task of tasks) {
+    const connection = applyRoute(task, routes.get(task.connection));
+    if (connection !== task.connection) replacements.set(task.connection, connection);
+  }
+  if (replacements.size === 0) return sheet;
+  return { ...sheet, connections: sheet.connections.map((connection) => replacements.get(connection) ?? connection) };
 }

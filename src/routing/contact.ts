@@ -1,0 +1,25 @@
+import { type Box, expandBox, getBoxFromCorners, hasOverlap } from "@/geometry/box";
+import type { Point } from "@/geometry/point";
+import { getSegments } from "@/geometry/polyline";
+
+/** Any positive margin below a grid step makes grid segments that touch overlap. */
+const CONTACT_MARGIN = 1;
+
+export function getSegmentBoxes(route: readonly Point[]): Box[] {
+  return getSegments(route).map(({ start, end }) => getBoxFromCorners(start, end));
+}
+
+/** A route that only touches the edge of a box does not enter it. */
+export function entersAnyBox(route: readonly Point[], boxes: readonly Box[]): boolean {
+  return boxes.length > 0 && getSegmentBoxes(route).some((segment) => boxes.some((box) => hasOverlap(box, segment)));
+}
+
+/** Returns boxes that another route enters exactly when it touches `route`. */
+export function getContactBoxes(route: readonly Point[]): Box[] {
+  return getSegmentBoxes(route).map((segment) => expandBox(segment, CONTACT_MARGIN));
+}
+
+export function hasSelfContact(route: readonly Point[]): boolean {
+  // A segment shares a corner with the next segment and is parallel to the one after that.
+  return route.length > 4 && getContactBoxes(route).some((box, index) => entersAnyBox(route.slice(index + 3), [box]));
+}

@@ -1,0 +1,83 @@
+import type { Point } from "@/geometry/point";
+import { getBranchDirections } from "./directions";
+import {
+  type CellSegment,
+  FREE,
+  getCell,
+  getCellSegments,
+  getNetBranches,
+  getTrack,
+  OBSTACLE,
+  type RoutingGrid,
+} from "./grid";
+
+// Costs are relative to STEP_COST, the cost of one grid step. Penalties are stored in bytes, so none exceeds 255.
+export const STEP_COST = 10;
+export const BEND_COST = 50;
+const CROSSING_COST = 80;
+/** For each step one grid step away from a symbol or a parallel line. */
+const ADJACENCY_COST = 7;
+/** For each step less than one grid step away from a symbol. */
+export const NARROW_CLEARANCE_COST = 40;
+/** For each step through a port label. */
+export const LABEL_COST = 250;
+/** For a corner, junction or crossing one grid step outside a port. */
+export const EXIT_CROSSING_COST = 30;
+/** For the tracks one, two and three grid steps outside a port of another net. */
+export const EXIT_RESERVATION_COSTS = [200, 60, 20];
+/** Exceeds the two bends of the jog that turns a four-way junction into two three-way junctions. */
+const FOUR_WAY_JUNCTION_COST = 180;
+/** For a junction one grid step away from a port, corner, crossing or other junction. */
+const CROWDED_JUNCTION_COST = 35;
+/** For a line with bends that meets its own net before its end, which closes a loop. */
+export const LOOP_COST = 400;
+/** For each grid step between a tee and the tapped point. A tee moves one step to avoid a jog. */
+export const TEE_OFFSET_COST = 70;
+
+/** Returns the cost of a line on `track`, beyond STEP_COST. */
+export function getTrackCost({ owners, penalties, columnCount }: RoutingGrid, netId: number, track: number): number {
+  const sideStep = track & 1 ? 2 : 2 * columnCount;
+  const crossingOwner = owners[track ^ 1];
+  let cost = penalties[track] ?? 0;
+  if (owners[track - sideStep] !== FREE || owners[track + sideStep] !== FREE) cost += ADJACENCY_COST;
+  if (crossingOwner !== FREE && crossingOwner !== netId && crossingOwner !== OBSTACLE) cost += CROSSING_COST;
+  return cost;
+}
+
+/** Returns the cost of adding a branch to the net at `cell`. It is 0 at a port that has no line. */
+export function getJunctionCost(grid: RoutingGrid, netId: number, cell: number): number {
+  const directions = getBranchDirections(getNetBranches(grid, netId, cell));
+  let cost = directions.length >= 3 ? FOUR_WAY_JUNCTION_COST : 0;
+  for (const direction of directions) {
+    const perpendicularTrack = getTrack(cell + grid.cellSteps[direction], direction) ^ 1;
+    if (grid.owners[perpendicularTrack] !== FREE) cost += CROWDED_JUNCTION_COST;
+  }
+  return cost;
+}
+
+/** The result is Infinity when the segment is obstructed, or touches its net outside `contactCells`. */
+function getSegmentCost(
+  grid: RoutingGrid,
+  netId: number,
+  segment: CellSegment,
+  contactCells: readonly number[],
+): number {
+  const { owners } = grid;
+  const trackStep = 2 * grid.cellSteps[segment.direction];
+  const stopTrack = getTrack(segment.endCell, segment.direction) + trackStep;
+  let cost = -STEP_COST;
+  for (let track = getTrack(segment.startCell, segment.direction); track !== stopTrack; track += trackStep) {
+    if ((owners[track] !== FREE || owners[track ^ 1] === netId) && !contactCells.includes(track >> 1)) return Infinity;
+    cost += STEP_COST + getTrackCost(grid, netId, track);
+  }
+  return cost;
+}
+
+/** Returns the cost of adding `path` to the grid, or Infinity when it is obstructed or touches its net between its ends. */
+export function getPathCost(grid: RoutingGrid, netId: number, path: readonly Point[]): number {
+  const endCells = [...path.slice(0, 1), ...path.slice(-1)].map((point) => getCell(grid, point));
+  let cost = -BEND_COST;
+  for (const cell of endCells) cost += getJunctionCost(grid, netId, cell);
+  for (const segment of getCellSegments(grid, path)) cost += BEND_COST + getSegmentCost(grid, netId, segment, endCells);
+  return cost;
+}

@@ -1,0 +1,87 @@
+import { groupBy, partition } from "es-toolkit";
+import { type Box, expandBox, hasOverlap } from "@/geometry/box";
+import { getPolylineBounds } from "@/geometry/polyline";
+import { getSymbolGeometry } from "@/project/symbol-geometry";
+import type { Sheet, SymbolInstance } from "@/project/types";
+import { entersAnyBox, getContactBoxes } from "./contact";
+import type { Net } from "./nets";
+import { getProtrudingLabels } from "./obstacles";
+import { getWaypoints, type RouteTask } from "./route-task";
+import type { SheetChanges } from "./sheet-changes";
+
+/** An edit within this distance of the box around a blocked connection may have made room for it. */
+const RETRY_DISTANCE = 400;
+
+/** Returns whether the edit carried the route along with both of its symbols. */
+function isTranslated({ connection }: RouteTask, { placedSymbols }: SheetChanges): boolean {
+  return placedSymbols.has(connection.fromSymbolId) && placedSymbols.has(connection.toSymbolId);
+}
+
+function getLabelBoxes(symbols: Iterable<SymbolInstance>): Box[] {
+  return [...symbols].flatMap((symbol) => getProtrudingLabels(getSymbolGeometry(symbol)));
+}
+
+/** Returns the tasks whose route the edit brought under a port label. */
+function findLabelCollisions(sheet: Sheet, tasks: readonly RouteTask[], changes: SheetChanges): RouteTask[] {
+  const placedLabels = getLabelBoxes(changes.placedSymbols.values());
+  let allLabels: Box[] | undefined;
+  return tasks.filter(
+    (task) =>
+      task.storedRoute &&
+      entersAnyBox(
+        task.storedRoute,
+        isTranslated(task, changes) ? (allLabels ??= getLabelBoxes(sheet.symbols)) : placedLabels,
+      ),
+  );
+}
+
+/**
+ * Returns the tasks of one net whose routes meet by accident: two nets that crossed were joined, or a translated route
+ * landed on a stationary one. Keeping both routes would draw a four-way junction or a loop.
+ */
+function findAccidentalContacts(netTasks: readonly RouteTask[], changes: SheetChanges): RouteTask[] {
+  const keptRoutes: { previousNet: Net; isMoved: boolean; boxes: Box[] }[] = [];
+  const collidingTasks: RouteTask[] = [];
+  for (const task of netTasks) {
+    const { connection, storedRoute } = task;
+    const previousNet = changes.previousNets.get(connection.id);
+    const isMoved = isTranslated(task, changes);
+    const isNewRoute = changes.changedConnections.has(connection) && !isMoved;
+    if (!storedRoute || !previousNet || isNewRoute) continue;
+    const hasContact = keptRoutes.some(
+      (other) =>
+        (other.previousNet !== previousNet || other.isMoved !== isMoved) && entersAnyBox(storedRoute, other.boxes),
+    );
+    if (hasContact) collidingTasks.push(task);
+    else keptRoutes.push({ previousNet, isMoved, boxes: getContactBoxes(storedRoute) });
+  }
+  return collidingTasks;
+}
+
+export function shouldRetryBlockedTask(task: RouteTask, { changedConnections, vacatedAreas }: SheetChanges): boolean {
+  if (changedConnections.has(task.connection)) return true;
+  const area = expandBox(getPolylineBounds(getWaypoints(task)), RETRY_DISTANCE);
+  return vacatedAreas.some((vacatedArea) => hasOverlap(vacatedArea, area));
+}
+
+/**
+ * Drops the stored routes that an edit spoiled in a way that the grid does not detect.
+ * Unchanged connections come first in the result, so a moved or pasted line gives way to a stationary one.
+ */
+export function invalidateTasks(sheet: Sheet, tasks: readonly RouteTask[], changes: SheetChanges): RouteTask[] {
+  const [changedTasks, unchangedTasks] = partition(tasks, ({ connection }) =>
+    changes.changedConnections.has(connection),
+  );
+  const changedNetIds = new Set(changedTasks.map(({ netId }) => netId));
+  const tasksByChangedNet = groupBy(
+    [...unchangedTasks.filter(({ netId }) => changedNetIds.has(netId)), ...changedTasks],
+    ({ netId }) => netId,
+  );
+  const invalidTasks = new Set([
+    ...findLabelCollisions(sheet, tasks, changes),
+    ...Object.values(tasksByChangedNet).flatMap((netTasks) => findAccidentalContacts(netTasks, changes)),
+  ]);
+  return [...unchangedTasks, ...changedTasks].map((task) =>
+    invalidTasks.has(task) ? { ...task, storedRoute: undefined } : task,
+  );
+}

@@ -1,0 +1,94 @@
+import type { Point } from "@/geometry/point";
+import { LINE_TYPES } from "@/symbols/types";
+import { centerJogs } from "./center-jogs";
+import type { PortPair } from "./connection-ports";
+import { getCell, occupyPath, type RoutingGrid } from "./grid";
+import { NetComponents } from "./net-components";
+import { getTreePath, type NetTree, traceNetTree } from "./net-tree";
+import type { RouteMap, RouteTask } from "./route-task";
+import { findPath, type SearchContext } from "./search";
+import { createJoinTarget, getComponentStarts } from "./search-ends";
+
+/** The connections of one net that need a route and have no bends. */
+export interface PendingNet {
+  readonly netId: number;
+  readonly tasks: readonly RouteTask[];
+}
+
+/** A link is a path between two components of a net that touches the net only at its ends, so it closes no loop. */
+export interface LinkedNet extends PendingNet {
+  /** In the order in which they were added to the grid. */
+  readonly links: readonly (readonly Point[])[];
+  readonly routes: RouteMap;
+}
+
+/** Returns the route of each task whose ports the lines on the grid join. */
+function extractRoutes(grid: RoutingGrid, { netId, tasks }: PendingNet): RouteMap {
+  const routes: RouteMap = new Map();
+  let tree: NetTree | undefined;
+  for (const { connection, from, to } of tasks) {
+    const fromCell = getCell(grid, from);
+    const toCell = getCell(grid, to);
+    if (!tree?.parents.has(fromCell) && !tree?.parents.has(toCell)) tree = traceNetTree(grid, netId, from);
+    if (tree.parents.has(fromCell) && tree.parents.has(toCell))
+      routes.set(connection, getTreePath(grid, tree, fromCell, toCell));
+  }
+  return routes;
+}
+
+/** Adds links until the two ports are joined or a search fails, and returns them. */
+function linkPorts(
+  context: SearchContext,
+  netId: number,
+  components: NetComponents,
+  { from, to, teePoint }: PortPair & Pick<RouteTask, "teePoint">,
+) {
+  const { grid } = context;
+  const links: (readonly Point[])[] = [];
+  for (;;) {
+    const fromComponent = components.getByPoint(from);
+    const toComponent = components.getByPoint(to);
+    if (fromComponent === toComponent) return links;
+
+    // A search from the smaller component has fewer starts, and ends sooner when that component is enclosed.
+    const isReversed = !teePoint && toComponent.cells.length < fromComponent.cells.length;
+    const source = isReversed ? toComponent : fromComponent;
+    const target = createJoinTarget(grid, {
+      netId,
+      sourceGoals: source.goals,
+      targetGoals: (isReversed ? fromComponent : toComponent).goals,
+      // A link cannot cross a third component of its net, so it may end there. The next link continues from it.
+      isTargetCell: (cell) => components.findByCell(cell) !== source,
+      teePoint,
+    });
+    const starts = getComponentStarts(grid, netId, source);
+    const path = findPath(context, { netId, starts, target, canOverlapNet: false });
+    if (!path) return links;
+
+    const link = centerJogs(grid, netId, path);
+    components.addLink(source, link);
+    occupyPath(grid, netId, link);
+    links.push(link);
+  }
+}
+
+/**
+ * Adds to the grid the links that join the ports of each task. The first link joins the ports of `trunk`, if given.
+ * Heavier line types come first, so that a pilot line tees off a working line and not the reverse.
+ */
+export function linkNet(context: SearchContext, { netId, tasks }: PendingNet, trunk?: PortPair): LinkedNet {
+  const { grid } = context;
+  const components = new NetComponents(grid, netId);
+  const links = trunk ? linkPorts(context, netId, components, trunk) : [];
+  const hasLine = (port: Point) => grid.branches[getCell(grid, port)] !== 0;
+  for (const lineType of LINE_TYPES) {
+    const queue = tasks.filter(({ connection }) => connection.lineType === lineType);
+    while (queue.length > 0) {
+      // Extending one component gives tees. Separate components would run side by side until a link joins them.
+      const index = queue.findIndex(({ from, to }) => hasLine(from) || hasLine(to));
+      const [task] = queue.splice(Math.max(index, 0), 1);
+      if (task) links.push(...linkPorts(context, netId, components, task));
+    }
+  }
+  return { netId, tasks, links, routes: extractRoutes(grid, { netId, tasks }) };
+}

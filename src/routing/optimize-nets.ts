@@ -1,0 +1,84 @@
+import { sumBy, uniq } from "es-toolkit";
+import { getDistance } from "@/geometry/point";
+import type { PortPair } from "./connection-ports";
+import { entersAnyBox, getContactBoxes } from "./contact";
+import { getPathCost } from "./costs";
+import { occupyPath, releasePath, type RoutingGrid } from "./grid";
+import { type LinkedNet, linkNet } from "./link-net";
+import type { SearchContext } from "./search";
+
+const BLOCKED_CONNECTION_COST = 100_000;
+/** For each turn on the way from port to port, at a junction too. It keeps main lines straight. */
+const ROUTE_VERTEX_COST = 20;
+const MAX_TRUNK_COUNT = 15;
+const ROUND_COUNT = 2;
+
+/** Removes the links of `nets` from the grid and returns what they cost there. */
+function releaseNets(grid: RoutingGrid, nets: readonly LinkedNet[]): number {
+  let cost = 0;
+  for (const { netId, tasks, links, routes } of nets) {
+    cost += (tasks.length - routes.size) * BLOCKED_CONNECTION_COST;
+    cost += sumBy([...routes.values()], (route) => route.length) * ROUTE_VERTEX_COST;
+    for (const link of links.toReversed()) {
+      releasePath(grid, link);
+      cost += getPathCost(grid, netId, link);
+    }
+  }
+  return cost;
+}
+
+/** Links `nets` again in their order, and keeps the cheaper of the old and new results on the grid. */
+function relinkNets(context: SearchContext, nets: readonly LinkedNet[], trunk?: PortPair): readonly LinkedNet[] {
+  const { grid } = context;
+  const currentCost = releaseNets(grid, nets);
+  const candidates = nets.map((net) => linkNet(context, net, trunk));
+  const bestNets = releaseNets(grid, candidates) < currentCost ? candidates : nets;
+  for (const { netId, links } of bestNets) {
+    for (const link of links) occupyPath(grid, netId, link);
+  }
+  return bestNets;
+}
+
+/** Returns the pairs of ports whose line could be the one that the others tee into, longest first. */
+function listTrunks({ tasks }: LinkedNet): PortPair[] {
+  const workingTasks = tasks.filter(({ connection }) => connection.lineType === "working");
+  const ports = uniq((workingTasks.length > 0 ? workingTasks : tasks).flatMap(({ from, to }) => [from, to]));
+  return ports
+    .flatMap((from, index) => ports.slice(index + 1).map((to) => ({ from, to })))
+    .sort((first, second) => getDistance(second.from, second.to) - getDistance(first.from, first.to))
+    .slice(0, MAX_TRUNK_COUNT);
+}
+
+function hasCrossing(first: LinkedNet, second: LinkedNet): boolean {
+  const boxes = first.links.flatMap(getContactBoxes);
+  return second.links.some((link) => entersAnyBox(link, boxes));
+}
+
+/**
+ * A net that is linked early cannot know what the later nets need. Until the budget is spent, this tries each net with
+ * other trunks, and each pair of crossing nets in both orders.
+ */
+export function optimizeNets(context: SearchContext, linkedNets: readonly LinkedNet[]): LinkedNet[] {
+  const netsById = new Map(linkedNets.map((net) => [net.netId, net]));
+  const getCurrentNet = (net: LinkedNet) => netsById.get(net.netId) ?? net;
+
+  function* listAttempts(): Generator<{ nets: LinkedNet[]; trunk?: PortPair }> {
+    for (const net of linkedNets) {
+      for (const otherNet of linkedNets) {
+        if (otherNet !== net && hasCrossing(getCurrentNet(net), getCurrentNet(otherNet)))
+          yield { nets: [otherNet, net] };
+      }
+    }
+    for (const net of linkedNets.filter(({ tasks }) => tasks.length > 1)) {
+      for (const trunk of listTrunks(net)) yield { nets: [net], trunk };
+    }
+  }
+
+  for (let round = 0; round < ROUND_COUNT && context.budget.expansionCount > 0; round++) {
+    for (const { nets, trunk } of listAttempts()) {
+      for (const net of relinkNets(context, nets.map(getCurrentNet), trunk)) netsById.set(net.netId, net);
+      if (context.budget.expansionCount <= 0) break;
+    }
+  }
+  return [...netsById.values()];
+}

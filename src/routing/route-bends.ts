@@ -1,0 +1,137 @@
+import type { Point } from "@/geometry/point";
+import { simplifyOrthogonalPolyline } from "@/geometry/polyline";
+import type { PortGeometry } from "@/project/symbol-geometry";
+import { centerJogs } from "./center-jogs";
+import { LOOP_COST } from "./costs";
+import { type Direction, EXIT_DIRECTIONS, LEFT_TURNS, RIGHT_TURNS } from "./directions";
+import {
+  getCell,
+  getCellSegments,
+  getTrack,
+  isTrackAvailable,
+  occupyPath,
+  releasePath,
+  type RoutingGrid,
+} from "./grid";
+import { createGoal, estimateCost, type Goal } from "./heuristic";
+import { createPortTree, getTreePath, type NetTree, traceNetTree } from "./net-tree";
+import type { RouteTask } from "./route-task";
+import { isWellFormedRoute } from "./route-validation";
+import { findPath, type SearchContext, type SearchStart, type SearchTarget } from "./search";
+import { createJoinTarget, getComponentStarts, selectNearestGoals } from "./search-ends";
+
+/** Returns the ways to leave a bend that was entered in `direction`. A turn is free, since the user expects one there. */
+function getBendStarts(grid: RoutingGrid, netId: number, cell: number, direction: Direction): SearchStart[] {
+  return [direction, LEFT_TURNS[direction], RIGHT_TURNS[direction]]
+    .filter((exit) =>
+      [cell, cell + grid.cellSteps[exit]].every((exitCell) => isTrackAvailable(grid, netId, getTrack(exitCell, exit))),
+    )
+    .map((exit) => ({ cell, direction: exit, cost: 0 }));
+}
+
+/** The end cost prefers a direction from which the next leg can continue to `nextGoal` with few corners. */
+function createBendTarget(
+  grid: RoutingGrid,
+  netId: number,
+  bendCell: number,
+  sourceGoals: readonly Goal[],
+  nextGoals: readonly Goal[],
+): SearchTarget {
+  function estimateCornerCost({ direction }: SearchStart): number {
+    const { firstColumn, firstRow } = createGoal(grid, bendCell + grid.cellSteps[direction]);
+    return Math.min(...nextGoals.map((goal) => estimateCost(goal, firstColumn, firstRow, direction, 0)));
+  }
+  return {
+    ...selectNearestGoals(sourceGoals, [createGoal(grid, bendCell)]),
+    bendCell,
+    getEndCost: (cell, direction) => {
+      const starts = cell === bendCell ? getBendStarts(grid, netId, cell, direction) : [];
+      if (starts.length === 0) return undefined;
+      const track = getTrack(cell, direction);
+      const closesLoop = grid.owners[track] !== netId && grid.owners[track ^ 1] === netId;
+      return Math.min(...starts.map(estimateCornerCost)) + (closesLoop ? LOOP_COST : 0);
+    },
+  };
+}
+
+/** Omits each bend that coincides with the previous bend or with a port. */
+function getBendCells(grid: RoutingGrid, { from, to, connection }: RouteTask): number[] {
+  const portCells = [getCell(grid, from), getCell(grid, to)];
+  return connection.bends
+    .map((bend) => getCell(grid, bend))
+    .filter((cell, index, cells) => cell !== cells[index - 1] && !portCells.includes(cell));
+}
+
+/** Returns the lines that the leg between `port` and `bendCell` can tee into. A leg to a bend on them follows them instead. */
+function getEndTree(grid: RoutingGrid, netId: number, port: PortGeometry, bendCell: number | undefined): NetTree {
+  const tree = traceNetTree(grid, netId, port);
+  return bendCell === undefined || tree.parents.has(bendCell) ? createPortTree(grid, port) : tree;
+}
+
+/** Returns an empty route when `path` does not lead from `fromTree` to `toTree`. */
+function extendToPorts(grid: RoutingGrid, path: readonly Point[], fromTree: NetTree, toTree: NetTree): Point[] {
+  const start = path[0];
+  const end = path.at(-1);
+  if (!start || !end || !toTree.parents.has(getCell(grid, end))) return [];
+  return simplifyOrthogonalPolyline([
+    ...getTreePath(grid, fromTree, fromTree.rootCell, getCell(grid, start)),
+    ...path,
+    ...getTreePath(grid, toTree, getCell(grid, end), toTree.rootCell),
+  ]);
+}
+
+/**
+ * Routes a connection one leg at a time, from bend to bend, and adds the route to the grid.
+ * `netRoutes` are the routes of the same net that are on the grid; a failure restores them.
+ */
+export function routeThroughBends(
+  context: SearchContext,
+  task: RouteTask,
+  netRoutes: readonly (readonly Point[])[],
+): Point[] | undefined {
+  const { grid } = context;
+  const { netId, from, to, teePoint } = task;
+  const bendCells = getBendCells(grid, task);
+  const fromTree = getEndTree(grid, netId, from, bendCells[0]);
+  const toTree = getEndTree(grid, netId, to, bendCells.at(-1));
+  const path: Point[] = [];
+
+  function createLegTarget(sourceGoals: readonly Goal[], legIndex: number): SearchTarget {
+    const bendCell = bendCells[legIndex];
+    if (bendCell === undefined) {
+      const isTargetCell = (cell: number) => toTree.parents.has(cell);
+      return createJoinTarget(grid, { netId, sourceGoals, targetGoals: toTree.goals, isTargetCell, teePoint });
+    }
+    const nextBendCell = bendCells[legIndex + 1];
+    const nextGoals =
+      nextBendCell === undefined
+        ? createLegTarget([createGoal(grid, bendCell)], legIndex + 1).goals
+        : [createGoal(grid, nextBendCell)];
+    return createBendTarget(grid, netId, bendCell, sourceGoals, nextGoals);
+  }
+
+  const portStart = { cell: fromTree.rootCell, direction: EXIT_DIRECTIONS[from.side], cost: 0 };
+  let starts = fromTree.cells.length > 1 ? getComponentStarts(grid, netId, fromTree) : [portStart];
+  let sourceGoals = fromTree.goals;
+  for (let legIndex = 0; legIndex <= bendCells.length; legIndex++) {
+    const leg = findPath(context, {
+      netId,
+      starts,
+      target: createLegTarget(sourceGoals, legIndex),
+      canOverlapNet: true,
+    });
+    const lastSegment = leg && getCellSegments(grid, leg).at(-1);
+    if (!lastSegment) break;
+    const centeredLeg = centerJogs(grid, netId, leg);
+    occupyPath(grid, netId, centeredLeg);
+    path.push(...centeredLeg);
+    starts = getBendStarts(grid, netId, lastSegment.endCell, lastSegment.direction);
+    sourceGoals = [createGoal(grid, lastSegment.endCell)];
+  }
+
+  const route = extendToPorts(grid, path, fromTree, toTree);
+  if (isWellFormedRoute(route, task, task.connection.bends)) return route;
+  releasePath(grid, path);
+  for (const netRoute of netRoutes) occupyPath(grid, netId, netRoute);
+  return undefined;
+}

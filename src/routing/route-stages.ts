@@ -1,0 +1,100 @@
+import { groupBy, partition, sortBy, sumBy } from "es-toolkit";
+import { expandBox, getUnionBox } from "@/geometry/box";
+import { getDistance, isSamePoint } from "@/geometry/point";
+import { getPolylineBounds } from "@/geometry/polyline";
+import type { PortGeometry, SymbolGeometry } from "@/project/symbol-geometry";
+import { createEmptyGrid, getCell, OBSTACLE, type RoutingGrid } from "./grid";
+import { linkNet, type PendingNet } from "./link-net";
+import { addSymbolObstacles, addSymbolPenalties, isPortCovered, releaseExits } from "./obstacles";
+import { optimizeNets } from "./optimize-nets";
+import { routeThroughBends } from "./route-bends";
+import type { RouteMap, RouteTask } from "./route-task";
+import { tryOccupyRoute } from "./route-validation";
+import type { SearchBudget } from "./search";
+
+export interface RoutingJob {
+  readonly symbols: readonly SymbolGeometry[];
+  /** For finding routes. */
+  readonly searchBudget: SearchBudget;
+  /** For improving routes that are already valid. */
+  readonly optimizationBudget: SearchBudget;
+}
+
+/** Room for lines around the outermost symbols and lines. */
+const GRID_MARGIN = 200;
+
+function createGrid(symbols: readonly SymbolGeometry[], tasks: readonly RouteTask[]): RoutingGrid | undefined {
+  const boxes = symbols.map(({ bounds }) => bounds);
+  const netIdsByPort = new Map<PortGeometry, number>();
+  for (const { netId, from, to, connection, storedRoute = connection.bends } of tasks) {
+    netIdsByPort.set(from, netId).set(to, netId);
+    if (storedRoute.length > 0) boxes.push(getPolylineBounds(storedRoute));
+  }
+  const bounds = getUnionBox(boxes);
+  if (!bounds) return undefined;
+  const grid = createEmptyGrid(expandBox(bounds, GRID_MARGIN));
+  addSymbolObstacles(grid, symbols, netIdsByPort);
+  return grid;
+}
+
+/** Detects, without a search, a task whose port or bend lies under a symbol. */
+function isCovered(grid: RoutingGrid, { from, to, connection }: RouteTask): boolean {
+  if (
+    connection.bends.some(
+      (bend) =>
+        grid.owners[2 * getCell(grid, bend)] === OBSTACLE && grid.owners[2 * getCell(grid, bend) + 1] === OBSTACLE,
+    )
+  )
+    return true;
+  return !isSamePoint(from, to) && (isPortCovered(grid, from) || isPortCovered(grid, to));
+}
+
+/** Working lines come first. Short nets precede long ones, which have more routes of equal cost to choose from. */
+function orderNets(tasks: readonly RouteTask[]): PendingNet[] {
+  const nets = Object.entries(groupBy(tasks, ({ netId }) => netId)).map(([netId, netTasks]) => ({
+    netId: Number(netId),
+    tasks: netTasks,
+    hasNoWorkingLine: netTasks.every(({ connection }) => connection.lineType !== "working"),
+    meanDistance: sumBy(netTasks, ({ from, to }) => getDistance(from, to)) / netTasks.length,
+  }));
+  return sortBy(nets, ["hasNoWorkingLine", "meanDistance"]);
+}
+
+/**
+ * Each stage keeps its stored routes that are still valid, in task order, and then routes its other tasks.
+ * An earlier stage therefore has priority over the stored routes of a later one. Stored routes must be well-formed.
+ */
+export function routeStages(job: RoutingJob, stages: readonly (readonly RouteTask[])[]): RouteMap {
+  const routes: RouteMap = new Map();
+  const allTasks = stages.flat();
+  const grid = createGrid(job.symbols, allTasks);
+  if (!grid) return routes;
+  const context = { grid, budget: job.searchBudget };
+
+  for (const tasks of stages) {
+    for (const { connection, netId, storedRoute } of tasks) {
+      if (storedRoute && tryOccupyRoute(grid, netId, storedRoute)) routes.set(connection, storedRoute);
+    }
+    const pendingTasks = tasks.filter((task) => !routes.has(task.connection) && !isCovered(grid, task));
+    if (pendingTasks.length === 0) continue;
+    addSymbolPenalties(grid, job.symbols);
+
+    const [tasksWithBends, otherTasks] = partition(pendingTasks, ({ connection }) => connection.bends.length > 0);
+    for (const task of tasksWithBends) {
+      releaseExits(grid, [task]);
+      const netRoutes = allTasks
+        .filter(({ netId }) => netId === task.netId)
+        .map(({ connection }) => routes.get(connection) ?? []);
+      const route = routeThroughBends(context, task, netRoutes);
+      if (route) routes.set(task.connection, route);
+    }
+    const linkedNets = orderNets(otherTasks).map((net) => {
+      releaseExits(grid, net.tasks);
+      return linkNet(context, net);
+    });
+    for (const net of optimizeNets({ grid, budget: job.optimizationBudget }, linkedNets)) {
+      net.routes.forEach((route, connection) => routes.set(connection, route));
+    }
+  }
+  return routes;
+}

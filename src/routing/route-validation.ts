@@ -1,0 +1,83 @@
+import { containsPoint, expandBox, getBoxFromCorners } from "@/geometry/box";
+import { isSamePoint, type Point } from "@/geometry/point";
+import { GRID_STEP } from "@/geometry/units";
+import { MAX_COORDINATE, MIN_COORDINATE } from "@/project/limits";
+import type { PortPair } from "./connection-ports";
+import { OPPOSITE_DIRECTIONS } from "./directions";
+import { type CellSegment, FREE, getCellSegments, getTrack, occupySegments, type RoutingGrid } from "./grid";
+
+/** The coordinate limits apply to the origin of a symbol. Its bounds, and the lines around them, extend beyond. */
+const ROUTE_MARGIN = 3000;
+const ROUTE_AREA = expandBox(
+  getBoxFromCorners({ x: MIN_COORDINATE, y: MIN_COORDINATE }, { x: MAX_COORDINATE, y: MAX_COORDINATE }),
+  ROUTE_MARGIN,
+);
+
+/** Bounds the work that one stored route can cause. */
+const MAX_ROUTE_LENGTH = 20 * (MAX_COORDINATE - MIN_COORDINATE);
+
+export function endsOnPorts(route: readonly Point[], { from, to }: PortPair): boolean {
+  const start = route[0];
+  const end = route.at(-1);
+  return start !== undefined && end !== undefined && isSamePoint(start, from) && isSamePoint(end, to);
+}
+
+function isGridPolyline(route: readonly Point[], start: Point): boolean {
+  let length = 0;
+  let previous = start;
+  for (const point of route) {
+    const { x, y } = point;
+    if (x % GRID_STEP !== 0 || y % GRID_STEP !== 0 || !containsPoint(ROUTE_AREA, point)) return false;
+    if (x !== previous.x && y !== previous.y) return false;
+    length += Math.abs(x - previous.x + y - previous.y);
+    previous = point;
+  }
+  return length <= MAX_ROUTE_LENGTH;
+}
+
+function passesBendsInOrder(route: readonly Point[], start: Point, bends: readonly Point[]): boolean {
+  let position = start;
+  let vertexIndex = 1;
+  for (const bend of bends) {
+    let vertex = route[vertexIndex];
+    while (vertex && !containsPoint(getBoxFromCorners(position, vertex), bend)) {
+      position = vertex;
+      vertex = route[++vertexIndex];
+    }
+    if (!vertex) return false;
+    position = bend;
+  }
+  return true;
+}
+
+/** Checks the rules that do not depend on other symbols and lines. `route` may come from an untrusted file. */
+export function isWellFormedRoute(route: readonly Point[], ports: PortPair, bends: readonly Point[]): boolean {
+  return (
+    route.length >= 2 &&
+    endsOnPorts(route, ports) &&
+    isGridPolyline(route, ports.from) &&
+    passesBendsInOrder(route, ports.from, bends)
+  );
+}
+
+function isSegmentAvailable({ owners, cellSteps }: RoutingGrid, netId: number, segment: CellSegment): boolean {
+  const trackStep = 2 * cellSteps[segment.direction];
+  const stopTrack = getTrack(segment.endCell, segment.direction) + trackStep;
+  for (let track = getTrack(segment.startCell, segment.direction); track !== stopTrack; track += trackStep) {
+    const owner = owners[track];
+    if (owner !== FREE && owner !== netId) return false;
+  }
+  return true;
+}
+
+/** Adds a well-formed route to the grid, unless it doubles back or meets a symbol or another net. Returns whether it did. */
+export function tryOccupyRoute(grid: RoutingGrid, netId: number, route: readonly Point[]): boolean {
+  const segments = getCellSegments(grid, route);
+  const isValid = segments.every(
+    (segment, index) =>
+      segments[index + 1]?.direction !== OPPOSITE_DIRECTIONS[segment.direction] &&
+      isSegmentAvailable(grid, netId, segment),
+  );
+  if (isValid) occupySegments(grid, netId, segments);
+  return isValid;
+}
