@@ -17,29 +17,29 @@ export interface PositionRange {
 export interface PositionRangeOptions {
   readonly side: Side;
   readonly gap: number;
-  /** Length along which the label must face the symbol. At 0 the label may reach the symbol's corner. */
-  readonly minFacingLength: number;
+  /** Along the side, the label must reach the extent of this box. */
+  readonly anchorBox: Box;
 }
 
 export function createPositionRange(
   symbolBounds: Box,
   origin: Point,
   { width, height }: Size,
-  { side, gap, minFacingLength }: PositionRangeOptions,
+  { side, gap, anchorBox }: PositionRangeOptions,
 ): PositionRange {
   const right = symbolBounds.x + symbolBounds.width;
   const bottom = symbolBounds.y + symbolBounds.height;
   if (side === "left" || side === "right") {
     const x = side === "left" ? symbolBounds.x - gap - width : right + gap;
-    const minPosition = symbolBounds.y - height + minFacingLength;
-    const maxPosition = bottom - minFacingLength;
+    const minPosition = anchorBox.y - height;
+    const maxPosition = anchorBox.y + anchorBox.height;
     const y = clamp(origin.y - height / 2, minPosition, maxPosition);
     const area = { x, y: minPosition, width, height: maxPosition - minPosition + height };
     return { axis: "y", minPosition, maxPosition, preferredBounds: { x, y, width, height }, area };
   }
   const y = side === "top" ? symbolBounds.y - gap - height : bottom + gap;
-  const minPosition = symbolBounds.x - width + minFacingLength;
-  const maxPosition = right - minFacingLength;
+  const minPosition = anchorBox.x - width;
+  const maxPosition = anchorBox.x + anchorBox.width;
   const x = clamp(origin.x - width / 2, minPosition, maxPosition);
   const area = { x: minPosition, y, width: maxPosition - minPosition + width, height };
   return { axis: "x", minPosition, maxPosition, preferredBounds: { x, y, width, height }, area };

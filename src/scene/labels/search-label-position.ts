@@ -1,5 +1,5 @@
 import { minBy, sumBy } from "es-toolkit";
-import { type Box, expandBox, hasOverlap } from "@/geometry/box";
+import { type Box, expandBox, getBoxFromCorners, hasOverlap } from "@/geometry/box";
 import type { Side } from "@/geometry/placement";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
@@ -22,18 +22,19 @@ const MIN_GAP = 5;
 const GAPS = [MIN_GAP, 15, 25, 35, 45, 65, 85, 115, 155];
 const MAX_UNAMBIGUOUS_GAP = 45;
 /** An unambiguous label is at least this much nearer to its own symbol than to any other. */
-const AMBIGUITY_MARGIN = 8;
-const MIN_FACING_LENGTH = 12;
+const AMBIGUITY_MARGIN = 5;
+/** An unambiguous label lies alongside the body of its symbol for at least this length. */
+const MIN_ADJACENT_LENGTH = 10;
+const STUB_LENGTH = 20;
 
 /** Ordered by cost. `symbolMargin` widens the obstacles of other symbols. */
 const SEARCH_PASSES = [
   ...GAPS.filter((gap) => gap <= MAX_UNAMBIGUOUS_GAP).map((gap) => ({
     gap,
     symbolMargin: gap + AMBIGUITY_MARGIN - LABEL_CLEARANCE,
-    minFacingLength: MIN_FACING_LENGTH,
     cost: gap * GAP_WEIGHT,
   })),
-  ...GAPS.map((gap) => ({ gap, symbolMargin: 0, minFacingLength: -gap, cost: gap * GAP_WEIGHT + AMBIGUITY_COST })),
+  ...GAPS.map((gap) => ({ gap, symbolMargin: 0, cost: gap * GAP_WEIGHT + AMBIGUITY_COST })),
 ].sort((first, second) => first.cost - second.cost);
 
 /** Returns the obstacles that overlap `area`. */
@@ -45,9 +46,13 @@ interface Candidate {
   readonly cost: number;
 }
 
+function hasPortOnSide(symbol: SymbolInstance, side: Side): boolean {
+  return getSymbolGeometry(symbol).ports.some((port) => port.side === side);
+}
+
 /** Returns each pair of a side and a text, ordered by cost. Sides near the main body and without ports come first. */
 function listCandidates(symbol: SymbolInstance, texts: readonly LabelText[]): Candidate[] {
-  const { bounds, ports } = getSymbolGeometry(symbol);
+  const { bounds } = getSymbolGeometry(symbol);
   const originDistances: Record<Side, number> = {
     right: bounds.x + bounds.width - symbol.x,
     left: symbol.x - bounds.x,
@@ -55,10 +60,20 @@ function listCandidates(symbol: SymbolInstance, texts: readonly LabelText[]): Ca
     bottom: bounds.y + bounds.height - symbol.y,
   };
   return SIDES.flatMap((side) => {
-    const portCost = ports.some((port) => port.side === side) ? PORT_SIDE_COST : 0;
+    const portCost = hasPortOnSide(symbol, side) ? PORT_SIDE_COST : 0;
     const sideCost = SIDE_COSTS[side] + originDistances[side] * ORIGIN_DISTANCE_WEIGHT + portCost;
     return texts.map((text, index) => ({ side, text, cost: sideCost + index * NARROW_TEXT_COST }));
   }).sort((first, second) => first.cost - second.cost);
+}
+
+/** Returns the symbol's bounds without its stubs and MIN_ADJACENT_LENGTH, but always with its origin. */
+function getBodyAnchorBox(symbol: SymbolInstance): Box {
+  const { x, y, width, height } = getSymbolGeometry(symbol).bounds;
+  const getInset = (side: Side) => MIN_ADJACENT_LENGTH + (hasPortOnSide(symbol, side) ? STUB_LENGTH : 0);
+  return getBoxFromCorners(
+    { x: Math.min(symbol.x, x + getInset("left")), y: Math.min(symbol.y, y + getInset("top")) },
+    { x: Math.max(symbol.x, x + width - getInset("right")), y: Math.max(symbol.y, y + height - getInset("bottom")) },
+  );
 }
 
 function findBlockingBoxes(area: Box, symbolId: string, symbolMargin: number, findObstacles: FindObstacles): Box[] {
@@ -73,13 +88,15 @@ function findBlockingBoxes(area: Box, symbolId: string, symbolMargin: number, fi
 
 function findFreeLabel(symbol: SymbolInstance, candidates: readonly Candidate[], findObstacles: FindObstacles) {
   const symbolBounds = getSymbolGeometry(symbol).bounds;
+  const bodyAnchorBox = getBodyAnchorBox(symbol);
   let bestLabel: PlacedLabel | undefined;
   let bestCost = Infinity;
-  for (const { gap, symbolMargin, minFacingLength, cost: passCost } of SEARCH_PASSES) {
+  for (const { gap, symbolMargin, cost: passCost } of SEARCH_PASSES) {
     if (passCost >= bestCost) break;
+    const anchorBox = symbolMargin > 0 ? bodyAnchorBox : expandBox(symbolBounds, gap);
     for (const { side, text, cost: candidateCost } of candidates) {
       if (passCost + candidateCost >= bestCost) break;
-      const range = createPositionRange(symbolBounds, symbol, text, { side, gap, minFacingLength });
+      const range = createPositionRange(symbolBounds, symbol, text, { side, gap, anchorBox });
       const position = findFreePosition(range, findBlockingBoxes(range.area, symbol.id, symbolMargin, findObstacles));
       if (position === undefined) continue;
       const cost = passCost + candidateCost + Math.abs(position - range.preferredBounds[range.axis]) * SHIFT_WEIGHT;

@@ -1,13 +1,13 @@
 import { range } from "es-toolkit";
 import type { Box } from "@/geometry/box";
 import { createMeasuredText } from "@/text/wrap-text";
-import { formatBox, formatPolyline } from "../path-data";
 import { createPagePath, PAGE_STYLES } from "../path-styles";
 import { createSceneText, getCenteredBaseline, type TextStyle } from "../scene-text";
 import type { SceneItem } from "../types";
 import { LEGEND_HEADER_HEIGHT, type LegendCell, type LegendLayout } from "./legend-layout";
 import { LEGEND_HORIZONTAL_PADDING, LEGEND_LINE_HEIGHT } from "./legend-row-text";
 import { type LocalTransform, mapBoxToSheet, mapTextToSheet } from "./local-transform";
+import { formatBottomEdge, formatLeftAndBottomEdges, formatLeftAndTopEdges } from "./table-edges";
 
 const HEADER_STYLE: TextStyle = { kind: "legend", fontSize: 12, fontWeight: "bold", color: "sheetForeground" };
 const HEADER_TEXT = createSceneText(
@@ -18,21 +18,21 @@ const HEADER_TEXT = createSceneText(
 );
 
 function buildBorderItem(columnCount: number, bounds: Box, scale: number): SceneItem {
-  const headerBounds = { ...bounds, height: LEGEND_HEADER_HEIGHT / scale };
-  const columnDividers = range(1, columnCount).map((columnIndex) => {
-    const x = bounds.x + (bounds.width * columnIndex) / columnCount;
-    const pathData = formatPolyline([
-      { x, y: bounds.y + headerBounds.height },
-      { x, y: bounds.y + bounds.height },
-    ]);
-    return createPagePath("table-cell", pathData, scale);
-  });
+  const headerHeight = LEGEND_HEADER_HEIGHT / scale;
+  const width = bounds.width / columnCount;
+  const columnEdges = range(columnCount).map((index) =>
+    formatLeftAndTopEdges({
+      x: bounds.x + index * width,
+      y: bounds.y + headerHeight,
+      width,
+      height: bounds.height - headerHeight,
+    }),
+  );
   return {
     bounds,
     paths: [
-      ...columnDividers,
-      createPagePath("table-cell", formatBox(headerBounds), scale),
-      createPagePath("table-border", formatBox(bounds), scale),
+      createPagePath("table-cell", columnEdges.join(""), scale),
+      createPagePath("table-border", formatLeftAndBottomEdges(bounds), scale),
     ],
     texts: [mapTextToSheet(HEADER_TEXT, { x: bounds.x, y: bounds.y, factor: 1 / scale })],
   };
@@ -42,14 +42,9 @@ function buildRowItem(cell: LegendCell, transform: LocalTransform, scale: number
   const bounds = mapBoxToSheet(cell.bounds, transform);
   const padding = (cell.bounds.height - cell.lines.length * LEGEND_LINE_HEIGHT) / 2;
   const lineTransform = { x: bounds.x, y: bounds.y + padding * transform.factor, factor: transform.factor };
-  const y = bounds.y + bounds.height;
-  const pathData = formatPolyline([
-    { x: bounds.x, y },
-    { x: bounds.x + bounds.width, y },
-  ]);
   return {
     bounds,
-    paths: [createPagePath("table-row", pathData, scale)],
+    paths: [createPagePath("table-row", formatBottomEdge(bounds), scale)],
     texts: cell.lines.map((line) => mapTextToSheet(line, lineTransform)),
   };
 }

@@ -3,11 +3,11 @@ import { UNITS_PER_MILLIMETER } from "@/geometry/units";
 import { CONVENTION_NAMES, type Project, type Sheet } from "@/project/types";
 import { fitText } from "@/text/fit-text";
 import { createMeasuredText, type Font } from "@/text/wrap-text";
-import { formatBox } from "../path-data";
 import { createPagePath } from "../path-styles";
 import { createSceneText, getCenteredBaseline, type TextStyle } from "../scene-text";
 import type { SceneItem, SceneText } from "../types";
 import { mapBoxToSheet, mapTextToSheet } from "./local-transform";
+import { formatLeftAndTopEdges } from "./table-edges";
 
 // Lengths in this module are in paper units, from the top-left corner of the title block.
 
@@ -73,12 +73,12 @@ function layOutCell({ caption, value, bounds, maxFont = VALUE_FONT }: TitleBlock
 /** `bounds` is in sheet units. */
 export function buildTitleBlockItem(cells: readonly TitleBlockCell[], bounds: Box, scale: number): SceneItem {
   const transform = { x: bounds.x, y: bounds.y, factor: 1 / scale };
-  const cellPathData = cells.map((cell) => formatBox(mapBoxToSheet(cell.bounds, transform))).join("");
+  const cellEdges = cells.map((cell) => formatLeftAndTopEdges(mapBoxToSheet(cell.bounds, transform)));
   return {
     bounds,
     paths: [
-      createPagePath("table-cell", cellPathData, scale),
-      createPagePath("table-border", formatBox(bounds), scale),
+      createPagePath("table-cell", cellEdges.join(""), scale),
+      createPagePath("table-border", formatLeftAndTopEdges(bounds), scale),
     ],
     texts: cells.flatMap(layOutCell).map((text) => mapTextToSheet(text, transform)),
   };
