@@ -23,8 +23,11 @@ export function defineConditionerPorts(stubY: number, portY: number): PortSource
 }
 
 /** A valve that discharges to tank has its inlet at the top. */
-export function defineReliefPorts(portY: number): PortSource[] {
-  return [definePort("IN", ["P", "IN"], [0, -20], [0, -portY]), definePort("OUT", ["T", "TANK"], [0, 20], [0, portY])];
+export function defineReliefPorts(inletY = -50, outletY = 40): PortSource[] {
+  return [
+    definePort("IN", ["P", "IN"], [0, -20], [0, inletY]),
+    definePort("OUT", ["T", "TANK"], [0, 20], [0, outletY]),
+  ];
 }
 
 type StubExtent = readonly [stubY: number, portY: number];

@@ -43,7 +43,7 @@ export function drawBypass(check: InlineElement, x: number, inletY: number): Dra
 export function drawCrossPilotedChecks(x: number): Drawing {
   const rightHalf = [
     drawInline(CHECK_ELEMENT, [x, 20], [x, -40]),
-    drawLine([x - 6, -9.5], [-x, 20], "pilot"),
+    drawLine([x - 4.5, -8], [-x, 20], "pilot"),
     drawJunctions([x, 20]),
   ];
   return [rightHalf, mirrorDrawing(rightHalf)];

@@ -19,6 +19,9 @@ export function drawCounterbalance(): Drawing {
 
 /** Two counterbalance valves on lines at x = ±70, each piloted from the valve side of the other. */
 export function drawDualCounterbalance(): Drawing {
-  const rightHalf = [translateDrawing(drawCounterbalance(), [70, 0]), drawPath("M50 10 H21 L-21 50 H-70", "pilot")];
+  const rightHalf = [
+    translateDrawing(drawCounterbalance(), [70, 0]),
+    drawPath("M50 10 H20 L-20 50 M-70 50 H-20", "pilot"),
+  ];
   return [rightHalf, mirrorDrawing(rightHalf)];
 }

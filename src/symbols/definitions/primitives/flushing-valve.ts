@@ -21,7 +21,7 @@ const FLUSHING_SPOOL: Spool = {
 export function drawFlushingValve(): Drawing {
   const leftEnd = [
     translateDrawing(drawCenteringSpring(), [-60, 20]),
-    drawPath("M-60 40 H-80 V70 H-10", "pilot"),
+    drawPath("M-60 43 H-83 V70 H-10", "pilot"),
     drawJunctions([-10, 70]),
   ];
   return [

@@ -29,8 +29,9 @@ export function drawFixedSpring(startX = 20): Drawing {
   return drawSpring([startX, 0], [startX + SPRING_LENGTH, 0]);
 }
 
+/** The zigzag is flipped so that the arrow passes between its vertices. */
 export function drawAdjustableSpring(startX = 20): Drawing {
-  return [drawFixedSpring(startX), drawArrow([startX + 4, 17], [startX + 28, -22])];
+  return [flipDrawing(drawFixedSpring(startX)), drawArrow([startX + 3.5, 16], [startX + 30, -21])];
 }
 
 /** Flow is downward along x = 0. It spans x = -40 to 50, and the inlet line must pass through (0, -30). */
@@ -44,10 +45,10 @@ export function drawUpwardRelief(spring = drawAdjustableSpring()): Drawing {
 }
 
 /** The point at which the stub of a spring chamber's drain port starts. */
-export const SPRING_DRAIN_END: Coordinates = [30, 34];
+export const SPRING_DRAIN_END: Coordinates = [30, 35];
 
 export function drawSpringDrain(): Drawing {
-  return drawPolyline([[16, 20], [16, 34], SPRING_DRAIN_END], "drain");
+  return drawPolyline([[13, 20], [13, 35], SPRING_DRAIN_END], "drain");
 }
 
 /** A spring whose preload is set by a proportional solenoid at its outer end. */

@@ -1,6 +1,6 @@
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawArrow } from "../../drawing/arrows";
-import { drawPath, drawRectangle } from "../../drawing/shapes";
+import { drawPath } from "../../drawing/shapes";
 import { rotateDrawing, scaleDrawing, translateDrawing } from "../../drawing/transforms";
 import { drawBarrel, drawCylinder, drawPiston, drawRod } from "../../primitives/barrel";
 import { drawCrossPilotedChecks } from "../../primitives/check";
@@ -69,7 +69,7 @@ export const CYLINDER_CUSHION_ADJUSTABLE = defineSymbol({
   name: "cylinder, adjustable cushions",
   aliases: ["cushioned cylinder", "nfpa cylinder", "mill cylinder"],
   ports: CYLINDER_PORTS,
-  drawing: [CUSHIONED_CYLINDER, drawArrow([-29, 29], [-9, -36])],
+  drawing: [CUSHIONED_CYLINDER, drawArrow([-25, 16], [-9, -36])],
 });
 
 export const CYLINDER_PILOT_CHECK = defineSymbol({
@@ -77,8 +77,13 @@ export const CYLINDER_PILOT_CHECK = defineSymbol({
   category: "actuator",
   name: "cylinder, with lock valve",
   aliases: ["outrigger", "stabilizer", "top link", "load holding cylinder"],
-  ports: [definePort("A", ["A", "CAP"], [-40, 80], [-40, 110]), definePort("B", ["B", "ROD"], [40, 80], [40, 110])],
-  drawing: [drawCylinder(), drawRectangle([-60, 20], [60, 90]), translateDrawing(drawCrossPilotedChecks(40), [0, 60])],
+  ports: [definePort("A", ["A", "CAP"], [-20, 90], [-20, 120]), definePort("B", ["B", "ROD"], [20, 90], [20, 120])],
+  drawing: [
+    drawCylinder(),
+    drawPath("M-50 20 V100 H50 V20"),
+    drawPath("M-40 20 V30 H-20 V40 M40 20 V30 H20 V40", "working"),
+    translateDrawing(drawCrossPilotedChecks(20), [0, 70]),
+  ],
 });
 
 export const CYLINDER_REPHASING = defineSymbol({

@@ -1,15 +1,13 @@
 import { definePort, defineSymbol } from "../../define-symbol";
 import type { Drawing } from "../../drawing/elements";
 import { drawPath, drawRectangle } from "../../drawing/shapes";
-import { drawSpring } from "../../drawing/spring";
 import { drawBarrel, drawCylinder, drawPiston, drawRod, drawVent } from "../../primitives/barrel";
 import { CAP_END_PORT, ROD_END_PORT } from "./cylinder-ports";
 
-/** Wide enough to remain legible where a rod passes through the spring. */
-const CHAMBER_SPRING_WIDTH = 32;
-
-function drawChamberSpring(startX: number, endX: number, vertexCount: number): Drawing {
-  return drawSpring([startX, 0], [endX, 0], { width: CHAMBER_SPRING_WIDTH, vertexCount });
+/** Starts and ends off the axis, unlike `drawSpring`, because a rod can occupy the axis. */
+function drawChamberSpring(startX: number, endX: number, coilCount: number): Drawing {
+  const halfPitch = (endX - startX) / coilCount / 2;
+  return drawPath(`M${startX} 15 ${`l${halfPitch} -30 l${halfPitch} 30 `.repeat(coilCount)}`);
 }
 
 export const CYLINDER_SINGLE_ACTING = defineSymbol({
@@ -27,7 +25,7 @@ export const CYLINDER_SPRING_RETURN = defineSymbol({
   name: "cylinder, single acting, spring return",
   aliases: ["press ram", "jack", "clamp cylinder"],
   ports: [CAP_END_PORT],
-  drawing: [drawCylinder(), drawVent(40), drawPath("M-10 16 L0 -16 L10 16 L20 -16 L30 16 L40 -16 L50 16")],
+  drawing: [drawCylinder(), drawVent(40), drawChamberSpring(-10, 50, 3)],
 });
 
 export const CYLINDER_PULL = defineSymbol({
@@ -36,7 +34,7 @@ export const CYLINDER_PULL = defineSymbol({
   name: "cylinder, pull, spring extend",
   aliases: ["pull back ram", "spring extended"],
   ports: [ROD_END_PORT],
-  drawing: [drawBarrel(), drawPiston(10, 30), drawRod(30, 100), drawChamberSpring(-50, 10, 6), drawVent(-40)],
+  drawing: [drawBarrel(), drawPiston(10, 30), drawRod(30, 100), drawChamberSpring(-50, 10, 3), drawVent(-40)],
 });
 
 export const CYLINDER_PLUNGER = defineSymbol({
@@ -77,7 +75,7 @@ export const BRAKE_SPRING_APPLIED = defineSymbol({
   name: "brake, spring applied",
   aliases: ["winch brake", "fail-safe brake", "parking brake", "sahr"],
   ports: [definePort("B", ["X", "BRK"], [20, 20], [20, 40])],
-  drawing: [drawBrakeCylinder(54), drawChamberSpring(-30, -5, 4), BRAKE_DISK],
+  drawing: [drawBrakeCylinder(54), drawChamberSpring(-30, -5, 2), BRAKE_DISK],
 });
 
 export const BRAKE_PRESSURE_APPLIED = defineSymbol({
@@ -86,5 +84,5 @@ export const BRAKE_PRESSURE_APPLIED = defineSymbol({
   name: "brake, pressure applied",
   aliases: ["service brake", "caliper", "clutch"],
   ports: [definePort("A", ["X", "BRK"], [-20, 20], [-20, 40])],
-  drawing: [drawBrakeCylinder(49), drawChamberSpring(3, 30, 4), BRAKE_DISK],
+  drawing: [drawBrakeCylinder(49), drawChamberSpring(3, 30, 2), BRAKE_DISK],
 });

@@ -50,13 +50,13 @@ export const VELOCITY_FUSE = defineSymbol({
   category: "checkValve",
   name: "valve, hose burst",
   aliases: ["velocity fuse", "line rupture", "excess flow valve"],
-  ports: [definePort("IN", ["A", "V"], [0, 38], [0, 70]), definePort("OUT", ["B", "C"], [0, 3], [0, -70])],
+  ports: [definePort("IN", ["A", "V"], [0, 38], [0, 70]), definePort("OUT", ["B", "C"], [0, 8], [0, -70])],
   drawing: [
     drawRectangle([-20, -50], [20, 50]),
-    translateDrawing(drawThrottle(), [0, -22]),
+    translateDrawing(drawThrottle(), [0, -20]),
     // The spring holds the ball off its seat until the pressure drop of excess flow from OUT overcomes it.
-    drawCheckBall([0, 8]),
-    [drawSpring([0, 13], [0, 28], { width: 10, vertexCount: 4 }), drawPath("M0 28 V38")],
+    drawCheckBall([0, 13]),
+    drawSpring([0, 18], [0, 32], { width: 8, vertexCount: 4 }),
     translateDrawing(drawCheckSeat(), [0, 30]),
   ],
 });

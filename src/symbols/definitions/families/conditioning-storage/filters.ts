@@ -3,6 +3,7 @@ import { drawCircle, drawPath, drawRectangle } from "../../drawing/shapes";
 import { flipDrawing, rotateDrawing, translateDrawing } from "../../drawing/transforms";
 import { drawBypass, SPRING_CHECK_ELEMENT } from "../../primitives/check";
 import { DIAMOND_RADIUS, drawBreather, drawFilter, STRAINER_RADIUS } from "../../primitives/diamond";
+import { drawThreeWayBallValve } from "../../primitives/shutoff";
 import { defineConditionerPorts } from "../inline-ports";
 
 export const FILTER = defineSymbol({
@@ -41,23 +42,16 @@ export const FILTER_BYPASS_INDICATOR = defineSymbol({
   aliases: ["clogging indicator", "dirt alarm", "pressure filter"],
   ports: defineConditionerPorts(DIAMOND_RADIUS, 70),
   drawing: [
-    drawRectangle([-70, -50], [70, 50]),
+    drawRectangle([-70, -50], [65, 50]),
     BYPASSED_FILTER,
-    translateDrawing([drawCircle([0, 0], 8), rotateDrawing(drawPath("M-8 0 H8 M0 -8 V8"), 45)], [50, 0]),
-    drawPath("M50 -8 V-40 H0 M50 8 V40 H0", "pilot"),
+    translateDrawing([drawCircle([0, 0], 8), rotateDrawing(drawPath("M-8 0 H8 M0 -8 V8"), 45)], [47, 0]),
+    drawPath("M47 -8 V-40 H0 M47 8 V40 H0", "pilot"),
   ],
 });
 
-/** A three-way ball valve whose L passage joins its bottom port at (0, 20) to its left port at (-20, 0). */
-const SELECTOR_VALVE = [
-  [0, 90, 180].map((angle) => rotateDrawing(drawPath("M7 0 L20 -7 V7 Z"), angle)),
-  drawCircle([0, 0], 7),
-  drawPath("M0 7 V0 H-7", "working"),
-];
-
 const DUPLEX_INLET_HALF = [
-  translateDrawing(SELECTOR_VALVE, [0, 50]),
-  drawPath(`M-20 50 H-45 V${DIAMOND_RADIUS} M20 50 H45 V${DIAMOND_RADIUS}`, "working"),
+  translateDrawing(drawThreeWayBallValve(), [0, 50]),
+  drawPath(`M-27 50 H-45 V${DIAMOND_RADIUS} M27 50 H45 V${DIAMOND_RADIUS}`, "working"),
 ];
 
 const SELECTOR_LINKAGE = drawPath("M-2.5 -43.5 V43.5 M2.5 -43.5 V43.5");
@@ -67,9 +61,9 @@ export const FILTER_DUPLEX = defineSymbol({
   category: "conditioningStorage",
   name: "filter, duplex",
   aliases: ["changeover filter", "twin filter"],
-  ports: defineConditionerPorts(70, 100),
+  ports: defineConditionerPorts(77, 110),
   drawing: [
-    drawRectangle([-85, -80], [85, 80]),
+    drawRectangle([-85, -90], [85, 90]),
     [-45, 45].map((x) => translateDrawing(drawFilter(), [x, 0])),
     [DUPLEX_INLET_HALF, flipDrawing(DUPLEX_INLET_HALF), SELECTOR_LINKAGE],
   ],

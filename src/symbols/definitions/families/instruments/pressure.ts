@@ -73,7 +73,7 @@ export const SWITCH_DIFFERENTIAL = defineSymbol({
   category: "instrumentation",
   name: "switch, differential pressure",
   aliases: ["filter switch", "clogging switch", "delta p switch"],
-  ports: [definePort("IN", ["M1", "HI"], [0, 15], [0, 40]), definePort("OUT", ["M2", "LO"], [0, -15], [0, -50])],
+  ports: [definePort("IN", ["M1", "HI"], [0, 15], [0, 40]), definePort("OUT", ["M2", "LO"], [0, -15], [0, -60])],
   drawing: [translateDrawing(drawSwitchBox(), [7, 0]), drawSpring([13, -15], [13, -35], { width: 14 })],
 });
 

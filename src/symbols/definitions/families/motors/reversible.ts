@@ -73,7 +73,7 @@ export const MOTOR_TWO_SPEED = defineSymbol({
   ],
 });
 
-/** The spring under the piston presses the shoe against a shaft on the x axis. Pressure above the piston releases it. */
+/** The spring presses the shoe against a shaft on the x axis. Pressure above the piston releases it. */
 const SHAFT_BRAKE = [
   drawRectangle([-10, 5], [10, 10], "solid"),
   drawPath("M-3 10 V40 M3 10 V40 M-3 20 H-14 V70 H14 V20 H3 M-14 40 H14 M-14 46 H14"),
@@ -128,12 +128,12 @@ export const MOTOR_FLUSHING = defineSymbol({
     translateDrawing(drawDrainedMotor(80), [80, 0]),
     translateDrawing(rotateDrawing(mirrorDrawing(drawFlushingValve()), -90), [-50, 0]),
     drawPath("M0 -10 H35 V-48 H80 M0 10 H35 V48 H80", "working"),
-    drawPath("M-110 0 H-124 V98 H120", "drain"),
-    drawJunctions([80, -48], [80, 48], [120, 98]),
+    drawPath("M-110 0 H-123 V97 H120", "drain"),
+    drawJunctions([80, -48], [80, 48], [120, 97]),
   ],
 });
 
-const PUMP_MOTOR_TRIANGLES = [drawMotorTriangle(30, 12), drawOilTriangle([0, -19], 12, "up")];
+const PUMP_MOTOR_TRIANGLES = [drawMotorTriangle(30, 13), drawOilTriangle([0, -20.5], 13, "up")];
 
 export const PUMP_MOTOR = defineSymbol({
   key: "pump-motor",

@@ -1,4 +1,4 @@
-import { definePort, defineSymbol, type PortSource, type SymbolSource } from "../../define-symbol";
+import { definePort, defineSymbol, type SymbolSource } from "../../define-symbol";
 import type { Drawing } from "../../drawing/elements";
 import { drawJunctions, drawLine, drawPath, drawRectangle } from "../../drawing/shapes";
 import { flipDrawing, translateDrawing } from "../../drawing/transforms";
@@ -6,11 +6,9 @@ import { drawCouplingShaft, drawMotor } from "../../primitives/machine";
 import { drawCompensationArrowhead, drawThrottle } from "../../primitives/throttle";
 import { defineNumberedOutlets } from "../inline-ports";
 
-function defineDividerInlet(): PortSource {
-  return definePort("IN", ["P", "IN"], [0, 40], [0, 70]);
-}
+const DIVIDER_INLET = definePort("IN", ["P", "IN"], [0, 40], [0, 70]);
 
-const SPOOL_DIVIDER_PORTS = [defineDividerInlet(), ...defineNumberedOutlets([-20, 20], [0, -70])];
+const SPOOL_DIVIDER_PORTS = [DIVIDER_INLET, ...defineNumberedOutlets([-20, 20], [0, -70])];
 
 function drawSpoolDivider(arrowheads: Drawing): Drawing {
   return [
@@ -44,7 +42,7 @@ function buildGearDivider(offsets: readonly number[]): Pick<SymbolSource, "ports
   const outerX = Math.max(...offsets);
   const innerOffsets = offsets.slice(1, -1);
   return {
-    ports: [defineDividerInlet(), ...defineNumberedOutlets(offsets, [-20, -50])],
+    ports: [DIVIDER_INLET, ...defineNumberedOutlets(offsets, [-20, -50])],
     drawing: [
       drawRectangle([-outerX - 30, -30], [outerX + 30, 50]),
       offsets.map((x) => translateDrawing(flipDrawing(drawMotor(20)), [x, 0])),

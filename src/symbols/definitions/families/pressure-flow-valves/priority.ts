@@ -28,16 +28,16 @@ export const FLOW_CONTROL_PRIORITY_RELIEF = defineSymbol({
   name: "valve, priority flow control, with relief",
   aliases: ["adjustable flow control with relief", "spreader valve", "conveyor speed"],
   ports: [
-    definePort("IN", ["P", "IN"], [-40, 0], [-40, 90]),
-    definePort("OUT", ["A", "CF"], [-40, 0], [-40, -100]),
-    definePort("OUT2", ["B", "EF"], [50, 0], [50, -100]),
+    definePort("IN", ["P", "IN"], [-40, 0], [-40, 100]),
+    definePort("OUT", ["A", "CF"], [-40, 0], [-40, -110]),
+    definePort("OUT2", ["B", "EF"], [50, 0], [50, -110]),
   ],
   drawing: [
-    drawRectangle([-70, -80], [65, 70]),
-    translateDrawing(COMPENSATED_THROTTLE, [-40, 30]),
-    translateDrawing(rotateDrawing(drawRelief(), -90), [12, -20]),
-    drawPath("M-40 58 H50 V0 M-40 -20 H-8 M32 -20 H50", "working"),
-    drawJunctions([-40, 58], [-40, -20], [50, -20]),
+    drawRectangle([-70, -90], [65, 80]),
+    translateDrawing(COMPENSATED_THROTTLE, [-40, 40]),
+    translateDrawing(rotateDrawing(drawRelief(), -90), [12, -30]),
+    drawPath("M-40 68 H50 V0 M-40 -30 H-8 M32 -30 H50", "working"),
+    drawJunctions([-40, 68], [-40, -30], [50, -30]),
   ],
 });
 
@@ -61,12 +61,12 @@ export const PRIORITY_LOAD_SENSING = defineSymbol({
     ...PRIORITY_SPOOL.ports.map((port) =>
       definePort(port.id, port.labels, getEdgePoint(port), [port.x, port.side === "top" ? -60 : 50]),
     ),
-    definePort("X", ["X", "LS"], [20, 10], [60, 10], "pilot"),
+    definePort("X", ["X", "LS"], [20, 10], [70, 10], "pilot"),
   ],
   drawing: [
     [drawSpool(PRIORITY_SPOOL), drawProportionalRails(PRIORITY_SPOOL)],
     translateDrawing(drawFixedSpring(), [0, -9]),
-    drawPath("M-60 0 H-80 V-39 H-10", "pilot"),
-    drawJunctions([-10, -39]),
+    drawPath("M-60 0 H-82 V-37 H-10", "pilot"),
+    drawJunctions([-10, -37]),
   ],
 });

@@ -53,6 +53,6 @@ export const PRESSURE_COMPENSATOR = defineSymbol({
   category: "pressureFlowValve",
   name: "compensator, pressure",
   aliases: ["hydrostat", "load sense compensator", "inline compensator"],
-  ports: [...defineInlineValvePorts(20, 50), definePort("X", ["X", "LS"], [20, 10], [60, 10], "pilot")],
+  ports: [...defineInlineValvePorts(20, 50), definePort("X", ["X", "LS"], [20, 10], [70, 10], "pilot")],
   drawing: [drawOpenPressureBox(), drawPilotLoop(), translateDrawing(drawFixedSpring(), [0, -9])],
 });

@@ -17,7 +17,7 @@ export const RELIEF = defineSymbol({
   category: "pressureFlowValve",
   name: "valve, relief",
   aliases: ["pressure relief", "prv", "direct acting", "adjustable relief", "safety valve"],
-  ports: defineReliefPorts(40),
+  ports: defineReliefPorts(),
   drawing: drawRelief(),
 });
 
@@ -26,7 +26,7 @@ export const RELIEF_FIXED = defineSymbol({
   category: "pressureFlowValve",
   name: "valve, relief, fixed setting",
   aliases: ["preset relief", "thermal relief", "tamper proof"],
-  ports: defineReliefPorts(40),
+  ports: defineReliefPorts(),
   drawing: drawRelief(drawFixedSpring()),
 });
 
@@ -35,7 +35,7 @@ export const RELIEF_PROPORTIONAL = defineSymbol({
   category: "pressureFlowValve",
   name: "valve, relief, proportional",
   aliases: ["electric relief", "electronic pressure control", "tonnage control"],
-  ports: defineReliefPorts(40),
+  ports: defineReliefPorts(),
   drawing: drawRelief(drawProportionalSpring()),
 });
 
@@ -47,7 +47,7 @@ export const RELIEF_PILOT_OPERATED = defineSymbol({
   category: "pressureFlowValve",
   name: "valve, relief, pilot operated",
   aliases: ["two-stage relief", "balanced piston", "ventable relief", "compound relief"],
-  ports: [...defineReliefPorts(40), definePort("X", ["X", "VENT"], [40, -10], [40, -40], "pilot")],
+  ports: [...defineReliefPorts(), definePort("X", ["X", "VENT"], [40, -10], [40, -50], "pilot")],
   drawing: TWO_STAGE_RELIEF,
 });
 
@@ -57,15 +57,15 @@ export const RELIEF_SOLENOID_VENTED = defineSymbol({
   name: "valve, relief, solenoid vented",
   aliases: ["solenoid unloading", "dump valve", "no-load start"],
   ports: [
-    definePort("IN", ["P", "IN"], [-70, 10], [-70, -90]),
+    definePort("IN", ["P", "IN"], [-70, 10], [-70, -100]),
     definePort("OUT", ["T", "TANK"], [-70, 50], [-70, 100]),
   ],
   drawing: [
-    drawRectangle([-120, -70], [130, 80]),
+    drawRectangle([-120, -80], [130, 80]),
     translateDrawing(TWO_STAGE_RELIEF, [-70, 30]),
-    drawPath("M-35 20 V-57 H75 V-37", "pilot"),
-    translateDrawing(drawSpoolValve("2-2-normally-open", "solenoid-spring"), [75, -17]),
-    drawPath("M75 3 V66 H-70", "drain"),
+    drawPath("M-35 20 V-65 H74 V-47", "pilot"),
+    translateDrawing(drawSpoolValve("2-2-normally-open", "solenoid-spring"), [74, -27]),
+    drawPath("M74 -7 V66 H-70", "drain"),
     drawJunctions([-70, 66]),
   ],
 });
@@ -75,7 +75,7 @@ export const RELIEF_ANTI_CAVITATION = defineSymbol({
   category: "pressureFlowValve",
   name: "valve, port relief, anti-cavitation",
   aliases: ["shock valve", "work port relief", "relief with makeup check"],
-  ports: defineReliefPorts(80),
+  ports: defineReliefPorts(-80, 80),
   drawing: [drawRectangle([-50, -60], [90, 60]), drawRelief(), drawBypass(CHECK_ELEMENT, 70, 48)],
 });
 

@@ -13,7 +13,7 @@ export const UNLOADING = defineSymbol({
   category: "pressureFlowValve",
   name: "valve, unloading",
   aliases: ["hi-lo valve", "unloader", "remote piloted"],
-  ports: [...defineReliefPorts(40), definePort("X", ["X", "PIL"], [-20, 0], [-40, 0], "pilot")],
+  ports: [...defineReliefPorts(-40, 40), definePort("X", ["X", "PIL"], [-20, 0], [-40, 0], "pilot")],
   drawing: UNLOADING_BOX,
 });
 

@@ -17,7 +17,6 @@ import { drawLever } from "../../primitives/operators";
 import { drawRelief } from "../../primitives/pressure-box";
 import { CLOSED_SHUTOFF_ELEMENT } from "../../primitives/shutoff";
 import { drawTank } from "../../primitives/tank";
-import { drawGasTriangle } from "../../primitives/triangle";
 import { defineCaseDrainPort, definePumpPorts } from "../machine-ports";
 
 const INPUT_SHAFT = drawShaft(-30, -60);
@@ -58,17 +57,16 @@ export const PUMP_ENGINE = defineSymbol({
   drawing: drawDrivenPump(drawEngine()),
 });
 
+/** The circle is the base of the open triangle. */
+const AIR_MOTOR = [drawMachineCircle(20), drawPath("M-18.5 -7.5 L-5.5 0 L-18.5 7.5")];
+
 export const PUMP_AIR_DRIVEN = defineSymbol({
   key: "pump-air-driven",
   category: "pump",
   name: "pump, air driven",
   aliases: ["air over hydraulic", "air hydraulic foot pump"],
   ports: [...definePumpPorts(), definePort("AIR", ["X", "AIR"], [-100, 0], [-120, 0], "pilot")],
-  drawing: [
-    drawPump(),
-    drawCouplingShaft(-60, -30),
-    translateDrawing([drawMachineCircle(20), drawGasTriangle([-7, 0], 13.5, "right")], [-80, 0]),
-  ],
+  drawing: [drawPump(), drawCouplingShaft(-60, -30), translateDrawing(AIR_MOTOR, [-80, 0])],
 });
 
 export const PUMP_RELIEF = defineSymbol({

@@ -13,7 +13,7 @@ export const PUMP_TWO_STAGE = defineSymbol({
   aliases: ["log splitter pump", "2 stage", "high low"],
   ports: [definePort("P", ["P", "OUT"], [0, -75], [0, -110]), definePort("S", ["S", "IN"], [0, 50], [0, 100])],
   drawing: [
-    drawRectangle([-100, -90], [130, 80]),
+    drawRectangle([-100, -90], [135, 80]),
     // The high-pressure section feeds P directly.
     translateDrawing([drawPump(20), drawShaft(-20, -50), drawCouplingShaft(20, 40)], [-70, 20]),
     drawPath("M-70 0 V-75 H0", "working"),
@@ -22,7 +22,7 @@ export const PUMP_TWO_STAGE = defineSymbol({
     drawInline(CHECK_ELEMENT, [0, -25], [0, -75]),
     drawPath("M0 -10 V-25 H90 V0", "working"),
     translateDrawing(mirrorDrawing([drawClosedPressureBox(), drawFixedSpring()]), [90, 20]),
-    drawPath("M110 20 H122 V-75 H0", "pilot"),
+    drawPath("M110 20 H124 V-75 H0", "pilot"),
     drawPath("M-70 40 V66 H90 V40", "working"),
     drawJunctions([0, -75], [0, -25], [0, 66]),
   ],

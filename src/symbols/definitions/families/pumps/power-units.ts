@@ -1,14 +1,16 @@
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
-import { flipDrawing, translateDrawing } from "../../drawing/transforms";
+import { translateDrawing } from "../../drawing/transforms";
 import { CHECK_ELEMENT } from "../../primitives/check";
 import { DIAMOND_RADIUS, drawFilter, STRAINER_RADIUS } from "../../primitives/diamond";
 import { drawInline } from "../../primitives/inline";
 import { drawDrivenPump, drawElectricMotor } from "../../primitives/machine";
 import { drawRelief } from "../../primitives/pressure-box";
-import { drawSpoolValve } from "../../primitives/spool-valve";
+import { drawOperatedSpool, drawSpoolValve } from "../../primitives/spool-valve";
 import { drawTank } from "../../primitives/tank";
 import { drawThrottle } from "../../primitives/throttle";
+import { getOperator } from "../../spools/operator-list";
+import { getSpool } from "../../spools/spool-list";
 
 /** A motor-driven pump at (-50, 0) and its main relief at (35, 0). The delivery line starts at (-50, -50). */
 const PUMP_GROUP = [
@@ -18,8 +20,16 @@ const PUMP_GROUP = [
   drawJunctions([-50, -50]),
 ];
 
-/** Holds pressure on its top port and passes free flow upward. Energized, it passes flow downward. */
-const LOAD_HOLDING_VALVE = flipDrawing(drawSpoolValve("2-2-poppet-normally-closed", "solenoid-spring"));
+const POPPET_SPOOL = getSpool("2-2-poppet-normally-closed");
+
+/** The ports are exchanged, so it holds pressure on top and passes free flow upward. Energized, it opens downward. */
+const LOAD_HOLDING_VALVE = drawOperatedSpool(
+  {
+    ...POPPET_SPOOL,
+    ports: POPPET_SPOOL.ports.map((port) => ({ ...port, side: port.side === "top" ? "bottom" : "top" })),
+  },
+  getOperator("solenoid-spring"),
+);
 
 export const POWER_UNIT_SINGLE_ACTING = defineSymbol({
   key: "power-unit-single-acting",

@@ -41,13 +41,13 @@ export const PUMP_LOAD_SENSING = defineSymbol({
   ports: [
     ...definePumpPorts(-60, 110),
     defineCaseDrainPort(110),
-    definePort("X", ["X", "LS"], [-30, 100], [-100, 100], "pilot"),
+    definePort("X", ["X", "LS"], [-24, 100], [-100, 100], "pilot"),
   ],
   drawing: [
     COMPENSATED_PUMP,
-    drawPath("M-50 50 H-40"),
-    translateDrawing(rotateDrawing(drawPilotOperator(), -90), [-30, 50]),
-    drawPath("M-33 100 H-30 V80", "pilot"),
+    drawPath("M-50 50 H-34"),
+    translateDrawing(rotateDrawing(drawPilotOperator(), -90), [-24, 50]),
+    drawPath("M-24 80 V100", "pilot"),
   ],
 });
 
