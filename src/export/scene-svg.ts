@@ -27,7 +27,7 @@ function formatText(sceneText: SceneText): string {
 }
 
 /** Returns an `<svg>` element that shows `viewBox` of `scene`. Its text inherits the font family of its parent. */
-export function formatSceneSvg(scene: Scene, viewBox: Box): string {
+export function formatSceneSvg(scene: Pick<Scene, "items">, viewBox: Box): string {
   const { paths, texts } = buildDisplayList(scene.items, { viewport: viewBox, zoom: 1, ...FULL_DETAIL });
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${formatViewBox(viewBox)}" stroke-linejoin="round">`,
