@@ -27,7 +27,14 @@ interface SearchEntry {
   readonly tileIndex: number;
 }
 
-const MATCH_RANKS = { wholeName: 0, baseNameTermsOrWholeAlias: 1, baseNamePrefixes: 2, namePrefixes: 3, aliasPrefixes: 4, other: 5 };
+const MATCH_RANKS = {
+  wholeName: 0,
+  baseNameTermsOrWholeAlias: 1,
+  baseNamePrefixes: 2,
+  namePrefixes: 3,
+  aliasPrefixes: 4,
+  other: 5,
+};
 
 const MIN_CORRECTED_TERM_LENGTH = 4;
 /** Allows one typing error in a term of up to 7 letters, and two in a longer term. */
@@ -67,7 +74,11 @@ function buildEntries(): SearchEntry[] {
 /** The index is built for the first query, which keeps it out of the app's start-up. */
 const getSearchIndex = once(() => {
   const entries = buildEntries();
-  const termIndex = new MiniSearch({ fields: ["text"], tokenize: (text) => text.split(" "), searchOptions: { combineWith: "AND", prefix: true } });
+  const termIndex = new MiniSearch({
+    fields: ["text"],
+    tokenize: (text) => text.split(" "),
+    searchOptions: { combineWith: "AND", prefix: true },
+  });
   for (const entry of entries) {
     termIndex.add({ id: entry.id, text: uniq(getPhrases(entry).flatMap((phrase) => phrase.indexedTerms)).join(" ") });
   }

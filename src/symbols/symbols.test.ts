@@ -4,6 +4,7 @@ import { ROTATIONS, SIDE_DIRECTIONS, transformPoint } from "@/geometry/placement
 import { getDistance, isSamePoint, snapPoint } from "@/geometry/point";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import { CAP_HEIGHT_RATIO, measureText } from "@/text/measure-text";
+import { isNear, passesThrough } from "@test/artwork-tracing";
 import { convertPathToSegments } from "./definitions/path-data";
 import { SYMBOL_LIBRARY } from "./library";
 import { ARTWORK_STROKES, JUNCTION_RADIUS } from "./strokes";
@@ -119,6 +120,20 @@ describe.each(SYMBOL_LIBRARY.symbols)("$key", ({ key, bounds, ports, artwork }) 
     const points = [...pathPoints, ...artwork.letters, ...artwork.junctions];
 
     expect(points.filter((point) => !containsPoint(expandBox(bounds, 0.1), point))).toEqual([]);
+  });
+
+  test("a working line that ends on another has a junction dot", () => {
+    const segments = convertPathToSegments(artwork.working ?? "");
+    const isVertical = ([start, end]) => start.x === end.x;
+    const isInteriorPoint = (segment, point) =>
+      passesThrough(segment, point) && !segment.some((end) => isNear(end, point));
+    const tees = segments.flatMap((branch) =>
+      branch.filter((point) =>
+        segments.some((run) => isVertical(run) !== isVertical(branch) && isInteriorPoint(run, point)),
+      ),
+    );
+
+    expect(tees.filter((tee) => !artwork.junctions.some((junction) => isNear(junction, tee)))).toEqual([]);
   });
 
   test("artwork differs from that of every other symbol", () => {

@@ -12,9 +12,9 @@ const LABEL_HEIGHT = Math.ceil(PORT_LABEL_FONT_SIZE * CAP_HEIGHT_RATIO);
 const CLEARANCE = 1;
 
 /** Gaps between a label and the center line of its stub. The smallest clears a junction dot. */
-const STUB_GAPS = range(3, 16);
+const STUB_GAPS = range(3, 9);
 /** Distances from a port, along its stub, to the center of its label. A negative inset is outside the bounds. */
-const INSETS = range(-20, 17);
+const INSETS = range(-8, 17);
 const PREFERRED_INSET = 11;
 const CONNECTION_LENGTH = 60;
 /** Lines run one grid step outside the bounds, so a label may extend this far past them. */
@@ -24,6 +24,7 @@ const MAX_OVERHANG = 7;
 const STUB_GAP_COST = 4;
 const OPPOSITE_SIDE_COST = 24;
 const OVERHANG_COST = 2;
+/** Applies past a side that has a port, because the bounds cannot expand there. */
 const EXCESS_OVERHANG_COST = 40;
 
 interface LabeledShape {
@@ -74,12 +75,12 @@ function listCandidateBoxes(port: PortDefinition, shape: LabeledShape, orientati
       ? { x: sign * (gap + width / 2), y: -direction.y * inset }
       : { x: -direction.x * inset, y: sign * (gap + height / 2) };
     const box = { x: port.x + offset.x - width / 2, y: port.y + offset.y - height / 2, width, height };
-    const overhang = Math.max(0, ...Object.values(getOverhangs(box, shape.bounds)));
+    const overhangs = getOverhangs(box, shape.bounds);
     const cost =
       Math.abs(inset - PREFERRED_INSET) +
       gap * STUB_GAP_COST +
-      overhang * OVERHANG_COST +
-      (overhang > MAX_OVERHANG ? EXCESS_OVERHANG_COST : 0) +
+      Math.max(0, ...Object.values(overhangs)) * OVERHANG_COST +
+      (shape.ports.some(({ side }) => overhangs[side] > MAX_OVERHANG) ? EXCESS_OVERHANG_COST : 0) +
       (sign === preferredSign ? 0 : OPPOSITE_SIDE_COST);
     return { box, cost };
   }

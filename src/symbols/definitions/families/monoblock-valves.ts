@@ -14,6 +14,7 @@ import { getSpool } from "../spools/spool-list";
 
 const SECTION_PITCH = 100;
 const BYPASS_X = -20;
+const LEVER_CLEARANCE_X = -150;
 /** Offsets of the work lines from the axis of their spool. */
 const WORK_LINE_Y = { A: -50, B: -30 };
 
@@ -67,7 +68,7 @@ function createMonoblock(
       ...range(topIndex, -1, -1).flatMap((index) => [defineWorkPort("A", index), defineWorkPort("B", index)]),
     ],
     drawing: [
-      drawRectangle([pressureX - 20, top], [right, bottom]),
+      drawRectangle([Math.min(pressureX - 20, LEVER_CLEARANCE_X), top], [right, bottom]),
       spools.map((spool, index) =>
         translateDrawing([spool, drawSectionLines(galleries, index === topIndex)], [0, getSectionY(index)]),
       ),
@@ -80,7 +81,7 @@ function createMonoblock(
 
 function createLeverMonoblock(spoolCount: number) {
   const spools = range(spoolCount).map(() => drawSpoolValve("6-3-open-center", "lever-centered"));
-  return createMonoblock(spools, { pressureX: -150, tankX: 130 });
+  return createMonoblock(spools, { pressureX: spoolCount === 1 ? -90 : LEVER_CLEARANCE_X, tankX: 130 });
 }
 
 function defineValveBank(spoolCount: number): SymbolDefinition {

@@ -2,7 +2,7 @@ import { defineSymbol } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
 import { drawJunctions, drawPath } from "../drawing/shapes";
 import { flipDrawing, mirrorDrawing, scaleDrawing, translateDrawing } from "../drawing/transforms";
-import { CHECK_ELEMENT, drawCrossPilotedChecks, SPRING_CHECK_ELEMENT } from "../primitives/check";
+import { CHECK_ELEMENT, SPRING_CHECK_ELEMENT } from "../primitives/check";
 import { drawInline } from "../primitives/inline";
 import { createPlate, type Passage, PASSAGE_OFFSETS, PASSAGES, PLATE_VALVE_SCALE } from "../primitives/plate";
 import {
@@ -32,27 +32,21 @@ function drawPassageRelief(inlet: Passage, outlet: Passage, { centerX = 0, y = 0
 }
 
 function drawPilotChecks(): Drawing {
-  return [
-    translateDrawing(flipDrawing(drawCrossPilotedChecks(80)), [0, -5]),
-    drawBothWorkPassages(drawPath("M-110 -50 V-38 H-80 V-25 M-80 35 V38 H-110 V50", "working")),
-  ];
+  return drawBothWorkPassages([
+    drawPath("M-110 -50 V-38 H-85 V-10 M-110 50 V38 H-85 V30", "working"),
+    drawInline(CHECK_ELEMENT, [-85, -10], [-85, 30]),
+    [drawPath("M-79 9.5 L-67 -2.5 H-20 L20 -22 H85", "pilot"), drawJunctions([85, -22])],
+  ]);
 }
 
-/** The checks are free downward, so the throttles meter the oil that returns to the valve face. */
-function drawMeterOutControls(): Drawing {
-  return drawFlowControls(drawInline(CHECK_ELEMENT, [-58, -20], [-58, 20]));
-}
-
-function drawMeterInControls(): Drawing {
-  return drawFlowControls(drawInline(CHECK_ELEMENT, [-58, 20], [-58, -20]));
-}
-
-function drawFlowControls(bypassCheck: Drawing): Drawing {
+/** The throttles meter the direction that the checks block. The valve face is at the top. */
+function drawFlowControls(freeDirection: "up" | "down"): Drawing {
+  const checkInletY = freeDirection === "up" ? 20 : -20;
   return drawBothWorkPassages([
     drawPath("M-110 -50 V-30 H-58 V-20 M-110 50 V30 H-58 V20 M-93 -30 V30", "working"),
     drawJunctions([-93, -30], [-93, 30]),
     translateDrawing(drawAdjustableThrottle(), [-93, 0]),
-    bypassCheck,
+    drawInline(CHECK_ELEMENT, [-58, checkInletY], [-58, -checkInletY]),
   ]);
 }
 
@@ -99,13 +93,13 @@ export const SANDWICH_VALVES = [
     key: "sandwich-meter-out",
     name: "sandwich valve, dual meter-out",
     aliases: ["flow control", "throttle check", ...SANDWICH_ALIASES],
-    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawMeterOutControls() }),
+    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawFlowControls("down") }),
   }),
   defineSymbol({
     key: "sandwich-meter-in",
     name: "sandwich valve, dual meter-in",
     aliases: ["flow control", "throttle check", ...SANDWICH_ALIASES],
-    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawMeterInControls() }),
+    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawFlowControls("up") }),
   }),
   defineSymbol({
     key: "sandwich-reducing",

@@ -89,7 +89,7 @@ export function drawDetent(notchOffsets: readonly number[]): Drawing {
   const notches = notchOffsets.map((offset) => `H${getCenterX(offset) + NOTCH_WIDTH / 2} l-5 5 l-5 -5`);
   const tickBottom = notchOffsets.includes(0) ? -3 : -5;
   return [
-    drawPath(`M0 -5 ${notches.join(" ")} H${getCenterX(Math.max(...notchOffsets) + 1)} V5 H0`),
+    drawPath(`M0 -5 ${notches.join(" ")} H${getCenterX(Math.max(0, ...notchOffsets) + 1)} V5 H0`),
     drawPath(`M${getCenterX(0)} -11 V${tickBottom}`),
   ];
 }
