@@ -33,7 +33,7 @@ export function hasDirectConnection(sheet: Sheet, first: PortReference, second: 
   );
 }
 
-function findBendError(bends: readonly Point[]): EditErrorCode | undefined {
+export function findBendError(bends: readonly Point[]): EditErrorCode | undefined {
   if (bends.length > MAX_BENDS_PER_CONNECTION) return "maximumBendCount";
   return bends.every(isWithinCoordinateLimits) ? undefined : "coordinateOutOfRange";
 }
