@@ -6,8 +6,12 @@ const FONT_MODULES: Record<FontWeight, string> = {
   bold: "@expo-google-fonts/roboto-condensed/700Bold/RobotoCondensed_700Bold.ttf",
 };
 
+export function getSheetFontPath(fontWeight: FontWeight): string {
+  return require.resolve(FONT_MODULES[fontWeight]);
+}
+
 export function readSheetFont(fontWeight: FontWeight): Buffer {
-  return readFileSync(require.resolve(FONT_MODULES[fontWeight]));
+  return readFileSync(getSheetFontPath(fontWeight));
 }
 
 export function readBase64SheetFonts(): Record<FontWeight, string> {

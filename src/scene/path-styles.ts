@@ -40,7 +40,9 @@ export function createArtworkPath(style: ArtworkStyle, pathData: string, scale: 
 
 export function createConnectionPath(lineType: LineType, pathData: string, scale: number): ScenePath {
   const stroke = scaleStroke(CONNECTION_STROKES[lineType], getLineWeightFactor(scale));
-  return { styleName: `connection-${lineType}`, pathData, stroke, color: "sheetForeground" };
+  // A round cap overlaps the stub and hides the antialiasing seam at a port. It would lengthen dashes.
+  const lineCap = stroke.dashArray ? undefined : "round";
+  return { styleName: `connection-${lineType}`, pathData, stroke, lineCap, color: "sheetForeground" };
 }
 
 /** Returns one path with a dot at each of `centers`, or no path when `centers` is empty. */

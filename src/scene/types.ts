@@ -13,6 +13,8 @@ export interface ScenePath {
   readonly pathData: string;
   /** Absent on a filled path. */
   readonly stroke?: Stroke;
+  /** Absent for butt caps. Joins are always round. */
+  readonly lineCap?: "round";
   readonly color: SceneColor;
 }
 

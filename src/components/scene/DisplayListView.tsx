@@ -14,7 +14,7 @@ interface DisplayListViewProps {
 }
 
 function ScenePathView({ path, color }: { path: ScenePath; color: string }) {
-  const { styleName, pathData, stroke } = path;
+  const { styleName, pathData, stroke, lineCap } = path;
   const testID = `scene-path-${styleName}`;
   if (!stroke) return <Path testID={testID} d={pathData} fill={color} />;
   return (
@@ -25,6 +25,7 @@ function ScenePathView({ path, color }: { path: ScenePath; color: string }) {
       stroke={color}
       strokeWidth={stroke.width}
       strokeDasharray={stroke.dashArray}
+      strokeLinecap={lineCap}
       strokeLinejoin="round"
     />
   );

@@ -15,7 +15,7 @@ export const TITLE_BLOCK_SIZE: Size = { width: 90 * UNITS_PER_MILLIMETER, height
 
 const CAPTION_STYLE: TextStyle = {
   kind: "titleBlock",
-  fontSize: 7.2,
+  fontSize: 8,
   fontWeight: "regular",
   color: "sheetForegroundSecondary",
 };
@@ -23,7 +23,7 @@ const VALUE_FONT: Font = { fontSize: 13, fontWeight: "bold" };
 const JOB_NAME_FONT: Font = { fontSize: 19, fontWeight: "bold" };
 
 const HORIZONTAL_PADDING = 7;
-const CAPTION_BASELINE = 9.5;
+const CAPTION_BASELINE = 10;
 const VALUE_TOP = 11;
 const BOTTOM_PADDING = 3;
 
