@@ -1,0 +1,22 @@
+import type { Href } from "expo-router";
+import type { PropsWithChildren } from "react";
+import { ScrollView, View } from "react-native";
+import { ScreenFrame } from "./ScreenFrame";
+import { TitleBar } from "./TitleBar";
+
+interface ScrollScreenProps extends PropsWithChildren {
+  readonly title: string;
+  readonly parentHref?: Href;
+}
+
+/** A title bar above one scrolling column, which is centered on wide screens. */
+export function ScrollScreen({ title, parentHref, children }: ScrollScreenProps) {
+  return (
+    <ScreenFrame>
+      <TitleBar title={title} parentHref={parentHref} />
+      <ScrollView contentContainerClassName="items-center px-5 pb-6 pt-2">
+        <View className="w-full max-w-form gap-5">{children}</View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
