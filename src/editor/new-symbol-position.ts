@@ -12,10 +12,10 @@ const FINGER_CLEARANCE = 32;
 /** Leaves room for the designator between a placed symbol and the edge of the view or frame. */
 const EDGE_MARGIN = 3 * GRID_STEP;
 
-/** Returns the offset in sheet units from the finger to the origin of a symbol dragged from the palette. */
-export function getPaletteDragOffset(defKey: string, zoom: number): Point {
+/** Returns the point, in symbol coordinates, that is under the finger during a drag from the palette. */
+export function getPaletteGrabPoint(defKey: string, zoom: number): Point {
   const { bounds } = getSymbolDefinition(defKey);
-  return { x: -getBoxCenter(bounds).x, y: -(bounds.y + bounds.height) - FINGER_CLEARANCE / zoom };
+  return { x: getBoxCenter(bounds).x, y: bounds.y + bounds.height + FINGER_CLEARANCE / zoom };
 }
 
 /**

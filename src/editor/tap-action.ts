@@ -10,7 +10,14 @@ import {
   findNearestSymbol,
 } from "./hit-test";
 import type { TouchContext } from "./interaction";
-import { getSelectedConnection, NO_SELECTION, type Selection, selectSymbols, toggleSymbol } from "./selection";
+import {
+  getSelectedConnection,
+  getSelectedSymbolIds,
+  NO_SELECTION,
+  type Selection,
+  selectSymbols,
+  toggleSymbol,
+} from "./selection";
 import { getRotateHandle } from "./selection-geometry";
 import { getTouchRadii } from "./touch-radii";
 
@@ -24,12 +31,25 @@ export type TapAction =
   | { readonly kind: "openLegend" };
 
 /** Returns the id of the symbol whose artwork is within `radius` sheet units of `point`, or whose label is at it. */
-export function findTouchedSymbolId({ sheet, scene }: TouchContext, point: Point, radius: number): string | undefined {
+function findTouchedSymbolId({ sheet, scene }: TouchContext, point: Point, radius: number): string | undefined {
   return (
     findNearestSymbol(sheet, point, 0)?.id ??
     findNearestDesignator(scene.labels, point, 0)?.symbolId ??
     findNearestSymbol(sheet, point, radius)?.id
   );
+}
+
+export function findPressedSymbolId(context: TouchContext, point: Point): string | undefined {
+  return findTouchedSymbolId(context, point, getTouchRadii(context.zoom).extendedSymbol);
+}
+
+/** Returns undefined where a slow tap is more likely than a request for the context menu. */
+export function findLongPressSymbolId(context: TouchContext, point: Point): string | undefined {
+  const { isMultiSelect, connectState } = context.interaction;
+  if (isMultiSelect || connectState.kind === "drawing") return undefined;
+  const action = getTapAction(context, point);
+  if (action.kind === "promptForPort") return action.symbol.id;
+  return action.kind === "select" ? getSelectedSymbolIds(action.selection)[0] : undefined;
 }
 
 function findBendSelection({ sheet, interaction, zoom }: TouchContext, point: Point): Selection | undefined {
@@ -72,7 +92,7 @@ function getSelectToolAction(context: TouchContext, point: Point): TapAction {
 /** A tap that misses keeps the selection, which may have taken many taps to build. */
 function getMultiSelectAction(context: TouchContext, point: Point): TapAction {
   const { selection } = context.interaction;
-  const symbolId = findTouchedSymbolId(context, point, getTouchRadii(context.zoom).extendedSymbol);
+  const symbolId = findPressedSymbolId(context, point);
   return { kind: "select", selection: symbolId === undefined ? selection : toggleSymbol(selection, symbolId) };
 }
 

@@ -16,6 +16,12 @@ export interface Viewport extends Size {
   readonly overscan: number;
 }
 
+/** What the layers are drawn for. During a gesture or an animation, the live camera differs from `camera`. */
+export interface RenderedView {
+  readonly camera: Camera;
+  readonly viewport: Viewport;
+}
+
 export function createViewport({ width, height }: Size, bottomInset: number, pixelRatio: number): Viewport {
   // Solves (width + 2 × overscan) × (height + 2 × overscan) = maxArea.
   const maxArea = MAX_RENDER_PIXEL_COUNT / pixelRatio ** 2;
@@ -29,6 +35,11 @@ export function getVisibleArea({ width, height, bottomInset }: Viewport): Box {
 
 export function getRenderArea({ width, height, overscan }: Viewport): Box {
   return expandBox({ x: 0, y: 0, width, height }, overscan);
+}
+
+/** Returns the render area in sheet units. */
+export function getRenderBounds({ camera, viewport }: RenderedView): Box {
+  return toSheetBox(camera, getRenderArea(viewport));
 }
 
 /** Returns whether a layer drawn with `renderedCamera` still covers the canvas at `liveCamera`. */

@@ -1,0 +1,109 @@
+import { createDrag, type Drag } from "@/editor/drag-state";
+import { findDragTarget } from "@/editor/drag-target";
+import type { TouchContext } from "@/editor/interaction";
+import { selectSymbols } from "@/editor/selection";
+import { findLongPressSymbolId, findPressedSymbolId, getTapAction } from "@/editor/tap-action";
+import type { Point } from "@/geometry/point";
+import { getSymbolGeometry } from "@/project/symbol-geometry";
+import type { SymbolInstance } from "@/project/types";
+import { getActiveSheet } from "@/store/editor-store";
+import { getActiveScene } from "./canvas-dependencies";
+import type { CanvasModel } from "./use-canvas-model";
+
+interface TouchCallbacks {
+  readonly onOpenSymbolMenu: (symbolId: string) => void;
+  readonly onOpenTitleBlock: () => void;
+  readonly onOpenLegend: () => void;
+}
+
+export type TouchHandlers = ReturnType<typeof createTouchHandlers>;
+
+function getPortPrompt(symbol: SymbolInstance): string {
+  return getSymbolGeometry(symbol).ports.length === 0
+    ? `${symbol.designator} has no ports.`
+    : `Tap a circled port on ${symbol.designator}.`;
+}
+
+/** Receives the gestures of one finger on the JavaScript thread. Each `sheetPoint` is in sheet units. */
+export function createTouchHandlers(model: CanvasModel) {
+  const { editor, interaction, notifications, cameraStore, dragStore, edits, values } = model;
+  const { startDrag, updateDrag, commitDrag, cancelDrag } = dragStore.getState();
+  /** Undefined once a second finger or the context menu has taken over the touch. */
+  let touch: { startPoint: Point; pendingDrag?: Drag } | undefined;
+  let callbacks: TouchCallbacks | undefined;
+
+  /** The callbacks change with each render, and the handlers must outlive a render that occurs during a touch. */
+  function setCallbacks(nextCallbacks: TouchCallbacks) {
+    callbacks = nextCallbacks;
+  }
+
+  function getTouchContext(): TouchContext {
+    return {
+      sheet: getActiveSheet(editor.getState()),
+      scene: getActiveScene(editor.getState()),
+      interaction: interaction.getState(),
+      zoom: cameraStore.getState().getLiveCamera().zoom,
+    };
+  }
+
+  function beginTouch(sheetPoint: Point) {
+    const target = findDragTarget(getTouchContext(), sheetPoint);
+    touch = { startPoint: sheetPoint, pendingDrag: target && createDrag(target, sheetPoint) };
+    values.isPanTouch.set(!target);
+  }
+
+  function cancelTouch() {
+    touch = undefined;
+    cancelDrag();
+  }
+
+  function moveTouch(screenPoint: Point) {
+    if (touch?.pendingDrag) {
+      startDrag(touch.pendingDrag);
+      touch.pendingDrag = undefined;
+    }
+    if (touch) updateDrag(screenPoint);
+  }
+
+  function handleTap() {
+    if (!touch) return;
+    const action = getTapAction(getTouchContext(), touch.startPoint);
+    switch (action.kind) {
+      case "select":
+        interaction.getState().setSelection(action.selection);
+        break;
+      case "rotate":
+        edits.applyRotation(action.symbolId);
+        break;
+      case "connect":
+        edits.dispatchConnectEvent(action.event);
+        break;
+      case "promptForPort":
+        notifications.getState().showToast({ message: getPortPrompt(action.symbol), tone: "info" });
+        break;
+      case "openTitleBlock":
+        callbacks?.onOpenTitleBlock();
+        break;
+      case "openLegend":
+        callbacks?.onOpenLegend();
+    }
+  }
+
+  function openSymbolMenu(symbolId: string | undefined) {
+    if (symbolId === undefined) return;
+    cancelTouch();
+    values.isPanTouch.set(false);
+    interaction.getState().setSelection(selectSymbols([symbolId]));
+    callbacks?.onOpenSymbolMenu(symbolId);
+  }
+
+  function handleLongPress() {
+    if (touch) openSymbolMenu(findLongPressSymbolId(getTouchContext(), touch.startPoint));
+  }
+
+  function handleRightClick(sheetPoint: Point) {
+    openSymbolMenu(findPressedSymbolId(getTouchContext(), sheetPoint));
+  }
+
+  return { setCallbacks, beginTouch, moveTouch, commitDrag, cancelTouch, handleTap, handleLongPress, handleRightClick };
+}
