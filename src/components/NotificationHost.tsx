@@ -1,8 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Info from "lucide-react-native/icons/info";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useEffect } from "react";
 import { AccessibilityInfo, Keyboard, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -14,19 +9,13 @@ import { colors } from "@/theme/tokens";
 import { ActionButton } from "./ActionButton";
 import { IconTile } from "./IconTile";
 import { ModalDialog } from "./ModalDialog";
-import { type Tone, TONE_STYLES } from "./tones";
+import { TONE_ICONS } from "./tone-icons";
+import { TONE_STYLES } from "./tones";
 import { Typography } from "./Typography";
 
 const MIN_TOAST_DURATION = 3000;
 const TOAST_DURATION_PER_CHARACTER = 60;
 const TOAST_ENTRANCE_DISTANCE = 16;
-
-const TONE_ICONS: Record<Tone, LucideIcon> = {
-  info: Info,
-  success: CircleCheck,
-  warning: TriangleAlert,
-  error: CircleAlert,
-};
 
 /** Shows the notification store's dialog and toast above every screen. */
 export function NotificationHost() {
