@@ -47,7 +47,7 @@ export function createEntitlementStore({ services }: EntitlementDependencies): E
   const { entitlementService, networkService, addForegroundListener } = services;
 
   return createStore<EntitlementState>()((set, get) => {
-    const monitor = createEntitlementMonitor(services, set);
+    const monitor = createEntitlementMonitor(services, applySnapshot);
     let pendingResumeAction: (() => void) | undefined;
     let latestOfferRequestNumber = 0;
 
@@ -60,14 +60,17 @@ export function createEntitlementStore({ services }: EntitlementDependencies): E
       set({ offerState: offer ? { kind: "loaded", offer } : { kind: "unavailable" } });
     }
 
+    function applySnapshot(snapshot: AccessSnapshot) {
+      const hasLostAccess = get().hasAccess && !snapshot.hasAccess;
+      set(snapshot);
+      if (!hasLostAccess) return;
+      // An offer that was loaded before the subscription began can include a trial that is now used.
+      set({ offerState: { kind: "loading" } });
+      void loadOffer();
+    }
+
     async function refreshStatus() {
-      const { isLoaded, hasAccess } = get();
-      if (isLoaded && !hasAccess) {
-        await Promise.all([monitor.checkStatus(), loadOffer()]);
-        return;
-      }
-      await monitor.checkStatus();
-      if (!get().hasAccess) await loadOffer();
+      await Promise.all([monitor.checkStatus(), get().hasAccess ? Promise.resolve() : loadOffer()]);
     }
 
     async function runOperation(
@@ -80,8 +83,6 @@ export function createEntitlementStore({ services }: EntitlementDependencies): E
         const entitlement = await requestEntitlement();
         if (!grantsAccess(entitlement.status)) return "notGranted";
         monitor.recordPurchase(entitlement);
-        // The purchase ends trial eligibility, so the loaded offer must not be shown after a later lapse.
-        set({ offerState: { kind: "loading" } });
         return "granted";
       } catch (error) {
         return getBillingErrorCode(error);

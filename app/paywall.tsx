@@ -1,0 +1,5 @@
+import { PaywallScreen } from "@/screens/paywall/PaywallScreen";
+
+export default function PaywallRoute() {
+  return <PaywallScreen />;
+}
