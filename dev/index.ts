@@ -1,10 +1,12 @@
 import "@expo/metro-runtime";
+import { createElement } from "react";
 import { Platform } from "react-native";
 import { createDeviceServices } from "@/services/device-services";
 import { createExportServices } from "@/services/export-services";
 import { createStorageServices } from "@/services/storage-services";
 import { registerApp } from "../register-app";
 import { createDevBillingServices } from "./billing/billing-services";
+import { BillingControlPanel } from "./billing/BillingControlPanel";
 import { createBrowserDeviceServices } from "./browser/device-services";
 import { createBrowserExportServices } from "./browser/export-services";
 import { createBrowserStorageServices } from "./browser/storage-services";
@@ -15,4 +17,4 @@ const platformServices =
     ? { ...createBrowserStorageServices(), ...createBrowserExportServices(), ...createBrowserDeviceServices() }
     : { ...createStorageServices(), ...createExportServices(), ...createDeviceServices() };
 
-registerApp({ ...platformServices, ...createDevBillingServices() });
+registerApp({ ...platformServices, ...createDevBillingServices() }, createElement(BillingControlPanel));
