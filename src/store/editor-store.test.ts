@@ -1,0 +1,184 @@
+import { createStore } from "zustand/vanilla";
+import { createIdGenerator } from "@test/builders";
+import { buildPumpCircuit } from "@test/pump-circuit";
+import { deleteSymbols } from "@/project/commands/delete-symbols";
+import { moveSymbols } from "@/project/commands/move-symbols";
+import { placeSymbol } from "@/project/commands/place-symbol";
+import { setConvention } from "@/project/commands/project-properties";
+import { addSheet, deleteSheet, renameSheet } from "@/project/commands/sheets";
+import { findConnection } from "@/project/lookup";
+import { repairRoutes } from "@/routing/repair-routes";
+import { createEditorStore, getActiveSheet } from "./editor-store";
+import { createNotificationStore } from "./notification-store";
+
+function createEditor() {
+  const circuit = buildPumpCircuit();
+  const project = { ...circuit, sheets: circuit.sheets.map((sheet) => repairRoutes(sheet)) };
+  const requireAccess = jest.fn(() => true);
+  const scheduleSave = jest.fn();
+  const notifications = createNotificationStore();
+  const store = createEditorStore(project, {
+    notifications,
+    entitlement: createStore(() => ({ requireAccess })),
+    projects: createStore(() => ({ scheduleSave })),
+    createId: createIdGenerator(),
+  });
+  const { applyEdit, undo, redo, selectSheet } = store.getState();
+
+  return {
+    initialProject: project,
+    requireAccess,
+    scheduleSave,
+    notifications,
+    undo,
+    redo,
+    selectSheet,
+    applyEdit,
+    getState: store.getState,
+    getSheet: () => getActiveSheet(store.getState()),
+    runCommand: (op, command, parameters = {}) =>
+      applyEdit(op, (current, context) => command(current, { ...context, ...parameters })),
+  };
+}
+
+function placeRelief(editor) {
+  return editor.runCommand("place", placeSymbol, { defKey: "relief", position: { x: 600, y: 300 } });
+}
+
+test("an edit schedules a save of the new project", () => {
+  const editor = createEditor();
+
+  placeRelief(editor);
+
+  expect(editor.scheduleSave.mock.calls).toEqual([[editor.getState().project]]);
+});
+
+test("an edit repairs the routes that it invalidates", () => {
+  const editor = createEditor();
+
+  editor.runCommand("move", moveSymbols, { symbolIds: ["pump"], offset: { x: -100, y: 0 } });
+
+  expect(findConnection(editor.getSheet(), "pressure").route[0]).toEqual({ x: 190, y: 390 });
+});
+
+test("an edit that changes nothing records no step", () => {
+  const editor = createEditor();
+
+  editor.applyEdit("changeConvention", (project) => setConvention(project, project.convention));
+
+  expect(editor.getState().history.undoStack).toEqual([]);
+});
+
+test("a rejected edit shows its reason", () => {
+  const editor = createEditor();
+  editor.runCommand("deleteSheet", deleteSheet);
+
+  editor.runCommand("deleteSheet", deleteSheet);
+
+  expect(editor.notifications.getState().toast.message).toBe("A project must keep at least 1 sheet.");
+});
+
+test("one undo restores a deleted symbol with its connections and routes", () => {
+  const editor = createEditor();
+  editor.runCommand("delete", deleteSymbols, { symbolIds: ["valve"] });
+
+  editor.undo();
+
+  expect(editor.getSheet()).toBe(editor.initialProject.sheets[0]);
+});
+
+test("undo does not lower the designator counters", () => {
+  const editor = createEditor();
+  placeRelief(editor);
+  editor.undo();
+
+  placeRelief(editor);
+
+  expect(editor.getSheet().symbols.at(-1).designator).toBe("V3");
+});
+
+test("redo restores a placed symbol with its own designator", () => {
+  const editor = createEditor();
+  placeRelief(editor);
+  editor.undo();
+
+  editor.redo();
+
+  expect(editor.getSheet().symbols.at(-1).designator).toBe("V2");
+});
+
+test("a new edit clears redo", () => {
+  const editor = createEditor();
+  placeRelief(editor);
+  editor.undo();
+
+  editor.runCommand("addSheet", addSheet);
+
+  expect(editor.getState().history.redoStack).toEqual([]);
+});
+
+test("history holds the latest 100 steps", () => {
+  const editor = createEditor();
+  for (let step = 1; step <= 105; step++) editor.runCommand("renameSheet", renameSheet, { title: `Step ${step}` });
+
+  for (let step = 1; step <= 105; step++) editor.undo();
+
+  expect(editor.getSheet().title).toBe("Step 5");
+});
+
+test("undo shows the sheet that it changes", () => {
+  const editor = createEditor();
+  placeRelief(editor);
+  editor.selectSheet("sheet-2");
+
+  editor.undo();
+
+  expect(editor.getState().activeSheetId).toBe("sheet-1");
+});
+
+test("deleting the active sheet shows its neighbor", () => {
+  const editor = createEditor();
+
+  editor.runCommand("deleteSheet", deleteSheet);
+
+  expect(editor.getState().activeSheetId).toBe("sheet-2");
+});
+
+test("undoing the deletion of a sheet shows that sheet", () => {
+  const editor = createEditor();
+  editor.runCommand("deleteSheet", deleteSheet);
+
+  editor.undo();
+
+  expect(editor.getState().activeSheetId).toBe("sheet-1");
+});
+
+test("an edit without access changes nothing", () => {
+  const editor = createEditor();
+  editor.requireAccess.mockReturnValue(false);
+
+  placeRelief(editor);
+
+  expect(editor.getState().project).toBe(editor.initialProject);
+});
+
+test("undo without access changes nothing", () => {
+  const editor = createEditor();
+  placeRelief(editor);
+  editor.requireAccess.mockReturnValue(false);
+
+  editor.undo();
+
+  expect(editor.getSheet().symbols).toHaveLength(4);
+});
+
+test("the resume action applies the interrupted edit", () => {
+  const editor = createEditor();
+  editor.requireAccess.mockReturnValueOnce(false);
+  placeRelief(editor);
+  const [resumeAction] = editor.requireAccess.mock.lastCall;
+
+  resumeAction();
+
+  expect(editor.getSheet().symbols.at(-1).defKey).toBe("relief");
+});
