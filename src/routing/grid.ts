@@ -22,6 +22,7 @@ export interface RoutingGrid {
   /** In sheet units, with its edges on the grid. */
   readonly area: Box;
   readonly columnCount: number;
+  readonly rowCount: number;
   /** The difference between a cell and its neighbor, by Direction. */
   readonly cellSteps: readonly [number, number, number, number];
   /** By track: FREE, OBSTACLE or a net id. */
@@ -30,6 +31,16 @@ export interface RoutingGrid {
   readonly penalties: Uint8Array;
   /** By cell: the branch mask of the lines of all nets. */
   readonly branches: Uint8Array;
+  /** The cells that each symbol covers. */
+  readonly symbolRanges: CellRange[];
+}
+
+/** A rectangle of cells. All four limits are inclusive. */
+export interface CellRange {
+  readonly firstColumn: number;
+  readonly lastColumn: number;
+  readonly firstRow: number;
+  readonly lastRow: number;
 }
 
 /** A horizontal or vertical run of two or more cells. */
@@ -57,10 +68,12 @@ export function createEmptyGrid(bounds: Box): RoutingGrid {
       height: (rowCount - 1) * GRID_STEP,
     },
     columnCount,
+    rowCount,
     cellSteps: [1, columnCount, -1, -columnCount],
     owners,
     penalties: new Uint8Array(owners.length),
     branches: new Uint8Array(columnCount * rowCount),
+    symbolRanges: [],
   };
 }
 

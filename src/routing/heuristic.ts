@@ -1,19 +1,18 @@
 import { BEND_COST } from "./costs";
 import { type Direction, OPPOSITE_DIRECTIONS, X_STEPS, Y_STEPS } from "./directions";
-import type { RoutingGrid } from "./grid";
+import type { CellRange, RoutingGrid } from "./grid";
 
-/** A cell or a straight run of cells that a search steers toward, as an inclusive range of columns and rows. */
-export interface Goal {
-  readonly firstColumn: number;
-  readonly lastColumn: number;
-  readonly firstRow: number;
-  readonly lastRow: number;
+/** A cell or a straight run of cells that a search steers toward. */
+export interface Goal extends CellRange {
   /** The direction in which a line enters a port. Undefined for any other goal. */
   readonly entryDirection: Direction | undefined;
 }
 
-/** A line that approaches a port from behind passes it by two grid steps and returns. */
-const OVERSHOOT_STEP_COUNT = 4;
+/** Returns a cost estimate for a line that enters (column, row) in `direction`. */
+export type Heuristic = (column: number, row: number, direction: Direction) => number;
+
+/** The distance in grid steps at which a line passes a symbol where there is room. */
+export const CLEARANCE_STEP_COUNT = 2;
 
 export function createGoal(
   { columnCount }: RoutingGrid,
@@ -32,29 +31,55 @@ export function createGoal(
   };
 }
 
-/** Returns the Manhattan distance in grid steps. */
-export function getGoalDistance(first: Goal, second: Goal): number {
+/** Returns the Manhattan distance in grid steps, which is 0 for ranges that intersect. */
+export function getRangeDistance(first: CellRange, second: CellRange): number {
   return (
     Math.max(0, first.firstColumn - second.lastColumn, second.firstColumn - first.lastColumn) +
     Math.max(0, first.firstRow - second.lastRow, second.firstRow - first.lastRow)
   );
 }
 
-/** Estimates the cost of reaching `goal` on an empty grid, for a line that enters (column, row) in `direction`. */
-export function estimateCost(goal: Goal, column: number, row: number, direction: Direction, stepCost: number): number {
+/** Returns the extra steps of a line that must pass beyond `first` or `last` on its way between `low` and `high`. */
+function getDetourLength(low: number, high: number, first: number, last: number): number {
+  return 2 * (Math.min(low - first, last - high) + CLEARANCE_STEP_COUNT);
+}
+
+/** Estimates the steps and corners that remain to `goal` on a grid that holds nothing but `barriers`. */
+export function createHeuristic(goal: Goal, barriers: readonly CellRange[], stepCost: number): Heuristic {
   const { firstColumn, lastColumn, firstRow, lastRow, entryDirection } = goal;
-  const columnOffset = column < firstColumn ? firstColumn - column : column > lastColumn ? lastColumn - column : 0;
-  const rowOffset = row < firstRow ? firstRow - row : row > lastRow ? lastRow - row : 0;
-  const distance = Math.abs(columnOffset) + Math.abs(rowOffset);
-  const forwardDistance = columnOffset * X_STEPS[direction] + rowOffset * Y_STEPS[direction];
-  const isStraightAhead = forwardDistance === distance;
 
-  if (isStraightAhead && (entryDirection ?? direction) === direction) return distance * stepCost;
-  if (entryDirection === undefined) return distance * stepCost + (forwardDistance >= 0 ? 1 : 2) * BEND_COST;
+  function estimateDirectCost(columnOffset: number, rowOffset: number, direction: Direction): number {
+    const distance = Math.abs(columnOffset) + Math.abs(rowOffset);
+    const forwardDistance = columnOffset * X_STEPS[direction] + rowOffset * Y_STEPS[direction];
+    if (forwardDistance === distance && (entryDirection ?? direction) === direction) return distance * stepCost;
+    if (entryDirection === undefined) return distance * stepCost + (forwardDistance >= 0 ? 1 : 2) * BEND_COST;
 
-  const isInFrontOfPort = columnOffset * X_STEPS[entryDirection] + rowOffset * Y_STEPS[entryDirection] > 0;
-  const lengthCost = (isInFrontOfPort ? distance : distance + OVERSHOOT_STEP_COUNT) * stepCost;
-  if (direction === entryDirection) return lengthCost + (isInFrontOfPort ? 2 : 4) * BEND_COST;
-  if (direction === OPPOSITE_DIRECTIONS[entryDirection]) return lengthCost + (isStraightAhead ? 4 : 2) * BEND_COST;
-  return lengthCost + (isInFrontOfPort && forwardDistance >= 0 ? 1 : 3) * BEND_COST;
+    const isInFrontOfPort = columnOffset * X_STEPS[entryDirection] + rowOffset * Y_STEPS[entryDirection] > 0;
+    const lengthCost = (isInFrontOfPort ? distance : distance + 2 * CLEARANCE_STEP_COUNT) * stepCost;
+    if (direction === entryDirection) return lengthCost + (isInFrontOfPort ? 2 : 4) * BEND_COST;
+    if (direction === OPPOSITE_DIRECTIONS[entryDirection]) return lengthCost + 2 * BEND_COST;
+    return lengthCost + (isInFrontOfPort && forwardDistance >= 0 ? 1 : 3) * BEND_COST;
+  }
+
+  return (column, row, direction) => {
+    const goalColumn = column < firstColumn ? firstColumn : column > lastColumn ? lastColumn : column;
+    const goalRow = row < firstRow ? firstRow : row > lastRow ? lastRow : row;
+    const left = column < goalColumn ? column : goalColumn;
+    const right = column + goalColumn - left;
+    const top = row < goalRow ? row : goalRow;
+    const bottom = row + goalRow - top;
+
+    let detourCost = 0;
+    for (let index = 0, barrier = barriers[0]; barrier; barrier = barriers[++index]) {
+      const separatesRows = top <= barrier.firstRow && barrier.lastRow <= bottom;
+      if (separatesRows === (left <= barrier.firstColumn && barrier.lastColumn <= right)) continue;
+      const detourLength = separatesRows
+        ? getDetourLength(left, right, barrier.firstColumn, barrier.lastColumn)
+        : getDetourLength(top, bottom, barrier.firstRow, barrier.lastRow);
+      if (detourLength <= 0) continue;
+      const needsSidestep = separatesRows === (X_STEPS[direction] === 0);
+      detourCost = Math.max(detourCost, detourLength * stepCost + (needsSidestep ? 2 * BEND_COST : 0));
+    }
+    return detourCost + estimateDirectCost(goalColumn - column, goalRow - row, direction);
+  };
 }

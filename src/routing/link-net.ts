@@ -55,14 +55,13 @@ function linkPorts(
     const source = isReversed ? toComponent : fromComponent;
     const target = createJoinTarget(grid, {
       netId,
-      sourceGoals: source.goals,
       targetGoals: (isReversed ? fromComponent : toComponent).goals,
       // A link cannot cross a third component of its net, so it may end there. The next link continues from it.
       isTargetCell: (cell) => components.findByCell(cell) !== source,
       teePoint,
     });
     const starts = getComponentStarts(grid, netId, source);
-    const path = findPath(context, { netId, starts, target, canOverlapNet: false });
+    const path = findPath(context, { netId, starts, sourceGoals: source.goals, target, canOverlapNet: false });
     if (!path) return links;
 
     const link = centerJogs(grid, netId, path);

@@ -4,13 +4,13 @@ import type { PortGeometry, SymbolGeometry } from "@/project/symbol-geometry";
 import type { PortPair } from "./connection-ports";
 import { EXIT_CROSSING_COST, EXIT_RESERVATION_COSTS, LABEL_COST, NARROW_CLEARANCE_COST } from "./costs";
 import { type Axis, EXIT_DIRECTIONS, HORIZONTAL, VERTICAL } from "./directions";
-import { getCell, getTrack, OBSTACLE, type RoutingGrid } from "./grid";
+import { type CellRange, getCell, getTrack, OBSTACLE, type RoutingGrid } from "./grid";
 
 /** Half the width of a working line. A line nearer than this to a symbol would touch it. */
 const CONTACT_MARGIN = 1;
 
-/** Returns the inclusive range of the columns and rows whose grid points `box` contains. */
-function getCellRange({ area }: RoutingGrid, box: Box) {
+/** Returns the cells whose grid points `box` contains. */
+function getCellRange({ area }: RoutingGrid, box: Box): CellRange {
   return {
     firstColumn: Math.ceil((box.x - area.x) / GRID_STEP),
     lastColumn: Math.floor((box.x + box.width - area.x) / GRID_STEP),
@@ -36,7 +36,9 @@ export function addSymbolObstacles(
     const openPorts = ports
       .map((port) => ({ track: getExitTrack(grid, port, 0), owner: netIdsByPort.get(port) ?? OBSTACLE }))
       .filter(({ track }) => owners[track ^ 1] !== OBSTACLE && owners[track] !== OBSTACLE);
-    const { firstColumn, lastColumn, firstRow, lastRow } = getCellRange(grid, expandBox(bounds, CONTACT_MARGIN));
+    const range = getCellRange(grid, expandBox(bounds, CONTACT_MARGIN));
+    const { firstColumn, lastColumn, firstRow, lastRow } = range;
+    grid.symbolRanges.push(range);
     for (let row = firstRow; row <= lastRow; row++) {
       owners.fill(OBSTACLE, 2 * (row * columnCount + firstColumn), 2 * (row * columnCount + lastColumn + 1));
     }

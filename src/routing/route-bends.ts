@@ -13,12 +13,13 @@ import {
   releasePath,
   type RoutingGrid,
 } from "./grid";
-import { createGoal, estimateCost, type Goal } from "./heuristic";
+import { createGoal, type Goal } from "./heuristic";
 import { createPortTree, getTreePath, type NetTree, traceNetTree } from "./net-tree";
 import type { RouteTask } from "./route-task";
 import { isWellFormedRoute } from "./route-validation";
 import { findPath, type SearchContext, type SearchStart, type SearchTarget } from "./search";
-import { createJoinTarget, getComponentStarts, selectNearestGoals } from "./search-ends";
+import { createJoinTarget, getComponentStarts } from "./search-ends";
+import { createPlanHeuristic, planSearch } from "./search-plan";
 
 /** Returns the ways to leave a bend that was entered in `direction`. A turn is free, since the user expects one there. */
 function getBendStarts(grid: RoutingGrid, netId: number, cell: number, direction: Direction): SearchStart[] {
@@ -34,15 +35,16 @@ function createBendTarget(
   grid: RoutingGrid,
   netId: number,
   bendCell: number,
-  sourceGoals: readonly Goal[],
   nextGoals: readonly Goal[],
 ): SearchTarget {
+  const nextPlan = planSearch(grid, [createGoal(grid, bendCell)], nextGoals);
+  const estimateNextLegCost = nextPlan && createPlanHeuristic(nextPlan, 0);
   function estimateCornerCost({ direction }: SearchStart): number {
     const { firstColumn, firstRow } = createGoal(grid, bendCell + grid.cellSteps[direction]);
-    return Math.min(...nextGoals.map((goal) => estimateCost(goal, firstColumn, firstRow, direction, 0)));
+    return estimateNextLegCost?.(firstColumn, firstRow, direction) ?? 0;
   }
   return {
-    ...selectNearestGoals(sourceGoals, [createGoal(grid, bendCell)]),
+    goals: [createGoal(grid, bendCell)],
     bendCell,
     getEndCost: (cell, direction) => {
       const starts = cell === bendCell ? getBendStarts(grid, netId, cell, direction) : [];
@@ -96,18 +98,16 @@ export function routeThroughBends(
   const toTree = getEndTree(grid, netId, to, bendCells.at(-1));
   const path: Point[] = [];
 
-  function createLegTarget(sourceGoals: readonly Goal[], legIndex: number): SearchTarget {
+  function createLegTarget(legIndex: number): SearchTarget {
     const bendCell = bendCells[legIndex];
     if (bendCell === undefined) {
       const isTargetCell = (cell: number) => toTree.parents.has(cell);
-      return createJoinTarget(grid, { netId, sourceGoals, targetGoals: toTree.goals, isTargetCell, teePoint });
+      return createJoinTarget(grid, { netId, targetGoals: toTree.goals, isTargetCell, teePoint });
     }
     const nextBendCell = bendCells[legIndex + 1];
     const nextGoals =
-      nextBendCell === undefined
-        ? createLegTarget([createGoal(grid, bendCell)], legIndex + 1).goals
-        : [createGoal(grid, nextBendCell)];
-    return createBendTarget(grid, netId, bendCell, sourceGoals, nextGoals);
+      nextBendCell === undefined ? createLegTarget(legIndex + 1).goals : [createGoal(grid, nextBendCell)];
+    return createBendTarget(grid, netId, bendCell, nextGoals);
   }
 
   const portStart = { cell: fromTree.rootCell, direction: EXIT_DIRECTIONS[from.side], cost: 0 };
@@ -117,7 +117,8 @@ export function routeThroughBends(
     const leg = findPath(context, {
       netId,
       starts,
-      target: createLegTarget(sourceGoals, legIndex),
+      sourceGoals,
+      target: createLegTarget(legIndex),
       canOverlapNet: true,
     });
     const lastSegment = leg && getCellSegments(grid, leg).at(-1);

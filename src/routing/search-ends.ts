@@ -2,12 +2,9 @@ import type { Point } from "@/geometry/point";
 import { getJunctionCost, getTrackCost, TEE_OFFSET_COST } from "./costs";
 import { DIRECTIONS } from "./directions";
 import { getCell, getNetBranches, getTrack, isTrackAvailable, type RoutingGrid } from "./grid";
-import { createGoal, getGoalDistance, type Goal } from "./heuristic";
+import { createGoal, getRangeDistance, type Goal } from "./heuristic";
 import type { NetComponent } from "./net-tree";
 import type { SearchStart, SearchTarget } from "./search";
-
-/** Each goal adds an estimate to every search step, so a search steers toward only the nearest few. */
-const MAX_GOAL_COUNT = 3;
 
 /** Returns each way in which a new line can branch off `component`. */
 export function getComponentStarts(grid: RoutingGrid, netId: number, component: NetComponent): SearchStart[] {
@@ -25,23 +22,8 @@ export function getComponentStarts(grid: RoutingGrid, netId: number, component: 
   return starts;
 }
 
-export function selectNearestGoals(
-  sourceGoals: readonly Goal[],
-  targetGoals: readonly Goal[],
-): Pick<SearchTarget, "goals" | "distance"> {
-  const nearestGoals = targetGoals
-    .map((goal) => ({
-      goal,
-      distance: sourceGoals.reduce((distance, source) => Math.min(distance, getGoalDistance(source, goal)), Infinity),
-    }))
-    .sort((first, second) => first.distance - second.distance)
-    .slice(0, MAX_GOAL_COUNT);
-  return { goals: nearestGoals.map(({ goal }) => goal), distance: nearestGoals[0]?.distance ?? 0 };
-}
-
 interface JoinParameters {
   readonly netId: number;
-  readonly sourceGoals: readonly Goal[];
   readonly targetGoals: readonly Goal[];
   readonly isTargetCell: (cell: number) => boolean;
   readonly teePoint: Point | undefined;
@@ -49,13 +31,13 @@ interface JoinParameters {
 
 /** Returns the target of a line that joins a component: at `teePoint` if there is one, and otherwise at any good point. */
 export function createJoinTarget(grid: RoutingGrid, parameters: JoinParameters): SearchTarget {
-  const { netId, sourceGoals, targetGoals, isTargetCell, teePoint } = parameters;
+  const { netId, targetGoals, isTargetCell, teePoint } = parameters;
   const teeGoal = teePoint && createGoal(grid, getCell(grid, teePoint));
   return {
-    ...selectNearestGoals(sourceGoals, teeGoal ? [teeGoal] : targetGoals),
+    goals: teeGoal ? [teeGoal] : targetGoals,
     getEndCost: (cell) => {
       if (!isTargetCell(cell)) return undefined;
-      const teeOffset = teeGoal ? getGoalDistance(teeGoal, createGoal(grid, cell)) : 0;
+      const teeOffset = teeGoal ? getRangeDistance(teeGoal, createGoal(grid, cell)) : 0;
       return getJunctionCost(grid, netId, cell) + teeOffset * TEE_OFFSET_COST;
     },
   };

@@ -2,9 +2,10 @@ import { clamp } from "es-toolkit";
 import FlatQueue from "flatqueue";
 import type { Point } from "@/geometry/point";
 import { BEND_COST, getTrackCost, LOOP_COST, STEP_COST } from "./costs";
-import { AXES, type Direction, LEFT_TURNS, RIGHT_TURNS } from "./directions";
-import { FREE, getCellPoint, type RoutingGrid } from "./grid";
-import { estimateCost, type Goal } from "./heuristic";
+import { AXES, type Direction, HORIZONTAL, LEFT_TURNS, RIGHT_TURNS } from "./directions";
+import { FREE, getCellPoint, isTrackAvailable, type RoutingGrid } from "./grid";
+import type { Goal, Heuristic } from "./heuristic";
+import { createPlanHeuristic, createTurnLines, planSearch, type TurnLines } from "./search-plan";
 
 /** Limits the total work of a series of searches. Each search subtracts the nodes that it expands. */
 export interface SearchBudget {
@@ -25,8 +26,6 @@ export interface SearchStart {
 
 export interface SearchTarget {
   readonly goals: readonly Goal[];
-  /** Manhattan distance from the starts to the nearest goal, in grid steps. */
-  readonly distance: number;
   /** A cell outside the net at which the path may end. */
   readonly bendCell?: number;
   /** Called for `bendCell` and for cells of the net. Returns undefined where the path may not end. */
@@ -36,6 +35,8 @@ export interface SearchTarget {
 export interface SearchRequest {
   readonly netId: number;
   readonly starts: readonly SearchStart[];
+  /** The cells of `starts`, as straight runs. */
+  readonly sourceGoals: readonly Goal[];
   readonly target: SearchTarget;
   /** Whether the path may cross or follow lines of its net at which it may not end. */
   readonly canOverlapNet: boolean;
@@ -48,14 +49,17 @@ interface SearchNode extends SearchStart {
 }
 
 /**
- * Weighted A*: a `stepEstimate` above STEP_COST expands fewer nodes and may miss the cheapest path.
- * A search runs the first level that covers its distance, and the next level when it reaches `maxExpansionCount`.
+ * The levels of weighted A* that a search tries until one finds a path. A `stepEstimate` above STEP_COST and a wider
+ * spacing of turn lines both expand fewer nodes and may miss the cheapest path. Only the last level can turn anywhere.
  */
 const SEARCH_LEVELS = [
-  { maxDistance: 100, stepEstimate: 12, maxExpansionCount: 800 },
-  { maxDistance: 300, stepEstimate: 20, maxExpansionCount: 1500 },
-  { maxDistance: Infinity, stepEstimate: 40, maxExpansionCount: 20_000 },
+  { maxSpacing: 6, stepEstimate: 13, maxExpansionCount: 300 },
+  { maxSpacing: 6, stepEstimate: 25, maxExpansionCount: 3000 },
+  { maxSpacing: 1, stepEstimate: 30, maxExpansionCount: 20_000 },
 ];
+
+/** The spacing of turn lines grows by one for each of this many grid steps of estimated length. */
+const LENGTH_PER_SPACING = 25;
 
 /** The limit of each search after the budget is spent. It suffices for a short, unobstructed line. */
 const MIN_EXPANSION_COUNT = 150;
@@ -68,74 +72,93 @@ function getPath(grid: RoutingGrid, endNode: SearchNode): Point[] {
   return cells.reverse().map((cell) => getCellPoint(grid, cell));
 }
 
-function runSearch(grid: RoutingGrid, request: SearchRequest, stepEstimate: number, maxExpansionCount: number) {
+function runSearch(
+  grid: RoutingGrid,
+  request: SearchRequest,
+  estimateCost: Heuristic,
+  turnLines: TurnLines,
+  maxExpansionCount: number,
+) {
   const { owners, cellSteps, columnCount } = grid;
   const { netId, canOverlapNet } = request;
-  const { goals, bendCell, getEndCost } = request.target;
+  const { bendCell, getEndCost } = request.target;
   const queue = new FlatQueue<SearchNode>();
-  const expandedStates = new Set<number>();
+  const expandedTracks = new Set<number>();
 
-  function enqueueNode(node: SearchNode): void {
-    const column = node.cell % columnCount;
-    const row = (node.cell - column) / columnCount;
-    let estimate = Infinity;
-    for (const goal of goals)
-      estimate = Math.min(estimate, estimateCost(goal, column, row, node.direction, stepEstimate));
-    queue.push(node, node.cost + estimate);
+  function enqueueNode(cell: number, direction: Direction, cost: number, parent: SearchNode | undefined): void {
+    const column = cell % columnCount;
+    const estimate = estimateCost(column, (cell - column) / columnCount, direction);
+    queue.push({ cell, direction, cost, parent, isEnd: false }, cost + estimate);
   }
 
-  function visitNeighbor(parent: SearchNode, direction: Direction, turnCost: number): void {
-    const cell = parent.cell + cellSteps[direction];
-    const track = 2 * cell + AXES[direction];
-    const owner = owners[track];
-    if ((owner !== FREE && owner !== netId) || expandedStates.has(track)) return;
+  /** Extends a path in `direction` to the next cell at which it may turn or end. */
+  function extendPath(parent: SearchNode, direction: Direction, turnCost: number): void {
+    const axis = AXES[direction];
+    const cellStep = cellSteps[direction];
+    const turnFlags = axis === HORIZONTAL ? turnLines.columns : turnLines.rows;
+    let cell = parent.cell;
+    let lineIndex = axis === HORIZONTAL ? cell % columnCount : (cell - (cell % columnCount)) / columnCount;
+    let cost = parent.cost + turnCost;
+    for (;;) {
+      cell += cellStep;
+      lineIndex += cellStep > 0 ? 1 : -1;
+      const track = 2 * cell + axis;
+      const owner = owners[track];
+      if (owner !== FREE && owner !== netId) return;
+      cost += STEP_COST + getTrackCost(grid, netId, track);
 
-    let cost = parent.cost + turnCost + STEP_COST + getTrackCost(grid, netId, track);
-    if (owner === netId || owners[track ^ 1] === netId || cell === bendCell) {
-      const endCost = getEndCost(cell, direction);
-      if (endCost !== undefined) {
-        queue.push({ cell, direction, cost, parent, isEnd: true }, cost + endCost);
+      if (owner === netId || owners[track ^ 1] === netId || cell === bendCell) {
+        const endCost = getEndCost(cell, direction);
+        if (endCost !== undefined) queue.push({ cell, direction, cost, parent, isEnd: true }, cost + endCost);
+        if (endCost !== undefined || !canOverlapNet) return;
+        if (owner !== netId) cost += LOOP_COST;
+      }
+      if (
+        turnFlags[lineIndex] === 1 ||
+        owners[track + 2 * cellStep] !== FREE ||
+        owners[track + 4 * cellStep] !== FREE
+      ) {
+        if (!expandedTracks.has(track)) enqueueNode(cell, direction, cost, parent);
         return;
       }
-      if (!canOverlapNet) return;
-      if (owner !== netId) cost += LOOP_COST;
     }
-    enqueueNode({ cell, direction, cost, parent, isEnd: false });
   }
 
-  function expandNode(node: SearchNode): void {
+  for (const { cell, direction, cost } of request.starts) enqueueNode(cell, direction, cost, undefined);
+  let expansionCount = 0;
+  for (let node = queue.pop(); node && expansionCount < maxExpansionCount; node = queue.pop()) {
+    if (node.isEnd) return { expansionCount, path: getPath(grid, node) };
     const { cell, direction, parent } = node;
     const track = 2 * cell + AXES[direction];
-    if (parent && expandedStates.has(track)) return;
-    visitNeighbor(node, direction, 0);
-    if (!parent) return;
-    expandedStates.add(track);
-    const crossingOwner = owners[track ^ 1];
-    if (crossingOwner !== FREE && crossingOwner !== netId) return;
-    const turnCost = BEND_COST + getTrackCost(grid, netId, track ^ 1);
-    visitNeighbor(node, LEFT_TURNS[direction], turnCost);
-    visitNeighbor(node, RIGHT_TURNS[direction], turnCost);
-  }
+    if (parent && expandedTracks.has(track)) continue;
+    expansionCount++;
+    extendPath(node, direction, 0);
+    if (!parent) continue;
 
-  for (const { cell, direction, cost } of request.starts) {
-    enqueueNode({ cell, direction, cost, parent: undefined, isEnd: false });
+    expandedTracks.add(track);
+    if (!isTrackAvailable(grid, netId, track ^ 1)) continue;
+    const turnCost = BEND_COST + getTrackCost(grid, netId, track ^ 1);
+    extendPath(node, LEFT_TURNS[direction], turnCost);
+    extendPath(node, RIGHT_TURNS[direction], turnCost);
   }
-  for (let expansionCount = 0; expansionCount < maxExpansionCount; expansionCount++) {
-    const node = queue.pop();
-    if (!node || node.isEnd) return { isComplete: true, expansionCount, path: node && getPath(grid, node) };
-    expandNode(node);
-  }
-  return { isComplete: false, expansionCount: maxExpansionCount, path: undefined };
+  return { expansionCount, path: undefined };
 }
 
 /** Returns the vertices of a path from a start to the target, or undefined when the bounded search finds none. */
 export function findPath({ grid, budget }: SearchContext, request: SearchRequest): Point[] | undefined {
-  for (const { maxDistance, stepEstimate, maxExpansionCount } of SEARCH_LEVELS) {
-    if (request.target.distance > maxDistance) continue;
-    const expansionLimit = clamp(budget.expansionCount, MIN_EXPANSION_COUNT, maxExpansionCount);
-    const { isComplete, expansionCount, path } = runSearch(grid, request, stepEstimate, expansionLimit);
+  const plan = planSearch(grid, request.sourceGoals, request.target.goals);
+  if (!plan) return undefined;
+  for (const { maxSpacing, stepEstimate, maxExpansionCount } of SEARCH_LEVELS) {
+    const spacing = Math.min(Math.ceil((plan.estimatedLength + 1) / LENGTH_PER_SPACING), maxSpacing);
+    const { expansionCount, path } = runSearch(
+      grid,
+      request,
+      createPlanHeuristic(plan, stepEstimate),
+      createTurnLines(grid, plan, spacing),
+      clamp(budget.expansionCount, MIN_EXPANSION_COUNT, maxExpansionCount),
+    );
     budget.expansionCount -= expansionCount;
-    if (isComplete) return path;
+    if (path) return path;
   }
   return undefined;
 }
