@@ -10,6 +10,7 @@ import type { Services } from "@/services/services";
 import type { EntitlementStore } from "./entitlement-store";
 import type { NotificationStore } from "./notification-store";
 import { LOAD_FAILURE_MESSAGES } from "./project-load-messages";
+import { runWithAccess } from "./run-with-access";
 
 /** Without access, each action opens the Paywall and runs after a completed purchase. Each reports its own failures. */
 export interface ProjectActions {
@@ -50,10 +51,7 @@ export function createProjectActions(
   const createContext = (): CreationContext => ({ createId: services.createId, timestamp: new Date().toISOString() });
 
   function guardAccess<Parameters extends unknown[]>(action: (...parameters: Parameters) => unknown) {
-    return (...parameters: Parameters): void => {
-      const runAction = () => void action(...parameters);
-      if (entitlement.getState().requireAccess(runAction)) runAction();
-    };
+    return (...parameters: Parameters) => runWithAccess(entitlement, () => void action(...parameters));
   }
 
   function showErrorDialog(content: { title: string; message: string }): void {

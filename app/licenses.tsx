@@ -1,0 +1,5 @@
+import { LicensesScreen } from "@/screens/about/LicensesScreen";
+
+export default function LicensesRoute() {
+  return <LicensesScreen />;
+}

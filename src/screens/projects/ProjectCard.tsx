@@ -1,0 +1,66 @@
+import { compact } from "es-toolkit";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import { memo } from "react";
+import { Pressable, View } from "react-native";
+import { IconButton } from "@/components/IconButton";
+import { Surface } from "@/components/Surface";
+import { Typography } from "@/components/Typography";
+import type { ProjectSummary } from "@/persistence/project-summary";
+import { formatLastEdit } from "./format-last-edit";
+import { getProjectDescription, getProjectName } from "./project-labels";
+import { ProjectThumbnail } from "./ProjectThumbnail";
+
+const DESCRIPTION_COLORS = {
+  readable: "foregroundSecondary",
+  unreadable: "statusError",
+  newerVersion: "statusWarning",
+} as const;
+
+interface ProjectCardProps {
+  readonly summary: ProjectSummary;
+  readonly currentTime: number;
+  readonly onOpen: (projectId: string) => void;
+  readonly onOpenMenu: (summary: ProjectSummary) => void;
+}
+
+export const ProjectCard = memo(function ProjectCard({ summary, currentTime, onOpen, onOpenMenu }: ProjectCardProps) {
+  const name = getProjectName(summary);
+  const description = getProjectDescription(summary);
+  const lastEdit = summary.details && formatLastEdit(summary.details.updatedAt, currentTime);
+  return (
+    <Surface testID="project-card" className="grow flex-row overflow-hidden">
+      <Pressable
+        role="button"
+        aria-label={`Open ${name}`}
+        aria-valuetext={compact([description, lastEdit]).join(", ")}
+        onPress={() => onOpen(summary.id)}
+        onLongPress={() => onOpenMenu(summary)}
+        className="flex-1 flex-row items-center gap-3 py-3 pl-3 pr-11 active:bg-inputBackground"
+      >
+        <ProjectThumbnail summary={summary} />
+        <View className="flex-1 gap-0.5">
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </Typography>
+          <Typography variant="detail" color={DESCRIPTION_COLORS[summary.status]}>
+            {description}
+          </Typography>
+          {lastEdit !== undefined && (
+            <Typography variant="caption" color="foregroundTertiary" className="mt-0.5">
+              {lastEdit}
+            </Typography>
+          )}
+        </View>
+      </Pressable>
+      {/* A screen reader cannot reach a button inside another button. */}
+      <View pointerEvents="box-none" className="absolute bottom-0 right-0 top-0 justify-center">
+        <IconButton
+          icon={EllipsisVertical}
+          label={`Actions for ${name}`}
+          color="foregroundTertiary"
+          onPress={() => onOpenMenu(summary)}
+        />
+      </View>
+    </Surface>
+  );
+});

@@ -1,0 +1,77 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useEffect, useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+import { MessageView } from "@/components/MessageView";
+import { SearchField } from "@/components/SearchField";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
+import type { ProjectSummary } from "@/persistence/project-summary";
+import { useProjectsStore } from "@/store/AppStoresProvider";
+import { ImportButton } from "./ImportButton";
+import { ProjectCard } from "./ProjectCard";
+import { ProjectListSkeleton } from "./ProjectListSkeleton";
+import { ProjectsHeading } from "./ProjectsHeading";
+import { searchProjects } from "./search-projects";
+import { useColumnCount } from "./use-column-count";
+import { useCurrentTime } from "./use-current-time";
+
+/** Half the gap between two cards. */
+const CELL_PADDING = 6;
+const CELL_STYLE = { padding: CELL_PADDING };
+
+interface ProjectListProps {
+  readonly onOpen: (projectId: string) => void;
+  readonly onOpenMenu: (summary: ProjectSummary) => void;
+}
+
+export function ProjectList({ onOpen, onOpenMenu }: ProjectListProps) {
+  const summaries = useProjectsStore((state) => state.summaries);
+  const isLoading = useProjectsStore((state) => state.listStatus === "loading");
+  const { screenPadding } = useScreenLayout();
+  const columnCount = useColumnCount();
+  const currentTime = useCurrentTime();
+  const [query, setQuery] = useState("");
+  const matches = useMemo(() => searchProjects(summaries, query), [summaries, query]);
+
+  // An edited, renamed, duplicated or imported project moves to the top, and the scroll position follows it.
+  const listRef = useRef<FlashListRef<ProjectSummary>>(null);
+  const latestProjectId = isLoading ? undefined : summaries[0]?.id;
+  useEffect(() => listRef.current?.scrollToTop(), [latestProjectId]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={matches}
+      numColumns={columnCount}
+      keyExtractor={(summary) => summary.id}
+      renderItem={({ item }) => (
+        <View className="grow" style={CELL_STYLE}>
+          <ProjectCard summary={item} currentTime={currentTime} onOpen={onOpen} onOpenMenu={onOpenMenu} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <View className="gap-3" style={{ paddingHorizontal: CELL_PADDING, paddingBottom: CELL_PADDING }}>
+          <ProjectsHeading>
+            <ImportButton />
+          </ProjectsHeading>
+          <SearchField label="Search name, job or customer" value={query} onChangeText={setQuery} />
+        </View>
+      }
+      ListEmptyComponent={
+        isLoading ? null : (
+          <MessageView
+            isCompact
+            icon={SearchX}
+            title="No matching projects"
+            message="Try another name, job number or customer."
+          />
+        )
+      }
+      ListFooterComponent={<View style={CELL_STYLE}>{isLoading && <ProjectListSkeleton rowCount={1} />}</View>}
+      contentContainerStyle={{ paddingHorizontal: screenPadding - CELL_PADDING }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useRouter } from "expo-router";
+import Grid3x3 from "lucide-react-native/icons/grid-3x3";
+import Info from "lucide-react-native/icons/info";
+import { Pressable, Switch, View } from "react-native";
+import { FormField } from "@/components/FormField";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { CONVENTION_OPTIONS, PAPER_SIZE_OPTIONS } from "@/components/project-options";
+import { ScrollScreen } from "@/components/ScrollScreen";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { Surface } from "@/components/Surface";
+import { Typography } from "@/components/Typography";
+import { SubscriptionRows } from "@/screens/paywall/SubscriptionRows";
+import { useSettingsStore } from "@/store/AppStoresProvider";
+import { colors } from "@/theme/tokens";
+
+export function SettingsScreen() {
+  const router = useRouter();
+  return (
+    <ScrollScreen title="Settings">
+      <FormField label="New projects">
+        <ProjectDefaults />
+      </FormField>
+      <FormField label="Editor">
+        <GridSwitch />
+      </FormField>
+      <FormField label="Subscription">
+        <ListGroup>
+          <SubscriptionRows />
+        </ListGroup>
+      </FormField>
+      <ListGroup>
+        <ListRow icon={Info} label="About Portline" onPress={() => router.navigate("/about")} />
+      </ListGroup>
+      <Typography variant="caption" color="foregroundTertiary" className="text-center">
+        No account. Portline never uploads your drawings.
+      </Typography>
+    </ScrollScreen>
+  );
+}
+
+function ProjectDefaults() {
+  const defaultConvention = useSettingsStore((state) => state.defaultConvention);
+  const defaultPaperSize = useSettingsStore((state) => state.defaultPaperSize);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  return (
+    <Surface className="gap-2 p-3">
+      <Typography className="px-1">Default convention</Typography>
+      <SegmentedControl
+        label="Default convention"
+        options={CONVENTION_OPTIONS}
+        value={defaultConvention}
+        onChange={(value) => updateSettings({ defaultConvention: value })}
+      />
+      <Typography className="mt-2 px-1">Default paper size</Typography>
+      <SegmentedControl
+        label="Default paper size"
+        options={PAPER_SIZE_OPTIONS}
+        value={defaultPaperSize}
+        onChange={(value) => updateSettings({ defaultPaperSize: value })}
+      />
+    </Surface>
+  );
+}
+
+/** The whole row is the control, because the native switch is smaller than 44 points. */
+function GridSwitch() {
+  const isGridVisible = useSettingsStore((state) => state.isGridVisible);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const switchIndicator = (
+    <View aria-hidden pointerEvents="none">
+      <Switch
+        value={isGridVisible}
+        thumbColor={colors.foreground}
+        trackColor={{ false: colors.outlineStrong, true: colors.accent }}
+        ios_backgroundColor={colors.outlineStrong}
+      />
+    </View>
+  );
+  return (
+    <ListGroup>
+      <Pressable
+        role="switch"
+        aria-label="Grid"
+        aria-checked={isGridVisible}
+        onPress={() => updateSettings({ isGridVisible: !isGridVisible })}
+        className="active:bg-inputBackground"
+      >
+        <ListRow icon={Grid3x3} label="Grid" description="Symbols snap either way" accessory={switchIndicator} />
+      </Pressable>
+    </ListGroup>
+  );
+}
