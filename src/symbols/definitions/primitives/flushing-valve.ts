@@ -8,9 +8,9 @@ import { drawSpool, type Spool } from "./spool";
 const FLUSHING_SPOOL: Spool = {
   boxWidth: 40,
   ports: [
-    { id: "A", labels: ["A", "A"], side: "bottom", x: -10 },
-    { id: "B", labels: ["B", "B"], side: "bottom", x: 10 },
-    { id: "T", labels: ["T", "TANK"], side: "top", x: 0 },
+    { id: "A", side: "bottom", x: -10 },
+    { id: "B", side: "bottom", x: 10 },
+    { id: "T", side: "top", x: 0 },
   ],
   // Pressure at A selects the left box, which must open the low-pressure line B.
   positions: [{ flowPaths: [["B", "T"]] }, { flowPaths: [] }, { flowPaths: [["A", "T"]] }],

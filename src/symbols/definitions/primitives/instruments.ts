@@ -3,7 +3,7 @@ import type { Drawing } from "../drawing/elements";
 import { drawCircle, drawLetter, drawPath, drawRectangle } from "../drawing/shapes";
 import { scaleDrawing, translateDrawing } from "../drawing/transforms";
 
-export function drawInstrumentCircle(): Drawing {
+function drawInstrumentCircle(): Drawing {
   return drawCircle([0, 0], 20);
 }
 
@@ -20,12 +20,8 @@ export function drawLevelGauge(): Drawing {
   return [drawInstrumentCircle(), float, drawPath("M-19 6 H19 M0 -3 V-13")];
 }
 
-export function drawThermometer(): Drawing {
-  return [drawPath("M0 -14 V8"), drawCircle([0, 10], 4, "solid")];
-}
-
 export function drawTemperatureGauge(): Drawing {
-  return [drawInstrumentCircle(), drawThermometer()];
+  return [drawInstrumentCircle(), drawPath("M0 -14 V8"), drawCircle([0, 10], 4, "solid")];
 }
 
 export function drawFlowMeter(): Drawing {

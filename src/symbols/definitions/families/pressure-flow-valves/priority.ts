@@ -2,7 +2,7 @@ import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { rotateDrawing, translateDrawing } from "../../drawing/transforms";
 import { drawFixedSpring, drawRelief } from "../../primitives/pressure-box";
-import { drawProportionalRails, drawSpool, getEdgePoint, type Spool } from "../../primitives/spool";
+import { drawProportionalRails, drawSpool, type Spool } from "../../primitives/spool";
 import { drawAdjustableThrottle, drawCompensationArrowhead } from "../../primitives/throttle";
 import { defineUpwardPorts } from "../inline-ports";
 
@@ -44,9 +44,9 @@ export const FLOW_CONTROL_PRIORITY_RELIEF = defineSymbol({
 const PRIORITY_SPOOL: Spool = {
   boxWidth: 40,
   ports: [
-    { id: "IN", labels: ["P", "IN"], side: "bottom", x: -10 },
-    { id: "OUT", labels: ["A", "CF"], side: "top", x: -10 },
-    { id: "OUT2", labels: ["B", "EF"], side: "top", x: 10 },
+    { id: "IN", side: "bottom", x: -10 },
+    { id: "OUT", side: "top", x: -10 },
+    { id: "OUT2", side: "top", x: 10 },
   ],
   positions: [{ flowPaths: [["IN", "OUT2"]] }, { flowPaths: [["IN", "OUT"]] }],
   normalPosition: 1,
@@ -58,9 +58,9 @@ export const PRIORITY_LOAD_SENSING = defineSymbol({
   name: "valve, priority, load sensing",
   aliases: ["steering priority", "priority on demand"],
   ports: [
-    ...PRIORITY_SPOOL.ports.map((port) =>
-      definePort(port.id, port.labels, getEdgePoint(port), [port.x, port.side === "top" ? -60 : 50]),
-    ),
+    definePort("IN", ["P", "IN"], [-10, 20], [-10, 50]),
+    definePort("OUT", ["A", "CF"], [-10, -20], [-10, -60]),
+    definePort("OUT2", ["B", "EF"], [10, -20], [10, -60]),
     definePort("X", ["X", "LS"], [20, 10], [70, 10], "pilot"),
   ],
   drawing: [
