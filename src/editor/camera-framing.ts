@@ -5,7 +5,7 @@ import type { Scene } from "@/scene/types";
 import { type Camera, type CameraLimits, toScreenBox, toScreenPoint, toSheetPoint } from "./camera";
 import { getVisibleArea, type Viewport } from "./viewport";
 
-type SceneBounds = Pick<Scene, "page" | "drawingBounds">;
+export type SceneBounds = Pick<Scene, "page" | "drawingBounds">;
 
 /** In screen points. */
 const FRAMING_PADDING = 24;

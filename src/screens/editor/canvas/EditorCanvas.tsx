@@ -1,8 +1,8 @@
-import { type Ref, useImperativeHandle, useLayoutEffect, useMemo, useState } from "react";
-import { type LayoutChangeEvent, PixelRatio, View } from "react-native";
+import { type Ref, useImperativeHandle, useLayoutEffect, useMemo } from "react";
+import { type LayoutChangeEvent, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { createViewport } from "@/editor/viewport";
-import type { Box, Size } from "@/geometry/box";
+import { useViewportLayout } from "@/components/camera/use-viewport-layout";
+import type { Box } from "@/geometry/box";
 import { getActiveSheet } from "@/store/editor-store";
 import { useEditorStore } from "@/store/EditorStoreProvider";
 import { type CanvasController, createCanvasController } from "./canvas-controller";
@@ -27,15 +27,12 @@ interface EditorCanvasProps {
 export function EditorCanvas({ ref, bottomInset, onOpenContextMenu, ...pageCallbacks }: EditorCanvasProps) {
   const model = useCanvasModel();
   const { viewRef, measureWindowOrigin } = useWindowOrigin();
-  const [size, setSize] = useState<Size>();
+  const updateViewport = useViewportLayout(model.cameraStore, bottomInset);
   const isSheetEmpty = useEditorStore((state) => getActiveSheet(state).symbols.length === 0);
 
   const controller = useMemo(() => createCanvasController(model, measureWindowOrigin), [model, measureWindowOrigin]);
   const touchHandlers = useMemo(() => createTouchHandlers(model), [model]);
-  const gesture = useMemo(
-    () => createCanvasGesture(model.values, touchHandlers, model.cameraStore.getState().renderCamera),
-    [model, touchHandlers],
-  );
+  const gesture = useMemo(() => createCanvasGesture(model, touchHandlers), [model, touchHandlers]);
   useImperativeHandle(ref, () => controller, [controller]);
 
   useLayoutEffect(() =>
@@ -48,15 +45,9 @@ export function EditorCanvas({ ref, bottomInset, onOpenContextMenu, ...pageCallb
     }),
   );
 
-  useLayoutEffect(() => {
-    if (size) model.cameraStore.getState().setViewport(createViewport(size, bottomInset, PixelRatio.get()));
-  }, [model, size, bottomInset]);
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A screen that another screen covers can report an empty layout.
-    if (layout.width === 0 || layout.height === 0) return;
+  function handleLayout(event: LayoutChangeEvent) {
     measureWindowOrigin();
-    setSize({ width: layout.width, height: layout.height });
+    updateViewport(event);
   }
 
   return (

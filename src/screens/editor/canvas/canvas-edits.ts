@@ -1,3 +1,4 @@
+import type { CameraStore } from "@/components/camera/camera-store";
 import { toScreenBox } from "@/editor/camera";
 import { getRevealCamera, getWorkingCamera } from "@/editor/camera-framing";
 import { applyConnectEvent, type ConnectEvent, type ConnectionRequest } from "@/editor/connect-state";
@@ -14,7 +15,6 @@ import { getSymbolGeometry } from "@/project/symbol-geometry";
 import { connectToLine } from "@/routing/tee";
 import { EDIT_ERROR_MESSAGES } from "@/store/edit-error-messages";
 import { getActiveSheet } from "@/store/editor-store";
-import type { CameraStore } from "./camera-store";
 import type { CanvasDependencies } from "./canvas-dependencies";
 
 export type CanvasEdits = ReturnType<typeof createCanvasEdits>;

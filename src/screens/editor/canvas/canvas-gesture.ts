@@ -1,10 +1,11 @@
 import { Platform } from "react-native";
-import { Gesture, type GestureTouchEvent, MouseButton, PointerType } from "react-native-gesture-handler";
+import { Gesture, MouseButton, PointerType } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
-import { type Camera, toSheetPoint } from "@/editor/camera";
-import { createCameraWorklets } from "./camera-worklets";
+import { createCameraGestures } from "@/components/camera/camera-gestures";
+import { createCameraWorklets } from "@/components/camera/camera-worklets";
+import { toSheetPoint } from "@/editor/camera";
 import type { TouchHandlers } from "./touch-handlers";
-import type { CanvasValues } from "./use-canvas-values";
+import type { CanvasModel } from "./use-canvas-model";
 
 /** Movement in screen points that turns a tap or long-press into a drag. */
 const TOUCH_SLOP = 8;
@@ -13,18 +14,14 @@ const LONG_PRESS_DURATION = 500;
 const MAX_TAP_DURATION = 3000;
 
 /**
- * All gestures run simultaneously, so a second finger can take over from a drag that is already active. They call
+ * The gestures run simultaneously, so a second finger can take over from a drag that is already active. They call
  * `handlers` through one queue, scheduleOnRN, so that a cancellation arrives before the tap that it must suppress.
  */
-export function createCanvasGesture(
-  values: CanvasValues,
-  handlers: TouchHandlers,
-  renderCamera: (camera: Camera) => void,
-) {
-  // A worklet copies each object that it captures, so it captures the members instead.
-  const { liveCamera, isPanTouch, isMultiTouch, panPoint, focalPoint } = values;
+export function createCanvasGesture({ cameraStore, touchValues }: CanvasModel, handlers: TouchHandlers) {
+  const { liveCamera } = cameraStore.getState().values;
+  const { isPanTouch, isMultiTouch, panPoint } = touchValues;
   const { beginTouch, moveTouch, commitDrag, cancelTouch, handleTap, handleLongPress, handleRightClick } = handlers;
-  const { requestRender, panLiveCamera, zoomLiveCamera } = createCameraWorklets(values, renderCamera);
+  const { requestRender, panLiveCamera } = createCameraWorklets(cameraStore);
 
   function trackPointerCount(pointerCount: number) {
     "worklet";
@@ -33,36 +30,11 @@ export function createCanvasGesture(
     scheduleOnRN(cancelTouch);
   }
 
-  function trackTouches({ allTouches }: GestureTouchEvent) {
-    "worklet";
-    trackPointerCount(allTouches.length);
-    const [first, second] = allTouches;
-    if (first && second) focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
-  }
-
-  const pinch = Gesture.Pinch()
-    .withTestId("canvas-pinch")
-    .onTouchesDown(trackTouches)
-    .onTouchesMove(trackTouches)
-    .onChange(({ numberOfPointers, focalX, focalY, scaleChange }) => {
-      // Touch positions are relative to the view on every platform; focalX and focalY are not. A trackpad has no touches.
-      if (numberOfPointers === 0) zoomLiveCamera({ x: focalX, y: focalY }, scaleChange);
-      if (numberOfPointers >= 2) zoomLiveCamera(focalPoint.get(), scaleChange);
-    })
-    .onEnd(requestRender);
-
-  const twoFingerPan = Gesture.Pan()
-    .withTestId("canvas-two-finger-pan")
-    .minPointers(2)
-    .averageTouches(true)
-    .enableTrackpadTwoFingerGesture(true)
-    // Movement before activation is lost, which would let the sheet slip under the fingers.
-    .minDistance(1)
-    .onChange(({ numberOfPointers, changeX, changeY }) => {
-      trackPointerCount(numberOfPointers);
-      panLiveCamera({ x: changeX, y: changeY });
-    })
-    .onEnd(requestRender);
+  const cameraGestures = createCameraGestures(cameraStore, {
+    testIdPrefix: "canvas",
+    minPanPointerCount: 2,
+    onPointerCount: trackPointerCount,
+  });
 
   const drag = Gesture.Pan()
     .withTestId("canvas-drag")
@@ -111,5 +83,5 @@ export function createCanvasGesture(
       if (pointerType === PointerType.MOUSE) handleRightClick(toSheetPoint(liveCamera.get(), { x, y }));
     });
 
-  return Gesture.Simultaneous(Gesture.Race(drag, tap), longPress, rightClick, pinch, twoFingerPan);
+  return Gesture.Simultaneous(Gesture.Race(drag, tap), longPress, rightClick, ...cameraGestures);
 }

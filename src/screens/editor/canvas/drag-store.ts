@@ -1,5 +1,6 @@
 import { throttle } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import type { CameraStore } from "@/components/camera/camera-store";
 import { toSheetPoint } from "@/editor/camera";
 import { createDragPreview, type DragPreview } from "@/editor/drag-preview";
 import { type Drag, isSnappedToGrid, moveDrag } from "@/editor/drag-state";
@@ -7,7 +8,6 @@ import { getEdgeScrollVelocity } from "@/editor/edge-scroll";
 import { getVisibleArea } from "@/editor/viewport";
 import type { Point } from "@/geometry/point";
 import { getActiveSheet } from "@/store/editor-store";
-import type { CameraStore } from "./camera-store";
 import { type CanvasDependencies, getActiveScene } from "./canvas-dependencies";
 import type { CanvasEdits } from "./canvas-edits";
 import { createEdgeScroller } from "./edge-scroller";

@@ -26,7 +26,7 @@ function getPortPrompt(symbol: SymbolInstance): string {
 
 /** Receives the gestures of one finger on the JavaScript thread. Each `sheetPoint` is in sheet units. */
 export function createTouchHandlers(model: CanvasModel) {
-  const { editor, interaction, notifications, cameraStore, dragStore, edits, values } = model;
+  const { editor, interaction, notifications, cameraStore, dragStore, edits, touchValues } = model;
   const { startDrag, updateDrag, commitDrag, cancelDrag } = dragStore.getState();
   /** Undefined once a second finger or the context menu has taken over the touch. */
   let touch: { startPoint: Point; pendingDrag?: Drag } | undefined;
@@ -49,7 +49,7 @@ export function createTouchHandlers(model: CanvasModel) {
   function beginTouch(sheetPoint: Point) {
     const target = findDragTarget(getTouchContext(), sheetPoint);
     touch = { startPoint: sheetPoint, pendingDrag: target && createDrag(target, sheetPoint) };
-    values.isPanTouch.set(!target);
+    touchValues.isPanTouch.set(!target);
   }
 
   function cancelTouch() {
@@ -92,7 +92,7 @@ export function createTouchHandlers(model: CanvasModel) {
   function openSymbolMenu(symbolId: string | undefined) {
     if (symbolId === undefined) return;
     cancelTouch();
-    values.isPanTouch.set(false);
+    touchValues.isPanTouch.set(false);
     interaction.getState().setSelection(selectSymbols([symbolId]));
     callbacks?.onOpenSymbolMenu(symbolId);
   }

@@ -1,5 +1,7 @@
 import { clamp } from "es-toolkit";
 import { Circle } from "react-native-svg";
+import { SceneItems } from "@/components/camera/SceneItems";
+import { SheetSvg } from "@/components/camera/SheetSvg";
 import { getDraftRoute } from "@/editor/draft-route";
 import { getRenderBounds, type RenderedView } from "@/editor/viewport";
 import { containsPoint } from "@/geometry/box";
@@ -13,8 +15,6 @@ import { colors } from "@/theme/tokens";
 import { getActiveScene } from "../canvas-dependencies";
 import { useInteractionStore } from "../InteractionStoreProvider";
 import { AccentShapes, BendMarkers } from "./Markers";
-import { SceneItems } from "./SceneItems";
-import { SheetSvg } from "./SheetSvg";
 
 /** In sheet units. Markers shrink with the zoom, so that those of adjacent ports stay apart. */
 const PORT_RADIUS = 6;

@@ -1,6 +1,8 @@
 import { useMemo } from "react";
 import { G, Path } from "react-native-svg";
 import { useStore } from "zustand";
+import { SceneItems } from "@/components/camera/SceneItems";
+import { SheetSvg } from "@/components/camera/SheetSvg";
 import { DisplayListView } from "@/components/scene/DisplayListView";
 import type { DragPreview } from "@/editor/drag-preview";
 import type { RenderedView } from "@/editor/viewport";
@@ -12,8 +14,6 @@ import { formatBox, formatCircle, formatPolyline } from "@/scene/path-data";
 import { colors } from "@/theme/tokens";
 import type { DragStore } from "../drag-store";
 import { AccentShapes, BendMarkers, SelectionBoxes } from "./Markers";
-import { SceneItems } from "./SceneItems";
-import { SheetSvg } from "./SheetSvg";
 
 /** With the static layer at its own limit, the canvas stays within 500 SVG elements. */
 const MAX_MOVED_ELEMENT_COUNT = 50;

@@ -1,5 +1,6 @@
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { View } from "react-native";
+import { SheetSvg } from "@/components/camera/SheetSvg";
 import { toScreenPoint } from "@/editor/camera";
 import { getConnectionPolyline } from "@/editor/hit-test";
 import { getSelectedConnection, getSelectedSymbols } from "@/editor/selection";
@@ -14,7 +15,6 @@ import { useEditorStore } from "@/store/EditorStoreProvider";
 import { colors } from "@/theme/tokens";
 import { useInteractionStore } from "../InteractionStoreProvider";
 import { BendMarkers, LineHighlight, SelectionBoxes } from "./Markers";
-import { SheetSvg } from "./SheetSvg";
 
 const HANDLE_SIZE = 30;
 

@@ -2,7 +2,9 @@ import { memo } from "react";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
 import { useStore } from "zustand";
-import { toScreenBox } from "@/editor/camera";
+import { PageBackground } from "@/components/camera/PageBackground";
+import { SceneItems } from "@/components/camera/SceneItems";
+import { SheetSvg } from "@/components/camera/SheetSvg";
 import { buildGridPath } from "@/editor/grid";
 import { getConnectionPolyline } from "@/editor/hit-test";
 import { getRenderBounds, type RenderedView } from "@/editor/viewport";
@@ -16,8 +18,6 @@ import { colors } from "@/theme/tokens";
 import { getActiveScene } from "../canvas-dependencies";
 import type { DragStore } from "../drag-store";
 import { LineHighlight } from "./Markers";
-import { SceneItems } from "./SceneItems";
-import { SheetSvg } from "./SheetSvg";
 
 function Grid({ scene, view }: { readonly scene: Scene; readonly view: RenderedView }) {
   const isGridVisible = useSettingsStore((state) => state.isGridVisible);
@@ -51,17 +51,12 @@ export const StaticLayer = memo(function StaticLayer({ view, dragStore }: Static
   const scene = useEditorStore(getActiveScene);
   const items = useStore(dragStore, ({ preview }) => preview?.staticItems ?? scene.items);
 
-  const { x: left, y: top, width, height } = toScreenBox(view.camera, scene.page);
   const blockedPolylines = sheet.connections
     .filter(({ id, isRouteBlocked }) => isRouteBlocked && items.some((item) => item.connectionIds?.includes(id)))
     .map(getConnectionPolyline);
   return (
     <>
-      {/* A plain view has no bitmap, so the paper can extend past the overscan. */}
-      <View
-        testID="canvas-page"
-        style={{ position: "absolute", left, top, width, height, backgroundColor: colors.sheetBackground }}
-      />
+      <PageBackground page={scene.page} camera={view.camera} />
       <SheetSvg testID="canvas-static-layer" view={view} contentBoxes={[scene.frame]}>
         <Grid scene={scene} view={view} />
         <LineHighlight

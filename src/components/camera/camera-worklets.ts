@@ -2,10 +2,11 @@ import { scheduleOnRN } from "react-native-worklets";
 import { type Camera, panCamera, zoomCamera } from "@/editor/camera";
 import { isWithinOverscan, type Viewport } from "@/editor/viewport";
 import type { Point } from "@/geometry/point";
-import type { CanvasValues } from "./use-canvas-values";
+import type { CameraStore } from "./camera-store";
 
-/** Moves the live camera on the UI thread. `renderCamera` runs on the JavaScript thread. */
-export function createCameraWorklets(values: CanvasValues, renderCamera: (camera: Camera) => void) {
+/** Moves the live camera on the UI thread. */
+export function createCameraWorklets(cameraStore: CameraStore) {
+  const { values, renderCamera } = cameraStore.getState();
   const { liveCamera, requestedCamera, constraints } = values;
 
   function requestRender() {

@@ -8,8 +8,7 @@ interface CameraLayerProps extends PropsWithChildren {
   readonly liveCamera: SharedValue<Camera>;
 }
 
-/** Moves content that was drawn for `view` to where the live camera shows it, without a React render. */
-export function CameraLayer({ view, liveCamera, children }: CameraLayerProps) {
+function TransformedView({ view, liveCamera, children }: CameraLayerProps) {
   const { camera } = view;
   const { width, height } = view.viewport;
   const transformStyle = useAnimatedStyle(() => {
@@ -22,10 +21,17 @@ export function CameraLayer({ view, liveCamera, children }: CameraLayerProps) {
 
   return (
     <Animated.View
-      testID="canvas-camera-layer"
+      testID="camera-layer"
       style={[{ position: "absolute", width, height, pointerEvents: "none" }, transformStyle]}
     >
       {children}
     </Animated.View>
   );
+}
+
+/** Moves content that was drawn for `view` to where the live camera shows it, without a React render. */
+export function CameraLayer(props: CameraLayerProps) {
+  // The key replaces the content and its transform in one commit. An update in place would apply them in different
+  // frames, and the drawing would jump.
+  return <TransformedView key={JSON.stringify(props.view.camera)} {...props} />;
 }

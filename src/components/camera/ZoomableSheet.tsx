@@ -1,0 +1,53 @@
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useStore } from "zustand";
+import type { Scene } from "@/scene/types";
+import { createCameraGestures } from "./camera-gestures";
+import { CameraLayer } from "./CameraLayer";
+import { createCameraStore } from "./camera-store";
+import { PageBackground } from "./PageBackground";
+import { SceneItems } from "./SceneItems";
+import { SheetSvg } from "./SheetSvg";
+import { useCameraValues } from "./use-camera-values";
+import { useViewportLayout } from "./use-viewport-layout";
+
+interface ZoomableSheetProps {
+  /** The camera keeps the page bounds of the first scene. Change the component's key to show another sheet. */
+  readonly scene: Scene;
+  readonly label: string;
+}
+
+/** A read-only page that fills its parent, opens fitted, and pans and zooms. */
+export function ZoomableSheet({ scene, label }: ZoomableSheetProps) {
+  const values = useCameraValues();
+  const [cameraStore] = useState(() => createCameraStore(values, { getScene: () => ({ page: scene.page }) }));
+  const view = useStore(cameraStore, (state) => state.view);
+  const handleLayout = useViewportLayout(cameraStore);
+  const gesture = useMemo(
+    () => Gesture.Simultaneous(...createCameraGestures(cameraStore, { testIdPrefix: "sheet", minPanPointerCount: 1 })),
+    [cameraStore],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        collapsable={false}
+        style={{ flex: 1, overflow: "hidden" }}
+        onLayout={handleLayout}
+      >
+        {view && (
+          <CameraLayer view={view} liveCamera={values.liveCamera}>
+            <PageBackground page={scene.page} camera={view.camera} />
+            <SheetSvg testID="zoomable-sheet" view={view} contentBoxes={[scene.frame]}>
+              <SceneItems items={scene.items} view={view} />
+            </SheetSvg>
+          </CameraLayer>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
