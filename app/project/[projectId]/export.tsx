@@ -1,0 +1,5 @@
+import { ExportScreen } from "@/screens/export/ExportScreen";
+
+export default function ExportRoute() {
+  return <ExportScreen />;
+}
