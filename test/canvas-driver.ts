@@ -4,11 +4,12 @@ import { PointerType } from "react-native-gesture-handler";
 import { G } from "react-native-svg";
 import { type Camera, toScreenPoint } from "@/editor/camera";
 import { getPaletteGrabPoint } from "@/editor/new-symbol-position";
-import { getBoxCenter, type Size } from "@/geometry/box";
+import type { Size } from "@/geometry/box";
 import { addPoints, type Point } from "@/geometry/point";
-import { getSymbolGeometry, type SymbolPlacement } from "@/project/symbol-geometry";
+import type { SymbolPlacement } from "@/project/symbol-geometry";
 import { emitStateChanges, emitTouches, emitUpdate } from "./gesture-events";
 import { advanceTime } from "./render-app";
+import { getPortPoint, getSymbolCenter } from "./symbol-points";
 
 // Touches the editor's canvas in screen tests. Points are in sheet units unless they are named otherwise.
 
@@ -43,15 +44,6 @@ export function getRenderedCamera(): Camera {
 
 function getScreenPoint(point: Point): Point {
   return toScreenPoint(getRenderedCamera(), point);
-}
-
-export function getSymbolCenter(symbol: SymbolPlacement): Point {
-  return getBoxCenter(getSymbolGeometry(symbol).bounds);
-}
-
-export function getPortPoint(symbol: SymbolPlacement, portId: string): Point {
-  const { x, y } = getSymbolGeometry(symbol).ports.find(({ id }) => id === portId);
-  return { x, y };
 }
 
 /** Puts one finger down, and returns the functions that continue the touch. */

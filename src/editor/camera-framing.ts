@@ -9,6 +9,8 @@ export type SceneBounds = Pick<Scene, "page" | "drawingBounds">;
 
 /** In screen points. */
 const FRAMING_PADDING = 24;
+/** Further bottom padding for the floating buttons. A short viewport gives up at most a tenth of its height. */
+const BUTTON_CLEARANCE = 44;
 /** Sheet units across the canvas's shorter side at working zoom. */
 const WORKING_SPAN = 500;
 /** Ports 20 units apart are then 15 points apart, and port labels are legible. */
@@ -18,7 +20,9 @@ const MAX_WORKING_ZOOM = 1.25;
 const MIN_PAGE_FRACTION = 0.7;
 
 function getFramingArea(viewport: Viewport): Box {
-  return expandBox(getVisibleArea(viewport), -FRAMING_PADDING);
+  const visibleArea = getVisibleArea(viewport);
+  const area = expandBox(visibleArea, -FRAMING_PADDING);
+  return { ...area, height: area.height - Math.min(BUTTON_CLEARANCE, visibleArea.height / 10) };
 }
 
 function getFitZoom(bounds: Box, viewport: Viewport): number {

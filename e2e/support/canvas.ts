@@ -1,0 +1,54 @@
+import type { Locator, Page } from "@playwright/test";
+import { type Camera, toScreenPoint } from "@/editor/camera";
+import { getPaletteGrabPoint } from "@/editor/new-symbol-position";
+import { getBoxCenter } from "@/geometry/box";
+import { addPoints, type Point } from "@/geometry/point";
+import type { Project } from "@/project/types";
+import { seedProjects } from "./saved-projects";
+import type { TouchScreen } from "./touch";
+
+/** Call instead of the first navigation. */
+export async function openProjectCanvas(page: Page, project: Project) {
+  await seedProjects(page, [project]);
+  await page.goto(`/project/${project.id}`);
+  await page.getByTestId("canvas-static-layer").waitFor();
+}
+
+/** Returns the transform from sheet units to window coordinates that is on screen now, even during a gesture. */
+export function getLiveCamera(page: Page): Promise<Camera> {
+  return page.evaluate(() => {
+    const matrix = document.querySelector('[data-testid="canvas-static-layer"] g[transform]').getScreenCTM();
+    return { x: matrix.e, y: matrix.f, zoom: matrix.a };
+  });
+}
+
+/** Waits until the layers have had no transform for a few frames, which means that no animation is running. */
+export async function getSettledCamera(page: Page): Promise<Camera> {
+  await page.evaluate(async () => {
+    for (let stillFrameCount = 0; stillFrameCount < 3;) {
+      await new Promise(requestAnimationFrame);
+      const layer = document.querySelector('[data-testid="editor-canvas"] [data-testid="camera-layer"]');
+      stillFrameCount = layer && new DOMMatrix(getComputedStyle(layer).transform).isIdentity ? stillFrameCount + 1 : 0;
+    }
+  });
+  return getLiveCamera(page);
+}
+
+export async function getWindowPoint(page: Page, sheetPoint: Point): Promise<Point> {
+  return toScreenPoint(await getSettledCamera(page), sheetPoint);
+}
+
+export function getPaletteTile(page: Page, defKey: string): Locator {
+  return page.getByTestId(`palette-tile-${defKey}`);
+}
+
+/** Drags a visible tile until its preview is at `position`, in sheet units, and leaves the finger down. */
+export async function hoverPaletteSymbol(page: Page, touch: TouchScreen, defKey: string, position: Point) {
+  const tile = getPaletteTile(page, defKey);
+  await touch.addFinger(tile);
+  // A movement along the list would scroll it, so the drag starts across it.
+  const exitOffset = (await page.getByTestId("palette-row").isVisible()) ? { x: 0, y: -40 } : { x: 40, y: 0 };
+  await touch.moveFingers(addPoints(getBoxCenter(await tile.boundingBox()), exitOffset));
+  const camera = await getSettledCamera(page);
+  await touch.moveFingers(toScreenPoint(camera, addPoints(position, getPaletteGrabPoint(defKey, camera.zoom))));
+}
