@@ -27,6 +27,14 @@ export class BoxIndex<Entry extends Box> {
     }
   }
 
+  /** `entry` is compared by identity. */
+  remove(entry: Entry): void {
+    for (const key of getCellKeys(entry)) {
+      const remainingEntries = this.cells.get(key)?.filter((other) => other !== entry);
+      if (remainingEntries) this.cells.set(key, remainingEntries);
+    }
+  }
+
   /** Returns each entry that overlaps `area` once, in no specified order. */
   search(area: Box): Entry[] {
     const entries = new Set<Entry>();

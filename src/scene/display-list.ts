@@ -1,4 +1,3 @@
-import { uniqBy } from "es-toolkit";
 import { type Box, expandBox, getBoxCenter, hasOverlap } from "@/geometry/box";
 import { MAX_JUNCTION_RADIUS } from "./path-styles";
 import type { SceneItem, ScenePath, SceneText } from "./types";
@@ -14,7 +13,6 @@ const TEXT_KINDS_BY_PRIORITY = ["titleBlock", "designator", "letter", "legend", 
 export interface DisplayList {
   /** One path per `styleName`. */
   readonly paths: readonly ScenePath[];
-  /** `getTextKey` is unique among them. */
   readonly texts: readonly SceneText[];
 }
 
@@ -31,10 +29,6 @@ export interface DisplayListOptions {
 
 /** Options for an export, which omits no text. */
 export const FULL_DETAIL = { minFontSize: 0, maxElementCount: Infinity };
-
-export function getTextKey({ x, y, text }: SceneText): string {
-  return `${x} ${y} ${text}`;
-}
 
 function mergePaths(items: readonly SceneItem[]): ScenePath[] {
   const groups = new Map<string, { firstPath: ScenePath; parts: string[] }>();
@@ -80,6 +74,5 @@ export function buildDisplayList(items: readonly SceneItem[], options: DisplayLi
   const visibleItems = items.filter((item) => hasOverlap(item.bounds, cullingBox));
   const paths = mergePaths(visibleItems);
   const legibleTexts = visibleItems.flatMap((item) => item.texts).filter((text) => text.fontSize * zoom >= minFontSize);
-  // Equal symbols at one position have equal texts.
-  return { paths, texts: uniqBy(limitTexts(legibleTexts, viewport, maxElementCount - paths.length), getTextKey) };
+  return { paths, texts: limitTexts(legibleTexts, viewport, maxElementCount - paths.length) };
 }

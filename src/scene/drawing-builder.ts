@@ -5,7 +5,7 @@ import type { Connection, Convention, Project, Sheet, SymbolInstance } from "@/p
 import { getNetGeometries, type NetGeometry } from "@/routing/net-geometry";
 import { buildLabelItem, layOutLabelTexts, type PlacedLabel } from "./labels/label-text";
 import { getNetArea, getSegmentBoxes, getSymbolArea } from "./labels/obstacles";
-import { placeLabels } from "./labels/place-labels";
+import { createLabelPlacer } from "./labels/place-labels";
 import { buildBlockedConnectionItem, buildNetItem, getBlockedCurve } from "./line-items";
 import { memoizeByKey } from "./memoize-by-key";
 import { buildSymbolItem } from "./symbol-item";
@@ -42,6 +42,7 @@ function getNetKey(net: NetGeometry): string {
 
 /** Builds the drawing of one sheet, and reuses its earlier work for each symbol and net that has not changed. */
 export function createDrawingBuilder() {
+  const placeLabels = createLabelPlacer();
   const getSymbolMeasurements = memoizeByKey(measureSymbol);
   const getCachedNetArea = memoizeByKey(getNetArea);
   const getSymbolItem = memoizeByKey(buildSymbolItem);

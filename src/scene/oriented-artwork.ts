@@ -1,9 +1,15 @@
-import svgpath from "svgpath";
+import { type Placement, transformPoint } from "@/geometry/placement";
+import type { Point } from "@/geometry/point";
 import type { SymbolPlacement } from "@/project/symbol-geometry";
 import { getSymbolDefinition } from "@/symbols/library";
 import { ARTWORK_STYLES, type ArtworkStyle } from "@/symbols/types";
+import { roundLength } from "./path-data";
 
-export interface OrientedPath {
+const ORIGIN: Point = { x: 0, y: 0 };
+/** A point after its command letter or after the previous point of a curve, or a Z command. */
+const POINT_PATTERN = /([MLC ])([-\d.]+) ([-\d.]+)|Z/g;
+
+interface OrientedPath {
   readonly style: ArtworkStyle;
   /** Relative commands that start from the symbol's origin. */
   readonly relativePathData: string;
@@ -12,12 +18,24 @@ export interface OrientedPath {
 // Holds at most eight entries per symbol definition.
 const pathsByOrientation = new Map<string, readonly OrientedPath[]>();
 
-function orientPathData(pathData: string, { rotation, isMirrored }: SymbolPlacement): string {
-  const path = svgpath(pathData)
-    .scale(isMirrored ? -1 : 1, 1)
-    .rotate(rotation);
-  // `rel` leaves the first command absolute.
-  return `m${path.rel().round(2).toString().slice(1)}`;
+/**
+ * Converts absolute M, L, C and Z commands to relative ones under a rotation and mirror.
+ * svgpath gives the same result, but it would take most of the time that opening a full sheet may use.
+ */
+function orientPathData(pathData: string, orientation: Placement): string {
+  let currentPoint = ORIGIN;
+  let commandStart = ORIGIN;
+  let subpathStart = ORIGIN;
+  return pathData.replace(POINT_PATTERN, (_match, prefix: string | undefined, x: string, y: string) => {
+    if (prefix === undefined) {
+      currentPoint = subpathStart;
+      return "z";
+    }
+    if (prefix !== " ") commandStart = currentPoint;
+    currentPoint = transformPoint({ x: Number(x), y: Number(y) }, orientation);
+    if (prefix === "M") subpathStart = currentPoint;
+    return `${prefix.toLowerCase()}${roundLength(currentPoint.x - commandStart.x)} ${roundLength(currentPoint.y - commandStart.y)}`;
+  });
 }
 
 /** Returns the artwork after the mirror and rotation of `placement`. Every position shares the result. */
@@ -27,9 +45,10 @@ export function getOrientedPaths(placement: SymbolPlacement): readonly OrientedP
   if (cachedPaths) return cachedPaths;
 
   const { artwork } = getSymbolDefinition(placement.defKey);
+  const orientation = { x: 0, y: 0, rotation: placement.rotation, isMirrored: placement.isMirrored };
   const paths = ARTWORK_STYLES.flatMap((style) => {
     const pathData = artwork[style];
-    return pathData ? { style, relativePathData: orientPathData(pathData, placement) } : [];
+    return pathData ? { style, relativePathData: orientPathData(pathData, orientation) } : [];
   });
   pathsByOrientation.set(cacheKey, paths);
   return paths;

@@ -45,6 +45,7 @@ function splitWord(word: MeasuredText, font: Font, maxWidth: number): MeasuredTe
 
 /** Splits `text` at line breaks, reduces spaces and control characters to single spaces, and omits blank lines. */
 export function measureParagraphs(text: string, font: Font): MeasuredText[] {
+  if (text === "") return [];
   return text
     .split(LINE_BREAK_PATTERN)
     .map((paragraph) => createMeasuredText(paragraph.replace(SEPARATOR_PATTERN, " ").trim(), font))

@@ -1,6 +1,7 @@
+import { uniqBy } from "es-toolkit";
 import { memo } from "react";
 import { Path, Text, TSpan } from "react-native-svg";
-import { type DisplayList, getTextKey } from "@/scene/display-list";
+import type { DisplayList } from "@/scene/display-list";
 import type { ScenePath, SceneText } from "@/scene/types";
 import tokens from "@/theme/tokens.json";
 
@@ -11,6 +12,11 @@ interface DisplayListViewProps {
   displayList: DisplayList;
   /** Replaces the color of every path and text. */
   color?: string;
+}
+
+/** Two texts have one key only when they coincide, as the labels of two equal symbols at one position do. */
+function getTextKey({ x, y, text }: SceneText): string {
+  return `${x} ${y} ${text}`;
 }
 
 function ScenePathView({ path, color }: { path: ScenePath; color: string }) {
@@ -57,7 +63,7 @@ export const DisplayListView = memo(function DisplayListView({ displayList, colo
       {displayList.paths.map((path) => (
         <ScenePathView key={path.styleName} path={path} color={color ?? tokens.colors[path.color]} />
       ))}
-      {displayList.texts.map((text) => (
+      {uniqBy(displayList.texts, getTextKey).map((text) => (
         <SceneTextView key={getTextKey(text)} sceneText={text} color={color ?? tokens.colors[text.color]} />
       ))}
     </>

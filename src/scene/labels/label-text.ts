@@ -1,4 +1,3 @@
-import { uniqBy } from "es-toolkit";
 import type { Box, Size } from "@/geometry/box";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
@@ -12,8 +11,8 @@ const NOTE_STYLE: TextStyle = { kind: "note", fontSize: 11, fontWeight: "regular
 const DESIGNATOR_BASELINE = 11;
 const NOTE_LINE_HEIGHT = 13;
 const DESCENT = 3;
-/** The preferred width, then a narrower one for a crowded area. */
-const NOTE_WRAP_WIDTHS = [160, 80];
+const WIDE_NOTE_WIDTH = 160;
+const NARROW_NOTE_WIDTH = 85;
 
 /** A designator above the lines of its note. */
 export interface LabelText extends Size {
@@ -27,21 +26,18 @@ export interface PlacedLabel {
   readonly bounds: Box;
 }
 
-/** Returns each distinct way to wrap a label, the preferred one first. */
+function createLabelText(designator: MeasuredText, noteLines: readonly MeasuredText[]): LabelText {
+  const width = Math.ceil(noteLines.reduce((maxWidth, line) => Math.max(maxWidth, line.width), designator.width));
+  return { designator, noteLines, width, height: DESIGNATOR_BASELINE + noteLines.length * NOTE_LINE_HEIGHT + DESCENT };
+}
+
+/** Returns the preferred layout of a label and, for a wide note, a narrower one for a crowded area. */
 export function layOutLabelTexts(designatorText: string, note: string): LabelText[] {
   const designator = createMeasuredText(designatorText, DESIGNATOR_STYLE);
   const paragraphs = measureParagraphs(note, NOTE_STYLE);
-  const texts = NOTE_WRAP_WIDTHS.map((wrapWidth) => {
-    const noteLines = wrapParagraphs(paragraphs, NOTE_STYLE, wrapWidth);
-    const width = Math.ceil(Math.max(designator.width, ...noteLines.map((line) => line.width)));
-    return {
-      designator,
-      noteLines,
-      width,
-      height: DESIGNATOR_BASELINE + noteLines.length * NOTE_LINE_HEIGHT + DESCENT,
-    };
-  });
-  return uniqBy(texts, (text) => text.width);
+  const wideText = createLabelText(designator, wrapParagraphs(paragraphs, NOTE_STYLE, WIDE_NOTE_WIDTH));
+  if (wideText.width <= NARROW_NOTE_WIDTH) return [wideText];
+  return [wideText, createLabelText(designator, wrapParagraphs(paragraphs, NOTE_STYLE, NARROW_NOTE_WIDTH))];
 }
 
 /** Returns 1 for right-aligned lines left of the symbol, 0.5 for lines centered on it, and otherwise 0. */

@@ -31,9 +31,10 @@ export function getSegmentBoxes(points: readonly Point[]): Box[] {
 }
 
 /** A label stays out of the first grid step of a line from `port`, even before the port is connected. */
-function getPortExitBox(port: PortGeometry): Box {
+export function getPortExitObstacle(port: PortGeometry): Obstacle {
   const direction = SIDE_DIRECTIONS[port.side];
-  return getBoxFromCorners(port, { x: port.x + direction.x * GRID_STEP, y: port.y + direction.y * GRID_STEP });
+  const end = { x: port.x + direction.x * GRID_STEP, y: port.y + direction.y * GRID_STEP };
+  return expandBox(getBoxFromCorners(port, end), LABEL_CLEARANCE);
 }
 
 export function getSymbolArea(symbol: SymbolInstance): OccupiedArea {
@@ -41,7 +42,6 @@ export function getSymbolArea(symbol: SymbolInstance): OccupiedArea {
   const boxes = [bounds];
   const obstacles: Obstacle[] = [{ ...expandBox(bounds, LABEL_CLEARANCE), symbolId: symbol.id }];
   for (const port of ports) {
-    obstacles.push(expandBox(getPortExitBox(port), LABEL_CLEARANCE));
     if (port.labelBounds && !containsBox(bounds, port.labelBounds)) {
       boxes.push(port.labelBounds);
       obstacles.push(expandBox(port.labelBounds, LABEL_CLEARANCE));

@@ -5,6 +5,7 @@ import type { Point } from "@/geometry/point";
 
 /** The positions of a label at a fixed gap from one side of a symbol. A position is the label's coordinate on `axis`. */
 export interface PositionRange {
+  readonly side: Side;
   readonly axis: "x" | "y";
   readonly minPosition: number;
   readonly maxPosition: number;
@@ -14,7 +15,7 @@ export interface PositionRange {
   readonly area: Box;
 }
 
-export interface PositionRangeOptions {
+interface PositionRangeOptions {
   readonly side: Side;
   readonly gap: number;
   /** Along the side, the label must reach the extent of this box. */
@@ -35,14 +36,14 @@ export function createPositionRange(
     const maxPosition = anchorBox.y + anchorBox.height;
     const y = clamp(origin.y - height / 2, minPosition, maxPosition);
     const area = { x, y: minPosition, width, height: maxPosition - minPosition + height };
-    return { axis: "y", minPosition, maxPosition, preferredBounds: { x, y, width, height }, area };
+    return { side, axis: "y", minPosition, maxPosition, preferredBounds: { x, y, width, height }, area };
   }
   const y = side === "top" ? symbolBounds.y - gap - height : bottom + gap;
   const minPosition = anchorBox.x - width;
   const maxPosition = anchorBox.x + anchorBox.width;
   const x = clamp(origin.x - width / 2, minPosition, maxPosition);
   const area = { x: minPosition, y, width: maxPosition - minPosition + width, height };
-  return { axis: "x", minPosition, maxPosition, preferredBounds: { x, y, width, height }, area };
+  return { side, axis: "x", minPosition, maxPosition, preferredBounds: { x, y, width, height }, area };
 }
 
 /**

@@ -4,8 +4,8 @@ import type { Side } from "@/geometry/placement";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
 import type { LabelText, PlacedLabel } from "./label-text";
-import { LABEL_CLEARANCE, type Obstacle } from "./obstacles";
-import { createPositionRange, findFreePosition } from "./position-range";
+import { getPortExitObstacle, LABEL_CLEARANCE, type Obstacle } from "./obstacles";
+import { createPositionRange, findFreePosition, type PositionRange } from "./position-range";
 
 // A cost is measured in sheet units of distance between the label and its symbol.
 const SIDE_COSTS: Record<Side, number> = { right: 0, left: 6, top: 8, bottom: 14 };
@@ -38,7 +38,7 @@ const SEARCH_PASSES = [
 ].sort((first, second) => first.cost - second.cost);
 
 /** Returns the obstacles that overlap `area`. */
-type FindObstacles = (area: Box) => readonly Obstacle[];
+export type FindObstacles = (area: Box) => readonly Obstacle[];
 
 interface Candidate {
   readonly side: Side;
@@ -76,10 +76,18 @@ function getBodyAnchorBox(symbol: SymbolInstance): Box {
   );
 }
 
-function findBlockingBoxes(area: Box, symbolId: string, symbolMargin: number, findObstacles: FindObstacles): Box[] {
-  const boxes: Box[] = [];
+function findBlockingBoxes(
+  { side, area }: PositionRange,
+  symbol: SymbolInstance,
+  symbolMargin: number,
+  findObstacles: FindObstacles,
+): Box[] {
+  const boxes: Box[] = getSymbolGeometry(symbol)
+    .ports.filter((port) => port.side === side)
+    .map(getPortExitObstacle)
+    .filter((obstacle) => hasOverlap(obstacle, area));
   for (const obstacle of findObstacles(expandBox(area, symbolMargin))) {
-    const isOtherSymbol = obstacle.symbolId !== undefined && obstacle.symbolId !== symbolId;
+    const isOtherSymbol = obstacle.symbolId !== undefined && obstacle.symbolId !== symbol.id;
     if (isOtherSymbol) boxes.push(expandBox(obstacle, symbolMargin));
     else if (hasOverlap(obstacle, area)) boxes.push(obstacle);
   }
@@ -97,7 +105,7 @@ function findFreeLabel(symbol: SymbolInstance, candidates: readonly Candidate[],
     for (const { side, text, cost: candidateCost } of candidates) {
       if (passCost + candidateCost >= bestCost) break;
       const range = createPositionRange(symbolBounds, symbol, text, { side, gap, anchorBox });
-      const position = findFreePosition(range, findBlockingBoxes(range.area, symbol.id, symbolMargin, findObstacles));
+      const position = findFreePosition(range, findBlockingBoxes(range, symbol, symbolMargin, findObstacles));
       if (position === undefined) continue;
       const cost = passCost + candidateCost + Math.abs(position - range.preferredBounds[range.axis]) * SHIFT_WEIGHT;
       if (cost >= bestCost) continue;
@@ -118,7 +126,7 @@ function getOverlapArea(first: Box, second: Box): number {
 function findLeastCoveredLabel(symbol: SymbolInstance, candidates: readonly Candidate[], findObstacles: FindObstacles) {
   const symbolBounds = getSymbolGeometry(symbol).bounds;
   const labels = candidates.map(({ side, text }) => {
-    const range = createPositionRange(symbolBounds, symbol, text, { side, gap: MIN_GAP, minFacingLength: 0 });
+    const range = createPositionRange(symbolBounds, symbol, text, { side, gap: MIN_GAP, anchorBox: symbolBounds });
     return { symbol, text, bounds: range.preferredBounds };
   });
   return minBy(labels, ({ bounds }) => sumBy(findObstacles(bounds), (obstacle) => getOverlapArea(obstacle, bounds)));

@@ -15,12 +15,15 @@ const BASELINE = 11;
 export const LEGEND_LINE_HEIGHT = 14;
 export const LEGEND_HORIZONTAL_PADDING = 10;
 
+// Holds at most one entry per symbol definition.
+const measureName = memoize((name: string) => measureParagraphs(name, NAME_STYLE));
+
 /** Returns the lines of one row in a column of `columnWidth`, relative to the top-left corner of its first line. */
 export type WrapLegendRow = (columnWidth: number) => readonly SceneText[];
 
 /** The first line reads "P1 – pump". Further lines of the name and the note are aligned with the name. */
 export function createLegendRowWrapper(designator: string, name: string, note: string): WrapLegendRow {
-  const nameParagraphs = measureParagraphs(name, NAME_STYLE);
+  const nameParagraphs = measureName(name);
   const noteParagraphs = measureParagraphs(note, NOTE_STYLE);
   const indent =
     measureText(designator, NAME_STYLE.fontSize, "bold") + measureText(NAME_SEPARATOR, NAME_STYLE.fontSize, "regular");
