@@ -5,11 +5,11 @@ import { formatViewBox, roundLength } from "@/scene/path-data";
 import type { Scene, ScenePath, SceneText } from "@/scene/types";
 import tokens from "@/theme/tokens.json";
 
-function formatPath({ pathData, stroke, lineCap = "butt", color }: ScenePath): string {
+function formatPath({ pathData, stroke, lineCap, color }: ScenePath): string {
   if (!stroke) return `<path fill="${tokens.colors[color]}" d="${pathData}"/>`;
   const dashArray = stroke.dashArray?.map(roundLength).join(" ") ?? "none";
   const strokeAttributes = `stroke-width="${roundLength(stroke.width)}" stroke-dasharray="${dashArray}"`;
-  return `<path fill="none" stroke="${tokens.colors[color]}" ${strokeAttributes} stroke-linecap="${lineCap}" d="${pathData}"/>`;
+  return `<path fill="none" stroke="${tokens.colors[color]}" ${strokeAttributes} stroke-linecap="${lineCap ?? "butt"}" d="${pathData}"/>`;
 }
 
 function formatTextContent({ text, boldPrefixLength }: SceneText): string {

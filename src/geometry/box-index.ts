@@ -1,7 +1,8 @@
+import { uniq } from "es-toolkit";
 import { type Box, hasOverlap } from "./box";
 
-const CELL_SIZE = 200;
-/** A cell key is `row * KEY_ROW_LENGTH + column`. Cells that share a key only make a search slower. */
+const CELL_SIZE = 250;
+/** A cell key is `row * KEY_ROW_LENGTH + column`. A row of this many cells exceeds the coordinate limits. */
 const KEY_ROW_LENGTH = 4096;
 
 function getCellKeys({ x, y, width, height }: Box): number[] {
@@ -37,12 +38,13 @@ export class BoxIndex<Entry extends Box> {
 
   /** Returns each entry that overlaps `area` once, in no specified order. */
   search(area: Box): Entry[] {
-    const entries = new Set<Entry>();
-    for (const key of getCellKeys(area)) {
-      this.cells.get(key)?.forEach((entry) => {
-        if (hasOverlap(entry, area)) entries.add(entry);
-      });
+    const keys = getCellKeys(area);
+    const entries: Entry[] = [];
+    for (const key of keys) {
+      const cell = this.cells.get(key);
+      if (!cell) continue;
+      for (const entry of cell) if (hasOverlap(entry, area)) entries.push(entry);
     }
-    return Array.from(entries);
+    return keys.length > 1 && entries.length > 1 ? uniq(entries) : entries;
   }
 }
