@@ -1,0 +1,35 @@
+import { View } from "react-native";
+import { ScreenFrame } from "@/components/ScreenFrame";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
+import { ViewOnlyBanner } from "@/screens/paywall/ViewOnlyBanner";
+import { ToolBar } from "./bars/ToolBar";
+import { CanvasArea } from "./CanvasArea";
+import { EditorHeader } from "./header/EditorHeader";
+import { SidePanel } from "./panels/SidePanel";
+import { useEditorBackButton } from "./use-editor-back-button";
+import { useEmptySheetPalette, useHasSidePanel } from "./use-panels";
+import { useWorkspaceStore } from "./WorkspaceProvider";
+
+export function EditorLayout() {
+  const { isLandscape } = useScreenLayout();
+  const hasSidePanel = useHasSidePanel();
+  const hasOverlay = useWorkspaceStore((state) => state.overlay !== undefined);
+  useEditorBackButton();
+  useEmptySheetPalette();
+
+  return (
+    // Android ignores an overlay's aria-modal, so its screen reader would reach the controls beneath.
+    <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">
+      <ScreenFrame>
+        <EditorHeader />
+        <ViewOnlyBanner />
+        <View className="flex-1 flex-row">
+          {isLandscape && <ToolBar isVertical />}
+          {hasSidePanel && <SidePanel />}
+          <CanvasArea />
+        </View>
+        {!isLandscape && <ToolBar isVertical={false} />}
+      </ScreenFrame>
+    </View>
+  );
+}

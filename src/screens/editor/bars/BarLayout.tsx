@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { Typography } from "@/components/Typography";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
+
+interface BarLayoutProps extends PropsWithChildren {
+  readonly title: string;
+  readonly hint?: string;
+  /** Buttons after the title. */
+  readonly actions: ReactNode;
+}
+
+/** `children` are the bar's main control: beneath the title in portrait, and before it in landscape. */
+export function BarLayout({ title, hint, actions, children }: BarLayoutProps) {
+  const { isLandscape } = useScreenLayout();
+  return (
+    <View className={isLandscape ? "flex-row-reverse items-center py-1.5" : "flex-col pb-2 pt-0.5"}>
+      <View className={`flex-row items-center pl-3 pr-1 ${isLandscape ? "flex-1" : "flex-none"}`}>
+        <View accessible aria-live="polite" className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Typography variant="label" numberOfLines={1}>
+            {title}
+          </Typography>
+          {hint !== undefined && (
+            <Typography variant="detail" color="foregroundSecondary" numberOfLines={1}>
+              {hint}
+            </Typography>
+          )}
+        </View>
+        {actions}
+      </View>
+      <View className={isLandscape ? "w-[300px] max-w-[50%] pl-3" : "w-full px-3"}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { Controller, type FieldPath, useForm } from "react-hook-form";
+import { View } from "react-native";
+import { z } from "zod";
+import { FormTextField } from "@/components/FormTextField";
+import { PaperField } from "@/components/PaperField";
+import { updateTitleBlock } from "@/project/commands/project-properties";
+import { paperSchema, sheetTitleSchema, titleBlockSchema } from "@/project/field-schemas";
+import { useServices } from "@/services/services";
+import { getActiveSheet } from "@/store/editor-store";
+import { useEditorStore } from "@/store/EditorStoreProvider";
+import { EditorForm } from "./EditorForm";
+
+const formSchema = titleBlockSchema.extend({ sheetTitle: sheetTitleSchema, paper: paperSchema });
+
+export function TitleBlockForm({ onClose }: { readonly onClose: () => void }) {
+  const { DatePicker } = useServices();
+  const { titleBlock, paperSize, orientation } = useEditorStore((state) => state.project);
+  const sheet = useEditorStore(getActiveSheet);
+  const applyEdit = useEditorStore((state) => state.applyEdit);
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { ...titleBlock, sheetTitle: sheet.title, paper: { paperSize, orientation } },
+    mode: "onChange",
+  });
+
+  const saveTitleBlock = handleSubmit(({ sheetTitle, paper, ...fields }) =>
+    applyEdit(
+      "editTitleBlock",
+      (project, { sheetId }) => updateTitleBlock(project, { sheetId, sheetTitle, titleBlock: fields, ...paper }),
+      onClose,
+    ),
+  );
+
+  /** The keyboard's Next key moves to `nextField` and leaves the keyboard open. */
+  function getNextKeyProps(nextField: FieldPath<z.input<typeof formSchema>>) {
+    return { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => setFocus(nextField) } as const;
+  }
+
+  return (
+    <EditorForm
+      title="Title block"
+      submitLabel="Save title block"
+      isDirty={formState.isDirty}
+      onSubmit={() => void saveTitleBlock()}
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="jobName" label="Job name" {...getNextKeyProps("jobNumber")} />
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name="jobNumber"
+          label="Job number"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          className="flex-[2]"
+          {...getNextKeyProps("revision")}
+        />
+        <FormTextField
+          control={control}
+          name="revision"
+          label="Revision"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          className="flex-1"
+          {...getNextKeyProps("customer")}
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="customer"
+        label="Customer"
+        autoCapitalize="words"
+        autoCorrect={false}
+        {...getNextKeyProps("drawnBy")}
+      />
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name="drawnBy"
+          label="Drawn by"
+          autoCapitalize="words"
+          autoCorrect={false}
+          className="flex-1"
+          {...getNextKeyProps("sheetTitle")}
+        />
+        <Controller
+          control={control}
+          name="date"
+          render={({ field }) => <DatePicker label="Date" value={field.value} onChange={field.onChange} />}
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="sheetTitle"
+        label="Sheet title"
+        placeholder="Optional, for this sheet only"
+        returnKeyType="done"
+        onSubmitEditing={() => void saveTitleBlock()}
+      />
+      <Controller
+        control={control}
+        name="paper"
+        render={({ field }) => <PaperField value={field.value} onChange={field.onChange} />}
+      />
+    </EditorForm>
+  );
+}

@@ -1,0 +1,56 @@
+import { useMemo } from "react";
+import { Keyboard } from "react-native";
+import type { Point } from "@/geometry/point";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
+import { useSettingsStore } from "@/store/AppStoresProvider";
+import { useCanvasRef, useWorkspaceStore } from "../WorkspaceProvider";
+import { getPaletteContents } from "./palette-contents";
+import type { TileHandlers } from "./tile-gesture";
+
+export function usePaletteContents() {
+  const filter = useWorkspaceStore((state) => state.paletteFilter);
+  const setFilter = useWorkspaceStore((state) => state.setPaletteFilter);
+  const recentSymbolKeys = useSettingsStore((state) => state.recentSymbolKeys);
+  const contents = useMemo(() => getPaletteContents(filter, recentSymbolKeys), [filter, recentSymbolKeys]);
+  return { ...contents, filter, setFilter };
+}
+
+/** Returns handlers that place a tile's symbol on the canvas. `onDragChange` must keep its identity. */
+export function usePlacementHandlers(onDragChange?: (isDragging: boolean) => void): TileHandlers {
+  const canvasRef = useCanvasRef();
+  const { isTablet } = useScreenLayout();
+  const setDrawerExpanded = useWorkspaceStore((state) => state.setDrawerExpanded);
+  const closeSearch = useWorkspaceStore((state) => state.closePaletteSearch);
+
+  return useMemo(() => {
+    function uncoverCanvas() {
+      Keyboard.dismiss();
+      setDrawerExpanded(false);
+    }
+
+    function finishPlacement() {
+      // On a phone the search field replaces the tabs. Closing it leaves a tab or a new search one tap away.
+      if (!isTablet) closeSearch();
+    }
+
+    return {
+      onPress(defKey: string) {
+        uncoverCanvas();
+        canvasRef.current?.placeSymbolInView(defKey);
+        finishPlacement();
+      },
+      drag: {
+        onStart() {
+          onDragChange?.(true);
+          uncoverCanvas();
+        },
+        onMove: (defKey: string, windowPoint: Point) => canvasRef.current?.updatePaletteDrag(defKey, windowPoint),
+        onEnd(isDropped: boolean) {
+          canvasRef.current?.endPaletteDrag(isDropped);
+          onDragChange?.(false);
+          if (isDropped) finishPlacement();
+        },
+      },
+    };
+  }, [canvasRef, isTablet, setDrawerExpanded, closeSearch, onDragChange]);
+}

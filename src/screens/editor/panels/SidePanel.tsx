@@ -1,0 +1,22 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
+import { LegendPanel } from "../legend/LegendPanel";
+import { PalettePanel } from "../palette/PalettePanel";
+import { useWorkspaceStore } from "../WorkspaceProvider";
+
+const PHONE_WIDTH = 276;
+const TABLET_WIDTH = 336;
+
+export const SidePanel = memo(function SidePanel() {
+  const { isTablet } = useScreenLayout();
+  const panel = useWorkspaceStore((state) => state.panel);
+  if (!panel) return null;
+
+  const width = isTablet ? TABLET_WIDTH : PHONE_WIDTH;
+  return (
+    <View className={`border-r border-outline ${isTablet ? "pt-3" : "pt-0.5"}`} style={{ width }}>
+      {panel === "palette" ? <PalettePanel width={width} /> : <LegendPanel />}
+    </View>
+  );
+});

@@ -1,0 +1,59 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { ModalSheet } from "@/components/ModalSheet";
+import { deleteSheet } from "@/project/commands/sheets";
+import { useEntitlementStore, useNotificationStore } from "@/store/AppStoresProvider";
+import { EDIT_ERROR_MESSAGES } from "@/store/edit-error-messages";
+import { getActiveSheet } from "@/store/editor-store";
+import { useEditorStore } from "@/store/EditorStoreProvider";
+import { formatCount } from "@/text/format-count";
+import { useWorkspaceStore } from "../WorkspaceProvider";
+import { formatSheetName, getActiveSheetIndex } from "./sheet-name";
+
+export function SheetActions({ onClose }: { readonly onClose: () => void }) {
+  const sheet = useEditorStore(getActiveSheet);
+  const sheetName = formatSheetName(sheet, useEditorStore(getActiveSheetIndex));
+  const isOnlySheet = useEditorStore((state) => state.project.sheets.length === 1);
+  const applyEdit = useEditorStore((state) => state.applyEdit);
+  const openOverlay = useWorkspaceStore((state) => state.openOverlay);
+  const requireAccess = useEntitlementStore((state) => state.requireAccess);
+  const showDialog = useNotificationStore((state) => state.showDialog);
+
+  function applyDeletion() {
+    applyEdit("deleteSheet", (project) => deleteSheet(project, { sheetId: sheet.id }));
+  }
+
+  function confirmDeletion() {
+    if (!requireAccess(confirmDeletion)) return;
+    onClose();
+    showDialog({
+      title: `Delete “${sheetName}”?`,
+      message: `It has ${formatCount(sheet.symbols.length, "symbol")}. The remaining sheets will be renumbered.`,
+      tone: "error",
+      actions: [{ label: "Delete sheet", variant: "destructive", onPress: applyDeletion }, { label: "Cancel" }],
+    });
+  }
+
+  return (
+    <ModalSheet title={sheetName} onDismiss={onClose}>
+      <ListGroup>
+        <ListRow icon={Pencil} label="Rename" onPress={() => openOverlay({ kind: "renameSheet" })} />
+        {!isOnlySheet && (
+          <ListRow icon={ArrowLeftRight} label="Reorder" onPress={() => openOverlay({ kind: "moveSheet" })} />
+        )}
+        <ListRow
+          icon={Trash2}
+          label="Delete"
+          description={isOnlySheet ? EDIT_ERROR_MESSAGES.minimumSheetCount : undefined}
+          accessory={null}
+          isDestructive
+          isDisabled={isOnlySheet}
+          onPress={confirmDeletion}
+        />
+      </ListGroup>
+    </ModalSheet>
+  );
+}

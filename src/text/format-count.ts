@@ -1,0 +1,4 @@
+/** Returns "1 symbol" or "2 symbols". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}
