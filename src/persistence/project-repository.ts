@@ -38,6 +38,10 @@ function getSlotFileName(projectId: string, slot: Slot): string {
   return `${projectId}.${slot}.json`;
 }
 
+function getTombstoneFileName(projectId: string): string {
+  return `${projectId}.deleted`;
+}
+
 function addMissingRoutes(sheet: Sheet): Sheet {
   return sheet.connections.every((connection) => connection.route) ? sheet : repairRoutes(sheet);
 }
@@ -68,6 +72,8 @@ export function createProjectRepository(files: FileStore) {
   function loadProject(projectId: string, { ignoreReadErrors = false }: LoadOptions = {}): LoadResult {
     // projectId can come from a deep link.
     if (!PROJECT_ID_PATTERN.test(projectId)) return { status: "notFound" };
+    const [, tombstone] = attempt(() => files.getFileInfo(getTombstoneFileName(projectId)));
+    if (tombstone) return { status: "notFound" };
 
     const slots = SLOTS.map((slot) => readSlot(projectId, slot));
     const saves = slots.flatMap(({ slot, file }) => (file?.ok ? { slot, ...file } : []));
@@ -123,14 +129,14 @@ export function createProjectRepository(files: FileStore) {
   function purgeProject(projectId: string): void {
     attempt(() => {
       for (const fileName of listProjectFileNames(projectId)) files.deleteFile(fileName);
-      files.deleteFile(`${projectId}.deleted`);
+      files.deleteFile(getTombstoneFileName(projectId));
     });
   }
 
   /** Commits with one rename, which is atomic and works on a full disk. When it throws, nothing has changed. */
   function deleteProject(projectId: string): void {
     const [fileName] = listProjectFileNames(projectId);
-    if (fileName) files.renameFile(fileName, `${projectId}.deleted`);
+    if (fileName) files.renameFile(fileName, getTombstoneFileName(projectId));
     nextWrites.delete(projectId);
     purgeProject(projectId);
   }

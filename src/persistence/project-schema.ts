@@ -38,7 +38,7 @@ const coordinateSchema = z
   .number()
   .min(MIN_COORDINATE, COORDINATE_RANGE_MESSAGE)
   .max(MAX_COORDINATE, COORDINATE_RANGE_MESSAGE)
-  .multipleOf(GRID_STEP, `Positions must be on the ${GRID_STEP}-unit grid.`);
+  .refine((coordinate) => coordinate % GRID_STEP === 0, `Positions must be on the ${GRID_STEP}-unit grid.`);
 
 const labelOffsetSchema = z.number().min(-MAX_LABEL_OFFSET).max(MAX_LABEL_OFFSET);
 

@@ -13,7 +13,7 @@ export function ProjectsHeading({ children }: PropsWithChildren) {
         </Typography>
         <View className="-mr-3">{children}</View>
       </View>
-      <ViewOnlyBanner />
+      <ViewOnlyBanner className="rounded-field" />
     </View>
   );
 }

@@ -1,0 +1,52 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import fc from "fast-check";
+import { buildProject, buildSheet, buildSymbol } from "@test/builders";
+import { applyGeneratedEdit, editArbitrary } from "@test/project-edits";
+import { buildPumpCircuit } from "@test/pump-circuit";
+import { parseProjectFile, serializeProjectFile } from "./project-file";
+
+const VERSION_1_TEXT = readFileSync(join(__dirname, "../../test/fixtures/project-version-1.json"), "utf8");
+
+test("a version 1 file with every optional field loads unchanged", () => {
+  const { project } = JSON.parse(VERSION_1_TEXT);
+
+  expect(parseProjectFile(VERSION_1_TEXT)).toEqual({ ok: true, project, sequenceNumber: 7 });
+});
+
+test("the serializer writes the version 1 format", () => {
+  const document = JSON.parse(VERSION_1_TEXT);
+
+  expect(JSON.parse(serializeProjectFile(document.project, 7))).toEqual(document);
+});
+
+test("a project parses back unchanged after each edit of a random sequence", () => {
+  const property = fc.property(fc.array(editArbitrary, { minLength: 30, maxLength: 50 }), (edits) => {
+    let project = buildPumpCircuit();
+    for (const edit of edits) {
+      project = applyGeneratedEdit(project, edit);
+      expect(parseProjectFile(serializeProjectFile(project, 3))).toEqual({ ok: true, project, sequenceNumber: 3 });
+    }
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 30 });
+});
+
+test("the serializer escapes every non-ASCII character", () => {
+  const project = buildProject({
+    name: "Presse à 2½″",
+    sheets: [buildSheet({ symbols: [buildSymbol({ note: "液压 🔧" })] })],
+  });
+
+  expect(serializeProjectFile(project)).toMatch(/^[ -~]+$/);
+});
+
+test("a sheet that has not changed is serialized once", () => {
+  const toJSON = jest.fn(() => buildSheet());
+  const project = buildProject({ sheets: [{ ...buildSheet(), toJSON }] });
+
+  serializeProjectFile(project, 1);
+  serializeProjectFile({ ...project, name: "Renamed" }, 2);
+
+  expect(toJSON).toHaveBeenCalledTimes(1);
+});
