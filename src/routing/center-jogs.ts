@@ -4,6 +4,7 @@ import { hasSelfContact } from "./contact";
 import { getPathCost } from "./costs";
 import { type Direction, getBranchDirections, getDirection, LEFT_TURNS, RIGHT_TURNS } from "./directions";
 import { getCell, getCellPoint, getNetBranches, getTrack, OBSTACLE, type RoutingGrid } from "./grid";
+import { findNextVertex } from "./net-tree";
 
 /** Positions to try, in grid steps from the preferred position of a jog. */
 const JOG_OFFSETS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
@@ -16,8 +17,7 @@ export function getMiddleCoordinate(first: number, second: number): number {
 /** Returns the first corner of the line that leaves `portCell` in `direction`, if it has one. */
 function findFirstCorner(grid: RoutingGrid, portCell: number, direction: Direction): Point | undefined {
   const netId = grid.owners[getTrack(portCell, direction)] ?? OBSTACLE;
-  let cell = portCell;
-  while (getNetBranches(grid, netId, cell) & (1 << direction)) cell += grid.cellSteps[direction];
+  const cell = findNextVertex(grid, portCell, direction);
   return getBranchDirections(getNetBranches(grid, netId, cell)).length === 2 ? getCellPoint(grid, cell) : undefined;
 }
 

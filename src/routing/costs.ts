@@ -28,7 +28,7 @@ export const EXIT_RESERVATION_COSTS = [200, 60, 20];
 /** Exceeds the two bends of the jog that turns a four-way junction into two three-way junctions. */
 const FOUR_WAY_JUNCTION_COST = 180;
 /** For a junction one grid step away from a port, corner, crossing or other junction. */
-const CROWDED_JUNCTION_COST = 35;
+const CROWDED_JUNCTION_COST = 55;
 /** For a line with bends that meets its own net before its end, which closes a loop. */
 export const LOOP_COST = 400;
 /** For each grid step between a tee and the tapped point. A tee moves one step to avoid a jog. */

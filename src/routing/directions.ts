@@ -32,7 +32,7 @@ export function getDirection(start: Point, end: Point): Direction {
 // A branch mask has bit `1 << direction` set for each direction in which a line leaves a grid point.
 export const HORIZONTAL_BRANCHES = (1 << RIGHT) | (1 << LEFT);
 export const VERTICAL_BRANCHES = (1 << DOWN) | (1 << UP);
-const ALL_BRANCHES = HORIZONTAL_BRANCHES | VERTICAL_BRANCHES;
+export const ALL_BRANCHES = HORIZONTAL_BRANCHES | VERTICAL_BRANCHES;
 
 const DIRECTIONS_BY_MASK = Array.from({ length: ALL_BRANCHES + 1 }, (_, branchMask) =>
   DIRECTIONS.filter((direction) => branchMask & (1 << direction)),

@@ -1,85 +1,100 @@
-import { BEND_COST } from "./costs";
-import { type Direction, OPPOSITE_DIRECTIONS, X_STEPS, Y_STEPS } from "./directions";
-import type { CellRange, RoutingGrid } from "./grid";
+import { BEND_COST, STEP_COST } from "./costs";
+import { type Direction, DIRECTIONS, OPPOSITE_DIRECTIONS, X_STEPS, Y_STEPS } from "./directions";
+import type { Goal } from "./goal";
+import type { CellRange } from "./grid";
 
-/** A cell or a straight run of cells that a search steers toward. */
-export interface Goal extends CellRange {
-  /** The direction in which a line enters a port. Undefined for any other goal. */
-  readonly entryDirection: Direction | undefined;
-}
+/** Indexed by Direction. */
+type DirectionCosts = readonly [right: number, down: number, left: number, up: number];
 
-/** Returns a cost estimate for a line that enters (column, row) in `direction`. */
-export type Heuristic = (column: number, row: number, direction: Direction) => number;
+/** Estimates the remaining cost of a line that leaves (column, row) in each direction. */
+export type Heuristic = (column: number, row: number) => DirectionCosts;
 
 /** The distance in grid steps at which a line passes a symbol where there is room. */
 export const CLEARANCE_STEP_COUNT = 2;
 
-export function createGoal(
-  { columnCount }: RoutingGrid,
-  startCell: number,
-  endCell = startCell,
-  entryDirection?: Direction,
-): Goal {
-  const firstCell = Math.min(startCell, endCell);
-  const lastCell = Math.max(startCell, endCell);
-  return {
-    firstColumn: firstCell % columnCount,
-    lastColumn: lastCell % columnCount,
-    firstRow: Math.floor(firstCell / columnCount),
-    lastRow: Math.floor(lastCell / columnCount),
+/** Returns the cost of the corners and overshoot on the way to a goal whose offset has the given signs. */
+function getShapeCost(
+  columnSign: number,
+  rowSign: number,
+  direction: Direction,
+  entryDirection: Direction | undefined,
+): number {
+  const isAhead = columnSign * X_STEPS[direction] + rowSign * Y_STEPS[direction] > 0;
+  const isAligned = columnSign === X_STEPS[direction] && rowSign === Y_STEPS[direction];
+  if (isAligned && (entryDirection ?? direction) === direction) return 0;
+  if (entryDirection === undefined) return (isAhead ? 1 : 2) * BEND_COST;
+
+  const isInFrontOfPort = columnSign * X_STEPS[entryDirection] + rowSign * Y_STEPS[entryDirection] > 0;
+  const overshootCost = isInFrontOfPort ? 0 : 2 * CLEARANCE_STEP_COUNT * STEP_COST;
+  if (direction === entryDirection) return overshootCost + (isInFrontOfPort ? 2 : 4) * BEND_COST;
+  if (direction === OPPOSITE_DIRECTIONS[entryDirection]) return overshootCost + 2 * BEND_COST;
+  return overshootCost + (isInFrontOfPort && isAhead ? 1 : 3) * BEND_COST;
+}
+
+const SIGNS = [-1, 0, 1];
+
+/** For each entry direction, getShapeCost at index `12 * (columnSign + 1) + 4 * (rowSign + 1) + direction`. */
+const SHAPE_COSTS = new Map(
+  [...DIRECTIONS, undefined].map((entryDirection) => [
     entryDirection,
-  };
-}
+    SIGNS.flatMap((columnSign) =>
+      SIGNS.flatMap((rowSign) =>
+        DIRECTIONS.map((direction) => getShapeCost(columnSign, rowSign, direction, entryDirection)),
+      ),
+    ),
+  ]),
+);
 
-/** Returns the Manhattan distance in grid steps, which is 0 for ranges that intersect. */
-export function getRangeDistance(first: CellRange, second: CellRange): number {
-  return (
-    Math.max(0, first.firstColumn - second.lastColumn, second.firstColumn - first.lastColumn) +
-    Math.max(0, first.firstRow - second.lastRow, second.firstRow - first.lastRow)
-  );
-}
+function createGoalHeuristic(goal: Goal, barriers: readonly CellRange[], stepCost: number): Heuristic {
+  const { firstColumn, lastColumn, firstRow, lastRow } = goal;
+  const shapeCosts = SHAPE_COSTS.get(goal.entryDirection) ?? [];
 
-/** Returns the extra steps of a line that must pass beyond `first` or `last` on its way between `low` and `high`. */
-function getDetourLength(low: number, high: number, first: number, last: number): number {
-  return 2 * (Math.min(low - first, last - high) + CLEARANCE_STEP_COUNT);
-}
+  return (column, row) => {
+    const left = column > lastColumn ? lastColumn : column;
+    const right = column < firstColumn ? firstColumn : column;
+    const top = row > lastRow ? lastRow : row;
+    const bottom = row < firstRow ? firstRow : row;
 
-/** Estimates the steps and corners that remain to `goal` on a grid that holds nothing but `barriers`. */
-export function createHeuristic(goal: Goal, barriers: readonly CellRange[], stepCost: number): Heuristic {
-  const { firstColumn, lastColumn, firstRow, lastRow, entryDirection } = goal;
-
-  function estimateDirectCost(columnOffset: number, rowOffset: number, direction: Direction): number {
-    const distance = Math.abs(columnOffset) + Math.abs(rowOffset);
-    const forwardDistance = columnOffset * X_STEPS[direction] + rowOffset * Y_STEPS[direction];
-    if (forwardDistance === distance && (entryDirection ?? direction) === direction) return distance * stepCost;
-    if (entryDirection === undefined) return distance * stepCost + (forwardDistance >= 0 ? 1 : 2) * BEND_COST;
-
-    const isInFrontOfPort = columnOffset * X_STEPS[entryDirection] + rowOffset * Y_STEPS[entryDirection] > 0;
-    const lengthCost = (isInFrontOfPort ? distance : distance + 2 * CLEARANCE_STEP_COUNT) * stepCost;
-    if (direction === entryDirection) return lengthCost + (isInFrontOfPort ? 2 : 4) * BEND_COST;
-    if (direction === OPPOSITE_DIRECTIONS[entryDirection]) return lengthCost + 2 * BEND_COST;
-    return lengthCost + (isInFrontOfPort && forwardDistance >= 0 ? 1 : 3) * BEND_COST;
-  }
-
-  return (column, row, direction) => {
-    const goalColumn = column < firstColumn ? firstColumn : column > lastColumn ? lastColumn : column;
-    const goalRow = row < firstRow ? firstRow : row > lastRow ? lastRow : row;
-    const left = column < goalColumn ? column : goalColumn;
-    const right = column + goalColumn - left;
-    const top = row < goalRow ? row : goalRow;
-    const bottom = row + goalRow - top;
-
-    let detourCost = 0;
+    // A barrier that cuts across the whole rectangle between the cell and the goal forces a detour around its nearer end.
+    let columnDetour = 0;
+    let rowDetour = 0;
     for (let index = 0, barrier = barriers[0]; barrier; barrier = barriers[++index]) {
-      const separatesRows = top <= barrier.firstRow && barrier.lastRow <= bottom;
-      if (separatesRows === (left <= barrier.firstColumn && barrier.lastColumn <= right)) continue;
-      const detourLength = separatesRows
-        ? getDetourLength(left, right, barrier.firstColumn, barrier.lastColumn)
-        : getDetourLength(top, bottom, barrier.firstRow, barrier.lastRow);
-      if (detourLength <= 0) continue;
-      const needsSidestep = separatesRows === (X_STEPS[direction] === 0);
-      detourCost = Math.max(detourCost, detourLength * stepCost + (needsSidestep ? 2 * BEND_COST : 0));
+      if (top <= barrier.firstRow && barrier.lastRow <= bottom) {
+        const detour = Math.min(left - barrier.firstColumn, barrier.lastColumn - right) + CLEARANCE_STEP_COUNT;
+        if (detour > columnDetour) columnDetour = detour;
+      } else if (left <= barrier.firstColumn && barrier.lastColumn <= right) {
+        const detour = Math.min(top - barrier.firstRow, barrier.lastRow - bottom) + CLEARANCE_STEP_COUNT;
+        if (detour > rowDetour) rowDetour = detour;
+      }
     }
-    return detourCost + estimateDirectCost(goalColumn - column, goalRow - row, direction);
+
+    const lengthCost = (right - left + bottom - top + 2 * (columnDetour + rowDetour)) * stepCost;
+    const horizontalCost = rowDetour > 0 ? lengthCost + 2 * BEND_COST : lengthCost;
+    const verticalCost = columnDetour > 0 ? lengthCost + 2 * BEND_COST : lengthCost;
+    const shapeIndex = (left < column ? 0 : right > column ? 24 : 12) + (top < row ? 0 : bottom > row ? 8 : 4);
+    return [
+      horizontalCost + (shapeCosts[shapeIndex] ?? 0),
+      verticalCost + (shapeCosts[shapeIndex + 1] ?? 0),
+      horizontalCost + (shapeCosts[shapeIndex + 2] ?? 0),
+      verticalCost + (shapeCosts[shapeIndex + 3] ?? 0),
+    ];
   };
+}
+
+function combineHeuristics(estimateFirst: Heuristic, estimateSecond: Heuristic): Heuristic {
+  return (column, row) => {
+    const first = estimateFirst(column, row);
+    const second = estimateSecond(column, row);
+    return [
+      Math.min(first[0], second[0]),
+      Math.min(first[1], second[1]),
+      Math.min(first[2], second[2]),
+      Math.min(first[3], second[3]),
+    ];
+  };
+}
+
+/** Estimates the cost to the cheapest of `goals`, which must not be empty, on a grid that holds only `barriers`. */
+export function createHeuristic(goals: readonly Goal[], barriers: readonly CellRange[], stepCost: number): Heuristic {
+  return goals.map((goal) => createGoalHeuristic(goal, barriers, stepCost)).reduce(combineHeuristics);
 }

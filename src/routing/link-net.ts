@@ -1,13 +1,13 @@
 import type { Point } from "@/geometry/point";
 import { LINE_TYPES } from "@/symbols/types";
-import { centerJogs } from "./center-jogs";
 import type { PortPair } from "./connection-ports";
-import { getCell, occupyPath, type RoutingGrid } from "./grid";
-import { NetComponents } from "./net-components";
+import { findRangeAtCell } from "./goal";
+import { getCell, type RoutingGrid } from "./grid";
+import { type NetComponents, trackNetComponents } from "./net-components";
 import { getTreePath, type NetTree, traceNetTree } from "./net-tree";
 import type { RouteMap, RouteTask } from "./route-task";
 import { findPath, type SearchContext } from "./search";
-import { createJoinTarget, getComponentStarts } from "./search-ends";
+import { createJoinTarget } from "./search-ends";
 
 /** The connections of one net that need a route and have no bends. */
 export interface PendingNet {
@@ -36,6 +36,10 @@ function extractRoutes(grid: RoutingGrid, { netId, tasks }: PendingNet): RouteMa
   return routes;
 }
 
+function hasLine(grid: RoutingGrid, port: Point): boolean {
+  return grid.branches[getCell(grid, port)] !== 0;
+}
+
 /** Adds links until the two ports are joined or a search fails, and returns them. */
 function linkPorts(
   context: SearchContext,
@@ -46,27 +50,24 @@ function linkPorts(
   const { grid } = context;
   const links: (readonly Point[])[] = [];
   for (;;) {
-    const fromComponent = components.getByPoint(from);
-    const toComponent = components.getByPoint(to);
+    const fromComponent = components.getComponent(from);
+    const toComponent = components.getComponent(to);
     if (fromComponent === toComponent) return links;
 
     // A search from the smaller component has fewer starts, and ends sooner when that component is enclosed.
-    const isReversed = !teePoint && toComponent.cells.length < fromComponent.cells.length;
-    const source = isReversed ? toComponent : fromComponent;
+    const isReversed =
+      !teePoint && (hasLine(grid, to) ? toComponent.length < fromComponent.length : hasLine(grid, from));
+    const source = { goals: isReversed ? toComponent : fromComponent };
     const target = createJoinTarget(grid, {
       netId,
-      targetGoals: (isReversed ? fromComponent : toComponent).goals,
+      goals: isReversed ? fromComponent : toComponent,
       // A link cannot cross a third component of its net, so it may end there. The next link continues from it.
-      isTargetCell: (cell) => components.findByCell(cell) !== source,
+      isTargetCell: (cell) => !findRangeAtCell(grid, source.goals, cell),
       teePoint,
     });
-    const starts = getComponentStarts(grid, netId, source);
-    const path = findPath(context, { netId, starts, sourceGoals: source.goals, target, canOverlapNet: false });
-    if (!path) return links;
-
-    const link = centerJogs(grid, netId, path);
-    components.addLink(source, link);
-    occupyPath(grid, netId, link);
+    const link = findPath(context, { netId, source, target, canOverlapNet: false });
+    if (!link) return links;
+    components.addLink(link);
     links.push(link);
   }
 }
@@ -77,14 +78,13 @@ function linkPorts(
  */
 export function linkNet(context: SearchContext, { netId, tasks }: PendingNet, trunk?: PortPair): LinkedNet {
   const { grid } = context;
-  const components = new NetComponents(grid, netId);
+  const components = trackNetComponents(grid, netId);
   const links = trunk ? linkPorts(context, netId, components, trunk) : [];
-  const hasLine = (port: Point) => grid.branches[getCell(grid, port)] !== 0;
   for (const lineType of LINE_TYPES) {
     const queue = tasks.filter(({ connection }) => connection.lineType === lineType);
     while (queue.length > 0) {
       // Extending one component gives tees. Separate components would run side by side until a link joins them.
-      const index = queue.findIndex(({ from, to }) => hasLine(from) || hasLine(to));
+      const index = queue.findIndex(({ from, to }) => hasLine(grid, from) || hasLine(grid, to));
       const [task] = queue.splice(Math.max(index, 0), 1);
       if (task) links.push(...linkPorts(context, netId, components, task));
     }

@@ -1,52 +1,41 @@
 import type { Point } from "@/geometry/point";
 import type { PortGeometry } from "@/project/symbol-geometry";
-import { getCell, getCellSegments, type RoutingGrid } from "./grid";
-import { createGoal, type Goal } from "./heuristic";
-import { type NetComponent, traceNetTree } from "./net-tree";
+import { createGoal, findRangeAtCell, type Goal } from "./goal";
+import { getCell, getCellSegments, occupySegments, type RoutingGrid } from "./grid";
+import { traceNetTree } from "./net-tree";
 
-interface GrowingComponent {
-  readonly cells: number[];
-  goals: Goal[];
-}
+/** A connected part of a net: the straight runs of lines that touch each other, or one port that has no line. */
+type NetComponent = readonly Goal[];
 
 /** Tracks the components of one net while links join them, so that no line is traced twice. */
-export class NetComponents {
-  private readonly componentsByCell = new Map<number, GrowingComponent>();
+export interface NetComponents {
+  /** `point` is a port of the net or lies on one of its lines. Joined points give the same object. */
+  readonly getComponent: (point: Point | PortGeometry) => NetComponent;
+  /** Adds `link` to the grid and merges the components at its ends. */
+  readonly addLink: (link: readonly Point[]) => void;
+}
 
-  constructor(
-    private readonly grid: RoutingGrid,
-    private readonly netId: number,
-  ) {}
+export function trackNetComponents(grid: RoutingGrid, netId: number): NetComponents {
+  let components: NetComponent[] = [];
 
-  findByCell(cell: number): NetComponent | undefined {
-    return this.componentsByCell.get(cell);
-  }
-
-  /** `point` is a port of the net or a point on one of its lines. */
-  getByPoint(point: Point | PortGeometry): GrowingComponent {
-    const knownComponent = this.componentsByCell.get(getCell(this.grid, point));
+  function getComponent(point: Point | PortGeometry): NetComponent {
+    const cell = getCell(grid, point);
+    const knownComponent = components.find((component) => findRangeAtCell(grid, component, cell));
     if (knownComponent) return knownComponent;
-    const { cells, goals } = traceNetTree(this.grid, this.netId, point);
-    const component = { cells: [], goals: [...goals] };
-    for (const cell of cells) this.addCell(component, cell);
-    return component;
+    const { edges } = traceNetTree(grid, netId, point);
+    components.push(edges);
+    return edges;
   }
 
-  /** Merges `link` and the component at its start into the component at its end. Call it before `link` is on the grid. */
-  addLink(source: NetComponent, link: readonly Point[]): void {
-    const end = link.at(-1);
-    if (!end) return;
-    const target = this.getByPoint(end);
-    target.goals = [...target.goals, ...source.goals].filter(({ entryDirection }) => entryDirection === undefined);
-    for (const cell of source.cells) this.addCell(target, cell);
-    for (const { startCell, endCell, direction } of getCellSegments(this.grid, link)) {
-      target.goals.push(createGoal(this.grid, startCell, endCell));
-      for (let cell = startCell; cell !== endCell; cell += this.grid.cellSteps[direction]) this.addCell(target, cell);
-    }
+  function addLink(link: readonly Point[]): void {
+    const endComponents = [...link.slice(0, 1), ...link.slice(-1)].map(getComponent);
+    const segments = getCellSegments(grid, link);
+    const mergedComponent = segments
+      .map(({ startCell, endCell }) => createGoal(grid, startCell, endCell))
+      .concat(...endComponents.filter(([goal]) => goal?.entryDirection === undefined));
+    components = [mergedComponent, ...components.filter((component) => !endComponents.includes(component))];
+    occupySegments(grid, netId, segments);
   }
 
-  private addCell(component: GrowingComponent, cell: number): void {
-    component.cells.push(cell);
-    this.componentsByCell.set(cell, component);
-  }
+  return { getComponent, addLink };
 }

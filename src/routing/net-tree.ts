@@ -1,29 +1,47 @@
 import type { Point } from "@/geometry/point";
 import { simplifyOrthogonalPolyline } from "@/geometry/polyline";
 import type { PortGeometry } from "@/project/symbol-geometry";
-import { EXIT_DIRECTIONS, getBranchDirections, isStraightMask, OPPOSITE_DIRECTIONS } from "./directions";
-import { getCell, getCellPoint, getNetBranches, type RoutingGrid } from "./grid";
-import { createGoal, type Goal } from "./heuristic";
+import { type Direction, EXIT_DIRECTIONS, getBranchDirections, OPPOSITE_DIRECTIONS } from "./directions";
+import { createGoal, findRangeAtCell, type Goal } from "./goal";
+import { getCell, getCellPoint, getNetBranches, getTrack, type RoutingGrid } from "./grid";
 
-/** A connected part of a net: lines that touch each other, or a single port that has no line. */
-export interface NetComponent {
-  readonly cells: readonly number[];
-  /** The straight runs of the lines, or the port. */
-  readonly goals: readonly Goal[];
+/** A straight run of a tree, or the port of a tree that has no line. */
+interface TreeEdge extends Goal {
+  /** The end that is nearer to the root. */
+  readonly parentCell: number;
 }
 
-/** A spanning tree of a component. Its vertices are the ports, corners and junctions. */
-export interface NetTree extends NetComponent {
+/** A spanning tree of lines that touch each other. Its vertices are the ports, corners and junctions. */
+export interface NetTree {
   readonly rootCell: number;
-  /** For each cell, the next vertex toward the root. The root maps to undefined. */
+  /** For each vertex, the next vertex toward the root. The root maps to undefined. */
   readonly parents: ReadonlyMap<number, number | undefined>;
+  readonly edges: readonly TreeEdge[];
 }
 
 /** Returns a tree that holds only `port`. */
 export function createPortTree(grid: RoutingGrid, port: PortGeometry): NetTree {
   const rootCell = getCell(grid, port);
   const goal = createGoal(grid, rootCell, rootCell, OPPOSITE_DIRECTIONS[EXIT_DIRECTIONS[port.side]]);
-  return { rootCell, parents: new Map([[rootCell, undefined]]), goals: [goal], cells: [rootCell] };
+  return {
+    rootCell,
+    parents: new Map([[rootCell, undefined]]),
+    edges: [Object.assign(goal, { parentCell: rootCell })],
+  };
+}
+
+/** Follows the line that leaves `startCell` in `direction` to its next vertex. */
+export function findNextVertex(
+  { owners, branches, cellSteps }: RoutingGrid,
+  startCell: number,
+  direction: Direction,
+): number {
+  const trackStep = 2 * cellSteps[direction];
+  const forwardBit = 1 << direction;
+  let track = getTrack(startCell, direction) + trackStep;
+  const netId = owners[track];
+  while ((branches[track >> 1] ?? 0) & forwardBit && owners[track ^ 1] !== netId) track += trackStep;
+  return track >> 1;
 }
 
 /** Follows the lines of the net outward from `root`, which is a port or a point on one of the lines. */
@@ -32,33 +50,31 @@ export function traceNetTree(grid: RoutingGrid, netId: number, root: Point | Por
   if ("side" in root && grid.branches[rootCell] === 0) return createPortTree(grid, root);
 
   const parents = new Map<number, number | undefined>().set(rootCell, undefined);
-  const goals: Goal[] = [];
-  const vertexQueue = [rootCell];
-  for (const vertex of vertexQueue) {
-    for (const direction of getBranchDirections(getNetBranches(grid, netId, vertex))) {
-      const cellStep = grid.cellSteps[direction];
-      for (let cell = vertex + cellStep; !parents.has(cell); cell += cellStep) {
-        parents.set(cell, vertex);
-        if (isStraightMask(getNetBranches(grid, netId, cell))) continue;
-        vertexQueue.push(cell);
-        goals.push(createGoal(grid, vertex, cell));
-        break;
-      }
+  const edges: TreeEdge[] = [];
+  const queue = [{ cell: rootCell, parentBit: 0 }];
+  for (const { cell, parentBit } of queue) {
+    for (const direction of getBranchDirections(getNetBranches(grid, netId, cell) & ~parentBit)) {
+      const vertex = findNextVertex(grid, cell, direction);
+      edges.push(Object.assign(createGoal(grid, cell, vertex), { parentCell: cell }));
+      if (parents.has(vertex)) continue;
+      parents.set(vertex, cell);
+      queue.push({ cell: vertex, parentBit: 1 << OPPOSITE_DIRECTIONS[direction] });
     }
   }
-  return { rootCell, parents, goals, cells: [...parents.keys()] };
+  return { rootCell, parents, edges };
 }
 
-function getCellsToRoot({ parents }: NetTree, startCell: number): number[] {
-  const cells: number[] = [];
-  for (let cell: number | undefined = startCell; cell !== undefined; cell = parents.get(cell)) cells.push(cell);
+function getCellsToRoot(grid: RoutingGrid, { parents, edges }: NetTree, startCell: number): number[] {
+  const cells = [startCell];
+  let vertex = parents.has(startCell) ? parents.get(startCell) : findRangeAtCell(grid, edges, startCell)?.parentCell;
+  for (; vertex !== undefined; vertex = parents.get(vertex)) cells.push(vertex);
   return cells;
 }
 
 /** Returns the path between two cells of `tree`. It has at least two points, which coincide when the cells do. */
 export function getTreePath(grid: RoutingGrid, tree: NetTree, startCell: number, endCell: number): Point[] {
-  const startCells = getCellsToRoot(tree, startCell);
-  const endCells = getCellsToRoot(tree, endCell);
+  const startCells = getCellsToRoot(grid, tree, startCell);
+  const endCells = getCellsToRoot(grid, tree, endCell);
   while (startCells.length > 1 && startCells.at(-2) === endCells.at(-2)) {
     startCells.pop();
     endCells.pop();

@@ -65,17 +65,12 @@ function penalizeBox(grid: RoutingGrid, box: Box, axis: Axis, penalty: number): 
 }
 
 /** Beside an edge that is off the grid, the first free track has less than a grid step of clearance. */
-function penalizeOffGridEdges(grid: RoutingGrid, { x, y, width, height }: Box): void {
-  const edges: [coordinate: number, edge: Box, axis: Axis][] = [
-    [y, { x, y, width, height: 0 }, HORIZONTAL],
-    [y + height, { x, y: y + height, width, height: 0 }, HORIZONTAL],
-    [x, { x, y, width: 0, height }, VERTICAL],
-    [x + width, { x: x + width, y, width: 0, height }, VERTICAL],
-  ];
-  for (const [coordinate, edge, axis] of edges) {
-    if (coordinate % GRID_STEP === 0) continue;
-    penalizeBox(grid, expandBox(edge, GRID_STEP), axis, NARROW_CLEARANCE_COST);
-  }
+function penalizeNarrowClearance(grid: RoutingGrid, bounds: Box): void {
+  const { x, y, width, height } = bounds;
+  if (x % GRID_STEP === 0 && y % GRID_STEP === 0 && width % GRID_STEP === 0 && height % GRID_STEP === 0) return;
+  const margin = GRID_STEP - CONTACT_MARGIN;
+  penalizeBox(grid, { ...bounds, y: y - margin, height: height + 2 * margin }, HORIZONTAL, NARROW_CLEARANCE_COST);
+  penalizeBox(grid, { ...bounds, x: x - margin, width: width + 2 * margin }, VERTICAL, NARROW_CLEARANCE_COST);
 }
 
 /** Returns the areas of the port labels that extend beyond the symbol's bounds. */
@@ -107,7 +102,7 @@ function penalizeExit(grid: RoutingGrid, port: PortGeometry): void {
 /** Adds the costs that keep new lines clear of symbols, port labels and the exits of ports. */
 export function addSymbolPenalties(grid: RoutingGrid, symbols: readonly SymbolGeometry[]): void {
   for (const symbol of symbols) {
-    penalizeOffGridEdges(grid, symbol.bounds);
+    penalizeNarrowClearance(grid, symbol.bounds);
     for (const label of getProtrudingLabels(symbol)) penalizeLabel(grid, label);
     for (const port of symbol.ports) penalizeExit(grid, port);
   }

@@ -1,24 +1,29 @@
 import { sumBy, uniq } from "es-toolkit";
-import { getDistance } from "@/geometry/point";
+import { getDistance, type Point } from "@/geometry/point";
 import type { PortPair } from "./connection-ports";
 import { entersAnyBox, getContactBoxes } from "./contact";
 import { getPathCost } from "./costs";
 import { occupyPath, releasePath, type RoutingGrid } from "./grid";
 import { type LinkedNet, linkNet } from "./link-net";
+import type { RouteTask } from "./route-task";
 import type { SearchContext } from "./search";
 
 const BLOCKED_CONNECTION_COST = 100_000;
-/** For each turn on the way from port to port, at a junction too. It keeps main lines straight. */
-const ROUTE_VERTEX_COST = 20;
+const VERTEX_COST_PER_UNIT = 0.15;
 const MAX_TRUNK_COUNT = 15;
 const ROUND_COUNT = 2;
+
+/** Each turn between the ports costs in proportion to their distance, also at a junction. That keeps main lines straight. */
+function getRouteCost({ from, to, connection }: RouteTask, route: readonly Point[] | undefined): number {
+  if (!route) return BLOCKED_CONNECTION_COST;
+  return connection.lineType === "working" ? route.length * getDistance(from, to) * VERTEX_COST_PER_UNIT : 0;
+}
 
 /** Removes the links of `nets` from the grid and returns what they cost there. */
 function releaseNets(grid: RoutingGrid, nets: readonly LinkedNet[]): number {
   let cost = 0;
   for (const { netId, tasks, links, routes } of nets) {
-    cost += (tasks.length - routes.size) * BLOCKED_CONNECTION_COST;
-    cost += sumBy([...routes.values()], (route) => route.length) * ROUTE_VERTEX_COST;
+    cost += sumBy(tasks, (task) => getRouteCost(task, routes.get(task.connection)));
     for (const link of links.toReversed()) {
       releasePath(grid, link);
       cost += getPathCost(grid, netId, link);
@@ -59,6 +64,7 @@ function hasCrossing(first: LinkedNet, second: LinkedNet): boolean {
  * other trunks, and each pair of crossing nets in both orders.
  */
 export function optimizeNets(context: SearchContext, linkedNets: readonly LinkedNet[]): LinkedNet[] {
+  const hasBudget = () => context.budget.expansionCount < context.budget.optimizationLimit;
   const netsById = new Map(linkedNets.map((net) => [net.netId, net]));
   const getCurrentNet = (net: LinkedNet) => netsById.get(net.netId) ?? net;
 
@@ -74,10 +80,10 @@ export function optimizeNets(context: SearchContext, linkedNets: readonly Linked
     }
   }
 
-  for (let round = 0; round < ROUND_COUNT && context.budget.expansionCount > 0; round++) {
+  for (let round = 0; round < ROUND_COUNT && hasBudget(); round++) {
     for (const { nets, trunk } of listAttempts()) {
       for (const net of relinkNets(context, nets.map(getCurrentNet), trunk)) netsById.set(net.netId, net);
-      if (context.budget.expansionCount <= 0) break;
+      if (!hasBudget()) break;
     }
   }
   return [...netsById.values()];

@@ -7,6 +7,7 @@ import { routeWithRipUp } from "./rip-up";
 import type { RoutingJob } from "./route-stages";
 import { createRouteTasks, type RouteTask } from "./route-task";
 import { endsOnPorts } from "./route-validation";
+import { createSearchBudget } from "./search-budget";
 import { getSheetChanges } from "./sheet-changes";
 
 /** Asks that the new route of a connection joins the lines of its `to` port at `point`. */
@@ -14,15 +15,6 @@ export interface TeeRequest {
   readonly connectionId: string;
   readonly point: Point;
 }
-
-// Budgets count search expansions instead of time, so every device computes the same routes.
-const BASE_SEARCH_BUDGET = 50_000;
-const SEARCH_BUDGET_PER_ROUTE = 1000;
-const MAX_SEARCH_BUDGET = 600_000;
-const EDIT_OPTIMIZATION_BUDGET = 300;
-const LOAD_OPTIMIZATION_BUDGET = 60_000;
-/** Above this number of new routes, the optimization budget would reach too few nets to be worth its time. */
-const MAX_OPTIMIZED_ROUTE_COUNT = 100;
 
 /** Returns whether the connection was already blocked with its ports where they are now. */
 function isKnownBlocked(task: RouteTask): boolean {
@@ -32,14 +24,8 @@ function isKnownBlocked(task: RouteTask): boolean {
 
 function createJob(sheet: Sheet, tasks: readonly RouteTask[], isEdit: boolean): RoutingJob {
   const newRouteCount = tasks.filter((task) => !task.storedRoute && !task.connection.isRouteBlocked).length;
-  const optimizationBudget = isEdit ? EDIT_OPTIMIZATION_BUDGET : LOAD_OPTIMIZATION_BUDGET;
-  return {
-    symbols: sheet.symbols.map(getSymbolGeometry),
-    searchBudget: {
-      expansionCount: Math.min(BASE_SEARCH_BUDGET + newRouteCount * SEARCH_BUDGET_PER_ROUTE, MAX_SEARCH_BUDGET),
-    },
-    optimizationBudget: { expansionCount: newRouteCount > MAX_OPTIMIZED_ROUTE_COUNT ? 0 : optimizationBudget },
-  };
+  const budget = createSearchBudget({ isEdit, connectionCount: tasks.length, newRouteCount });
+  return { symbols: sheet.symbols.map(getSymbolGeometry), budget };
 }
 
 /** Returns the task's connection with `route`, or flagged as blocked when `route` is undefined. */

@@ -1,9 +1,10 @@
+import { minBy } from "es-toolkit";
 import type { Point } from "@/geometry/point";
 import { simplifyOrthogonalPolyline } from "@/geometry/polyline";
 import type { PortGeometry } from "@/project/symbol-geometry";
-import { centerJogs } from "./center-jogs";
 import { LOOP_COST } from "./costs";
 import { type Direction, EXIT_DIRECTIONS, LEFT_TURNS, RIGHT_TURNS } from "./directions";
+import { createGoal, findRangeAtCell, getRangeDistance, type Goal } from "./goal";
 import {
   getCell,
   getCellSegments,
@@ -13,13 +14,12 @@ import {
   releasePath,
   type RoutingGrid,
 } from "./grid";
-import { createGoal, type Goal } from "./heuristic";
+import { createHeuristic } from "./heuristic";
 import { createPortTree, getTreePath, type NetTree, traceNetTree } from "./net-tree";
 import type { RouteTask } from "./route-task";
 import { isWellFormedRoute } from "./route-validation";
-import { findPath, type SearchContext, type SearchStart, type SearchTarget } from "./search";
-import { createJoinTarget, getComponentStarts } from "./search-ends";
-import { createPlanHeuristic, planSearch } from "./search-plan";
+import { findPath, type SearchContext } from "./search";
+import { createJoinTarget, type SearchSource, type SearchStart, type SearchTarget } from "./search-ends";
 
 /** Returns the ways to leave a bend that was entered in `direction`. A turn is free, since the user expects one there. */
 function getBendStarts(grid: RoutingGrid, netId: number, cell: number, direction: Direction): SearchStart[] {
@@ -37,21 +37,18 @@ function createBendTarget(
   bendCell: number,
   nextGoals: readonly Goal[],
 ): SearchTarget {
-  const nextPlan = planSearch(grid, [createGoal(grid, bendCell)], nextGoals);
-  const estimateNextLegCost = nextPlan && createPlanHeuristic(nextPlan, 0);
-  function estimateCornerCost({ direction }: SearchStart): number {
-    const { firstColumn, firstRow } = createGoal(grid, bendCell + grid.cellSteps[direction]);
-    return estimateNextLegCost?.(firstColumn, firstRow, direction) ?? 0;
-  }
+  const goal = createGoal(grid, bendCell);
+  const nextGoal = minBy(nextGoals, (candidate) => getRangeDistance(candidate, goal)) ?? goal;
+  const cornerCosts = createHeuristic([nextGoal], [], 0)(goal.firstColumn, goal.firstRow);
   return {
-    goals: [createGoal(grid, bendCell)],
+    goals: [goal],
     bendCell,
     getEndCost: (cell, direction) => {
       const starts = cell === bendCell ? getBendStarts(grid, netId, cell, direction) : [];
       if (starts.length === 0) return undefined;
       const track = getTrack(cell, direction);
       const closesLoop = grid.owners[track] !== netId && grid.owners[track ^ 1] === netId;
-      return Math.min(...starts.map(estimateCornerCost)) + (closesLoop ? LOOP_COST : 0);
+      return Math.min(...starts.map((start) => cornerCosts[start.direction])) + (closesLoop ? LOOP_COST : 0);
     },
   };
 }
@@ -67,14 +64,14 @@ function getBendCells(grid: RoutingGrid, { from, to, connection }: RouteTask): n
 /** Returns the lines that the leg between `port` and `bendCell` can tee into. A leg to a bend on them follows them instead. */
 function getEndTree(grid: RoutingGrid, netId: number, port: PortGeometry, bendCell: number | undefined): NetTree {
   const tree = traceNetTree(grid, netId, port);
-  return bendCell === undefined || tree.parents.has(bendCell) ? createPortTree(grid, port) : tree;
+  return bendCell === undefined || findRangeAtCell(grid, tree.edges, bendCell) ? createPortTree(grid, port) : tree;
 }
 
 /** Returns an empty route when `path` does not lead from `fromTree` to `toTree`. */
 function extendToPorts(grid: RoutingGrid, path: readonly Point[], fromTree: NetTree, toTree: NetTree): Point[] {
   const start = path[0];
   const end = path.at(-1);
-  if (!start || !end || !toTree.parents.has(getCell(grid, end))) return [];
+  if (!start || !end || !findRangeAtCell(grid, toTree.edges, getCell(grid, end))) return [];
   return simplifyOrthogonalPolyline([
     ...getTreePath(grid, fromTree, fromTree.rootCell, getCell(grid, start)),
     ...path,
@@ -101,8 +98,8 @@ export function routeThroughBends(
   function createLegTarget(legIndex: number): SearchTarget {
     const bendCell = bendCells[legIndex];
     if (bendCell === undefined) {
-      const isTargetCell = (cell: number) => toTree.parents.has(cell);
-      return createJoinTarget(grid, { netId, targetGoals: toTree.goals, isTargetCell, teePoint });
+      const isTargetCell = (cell: number) => findRangeAtCell(grid, toTree.edges, cell) !== undefined;
+      return createJoinTarget(grid, { netId, goals: toTree.edges, isTargetCell, teePoint });
     }
     const nextBendCell = bendCells[legIndex + 1];
     const nextGoals =
@@ -111,23 +108,15 @@ export function routeThroughBends(
   }
 
   const portStart = { cell: fromTree.rootCell, direction: EXIT_DIRECTIONS[from.side], cost: 0 };
-  let starts = fromTree.cells.length > 1 ? getComponentStarts(grid, netId, fromTree) : [portStart];
-  let sourceGoals = fromTree.goals;
+  let source: SearchSource = { goals: fromTree.edges, starts: fromTree.parents.size > 1 ? undefined : [portStart] };
   for (let legIndex = 0; legIndex <= bendCells.length; legIndex++) {
-    const leg = findPath(context, {
-      netId,
-      starts,
-      sourceGoals,
-      target: createLegTarget(legIndex),
-      canOverlapNet: true,
-    });
+    const leg = findPath(context, { netId, source, target: createLegTarget(legIndex), canOverlapNet: true });
     const lastSegment = leg && getCellSegments(grid, leg).at(-1);
     if (!lastSegment) break;
-    const centeredLeg = centerJogs(grid, netId, leg);
-    occupyPath(grid, netId, centeredLeg);
-    path.push(...centeredLeg);
-    starts = getBendStarts(grid, netId, lastSegment.endCell, lastSegment.direction);
-    sourceGoals = [createGoal(grid, lastSegment.endCell)];
+    occupyPath(grid, netId, leg);
+    path.push(...leg);
+    const { endCell, direction } = lastSegment;
+    source = { goals: [createGoal(grid, endCell)], starts: getBendStarts(grid, netId, endCell, direction) };
   }
 
   const route = extendToPorts(grid, path, fromTree, toTree);

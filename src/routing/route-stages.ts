@@ -10,14 +10,17 @@ import { optimizeNets } from "./optimize-nets";
 import { routeThroughBends } from "./route-bends";
 import type { RouteMap, RouteTask } from "./route-task";
 import { tryOccupyRoute } from "./route-validation";
-import type { SearchBudget } from "./search";
+import type { SearchBudget } from "./search-budget";
 
 export interface RoutingJob {
   readonly symbols: readonly SymbolGeometry[];
-  /** For finding routes. */
-  readonly searchBudget: SearchBudget;
-  /** For improving routes that are already valid. */
-  readonly optimizationBudget: SearchBudget;
+  readonly budget: SearchBudget;
+}
+
+export interface RoutingResult {
+  readonly routes: RouteMap;
+  /** Tasks for which a search failed. A task whose port or bend is under a symbol is blocked without a search. */
+  readonly failedTasks: readonly RouteTask[];
 }
 
 /** Room for lines around the outermost symbols and lines. */
@@ -64,12 +67,13 @@ function orderNets(tasks: readonly RouteTask[]): PendingNet[] {
  * Each stage keeps its stored routes that are still valid, in task order, and then routes its other tasks.
  * An earlier stage therefore has priority over the stored routes of a later one. Stored routes must be well-formed.
  */
-export function routeStages(job: RoutingJob, stages: readonly (readonly RouteTask[])[]): RouteMap {
+export function routeStages(job: RoutingJob, stages: readonly (readonly RouteTask[])[]): RoutingResult {
   const routes: RouteMap = new Map();
+  const failedTasks: RouteTask[] = [];
   const allTasks = stages.flat();
   const grid = createGrid(job.symbols, allTasks);
-  if (!grid) return routes;
-  const context = { grid, budget: job.searchBudget };
+  if (!grid) return { routes, failedTasks };
+  const context = { grid, budget: job.budget };
 
   for (const tasks of stages) {
     for (const { connection, netId, storedRoute } of tasks) {
@@ -92,9 +96,10 @@ export function routeStages(job: RoutingJob, stages: readonly (readonly RouteTas
       releaseExits(grid, net.tasks);
       return linkNet(context, net);
     });
-    for (const net of optimizeNets({ grid, budget: job.optimizationBudget }, linkedNets)) {
+    for (const net of optimizeNets(context, linkedNets)) {
       net.routes.forEach((route, connection) => routes.set(connection, route));
     }
+    failedTasks.push(...pendingTasks.filter(({ connection }) => !routes.has(connection)));
   }
-  return routes;
+  return { routes, failedTasks };
 }

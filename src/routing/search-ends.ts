@@ -1,19 +1,54 @@
 import type { Point } from "@/geometry/point";
 import { getJunctionCost, getTrackCost, TEE_OFFSET_COST } from "./costs";
-import { DIRECTIONS } from "./directions";
+import { ALL_BRANCHES, type Direction, getBranchDirections } from "./directions";
+import { createGoal, getRangeDistance, type Goal } from "./goal";
 import { getCell, getNetBranches, getTrack, isTrackAvailable, type RoutingGrid } from "./grid";
-import { createGoal, getRangeDistance, type Goal } from "./heuristic";
-import type { NetComponent } from "./net-tree";
-import type { SearchStart, SearchTarget } from "./search";
+import type { TurnLines } from "./search-plan";
 
-/** Returns each way in which a new line can branch off `component`. */
-export function getComponentStarts(grid: RoutingGrid, netId: number, component: NetComponent): SearchStart[] {
+/** A path may start at `cell` with a step in `direction`. */
+export interface SearchStart {
+  readonly cell: number;
+  readonly direction: Direction;
+  readonly cost: number;
+}
+
+export interface SearchSource {
+  readonly goals: readonly Goal[];
+  /** By default, a path may branch off `goals` in any free direction. */
+  readonly starts?: readonly SearchStart[];
+}
+
+export interface SearchTarget {
+  readonly goals: readonly Goal[];
+  /** A cell outside the net at which the path may end. */
+  readonly bendCell?: number;
+  /** Called for `bendCell` and for cells of the net. Returns undefined where the path may not end. */
+  readonly getEndCost: (cell: number, direction: Direction) => number | undefined;
+}
+
+/** Returns each way in which a new line can leave `origins` at one of their ends or on a turn line. */
+export function getBranchStarts(
+  grid: RoutingGrid,
+  netId: number,
+  origins: readonly Goal[],
+  turnLines: TurnLines,
+): SearchStart[] {
+  const { columnCount } = grid;
+  const cells = new Set<number>();
+  for (const { firstColumn, lastColumn, firstRow, lastRow } of origins) {
+    cells.add(firstRow * columnCount + firstColumn).add(lastRow * columnCount + lastColumn);
+    for (let column = firstColumn + 1; column < lastColumn; column++) {
+      if (turnLines.columns[column]) cells.add(firstRow * columnCount + column);
+    }
+    for (let row = firstRow + 1; row < lastRow; row++) {
+      if (turnLines.rows[row]) cells.add(row * columnCount + firstColumn);
+    }
+  }
+
   const starts: SearchStart[] = [];
-  for (const cell of component.cells) {
-    const branchMask = getNetBranches(grid, netId, cell);
+  for (const cell of cells) {
     const junctionCost = getJunctionCost(grid, netId, cell);
-    for (const direction of DIRECTIONS) {
-      if (branchMask & (1 << direction)) continue;
+    for (const direction of getBranchDirections(ALL_BRANCHES & ~getNetBranches(grid, netId, cell))) {
       const track = getTrack(cell, direction);
       if (!isTrackAvailable(grid, netId, track)) continue;
       starts.push({ cell, direction, cost: junctionCost + getTrackCost(grid, netId, track) });
@@ -24,17 +59,19 @@ export function getComponentStarts(grid: RoutingGrid, netId: number, component: 
 
 interface JoinParameters {
   readonly netId: number;
-  readonly targetGoals: readonly Goal[];
+  readonly goals: readonly Goal[];
   readonly isTargetCell: (cell: number) => boolean;
   readonly teePoint: Point | undefined;
 }
 
-/** Returns the target of a line that joins a component: at `teePoint` if there is one, and otherwise at any good point. */
-export function createJoinTarget(grid: RoutingGrid, parameters: JoinParameters): SearchTarget {
-  const { netId, targetGoals, isTargetCell, teePoint } = parameters;
+/** Returns the target of a line that joins its net: at `teePoint` if there is one, and otherwise at any good point. */
+export function createJoinTarget(
+  grid: RoutingGrid,
+  { netId, goals, isTargetCell, teePoint }: JoinParameters,
+): SearchTarget {
   const teeGoal = teePoint && createGoal(grid, getCell(grid, teePoint));
   return {
-    goals: teeGoal ? [teeGoal] : targetGoals,
+    goals: teeGoal ? [teeGoal] : goals,
     getEndCost: (cell) => {
       if (!isTargetCell(cell)) return undefined;
       const teeOffset = teeGoal ? getRangeDistance(teeGoal, createGoal(grid, cell)) : 0;

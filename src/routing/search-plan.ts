@@ -1,13 +1,13 @@
-import { clamp, minBy, partition } from "es-toolkit";
+import { clamp, partition } from "es-toolkit";
 import { STEP_COST } from "./costs";
-import { DIRECTIONS } from "./directions";
+import { getRangeDistance, type Goal } from "./goal";
 import type { CellRange, RoutingGrid } from "./grid";
-import { CLEARANCE_STEP_COUNT, createHeuristic, getRangeDistance, type Goal, type Heuristic } from "./heuristic";
+import { CLEARANCE_STEP_COUNT, createHeuristic } from "./heuristic";
 
 /** The parts of the two ends, and the symbols between them, that guide one search. */
 export interface SearchPlan {
-  /** The part of the source that is nearest to the target. */
-  readonly origin: Goal;
+  /** The parts of the source that are nearest to the target, nearest first. */
+  readonly origins: readonly [Goal, ...Goal[]];
   readonly goals: readonly Goal[];
   readonly barriers: readonly CellRange[];
   /** In grid steps, with detours around `barriers`. */
@@ -20,11 +20,14 @@ export interface TurnLines {
   readonly rows: Uint8Array;
 }
 
-// Each goal and barrier adds work to every search step.
+// Each origin adds starts to a search, and each goal and barrier adds work to every step.
+const MAX_ORIGIN_COUNT = 4;
 const MAX_GOAL_COUNT = 3;
 const MAX_INNER_BARRIER_COUNT = 2;
 /** In grid steps. Any part of the target can end a search, but only parts this near steer it, besides the nearest. */
 const MAX_EXTRA_GOAL_DISTANCE = 40;
+/** Bounds the comparison of two very large components. */
+const MAX_COMPARED_ORIGIN_COUNT = 40;
 
 /** Returns the symbols at both ends and the largest symbols between them. */
 function findBarriers(grid: RoutingGrid, origin: Goal, goal: Goal): CellRange[] {
@@ -44,38 +47,48 @@ function findBarriers(grid: RoutingGrid, origin: Goal, goal: Goal): CellRange[] 
   return [...endRanges.slice(0, 2), ...innerRanges.slice(0, MAX_INNER_BARRIER_COUNT)];
 }
 
+function selectNearestGoals(goals: readonly Goal[], reference: Goal, count: number): Goal[] {
+  return goals
+    .map((goal) => ({ goal, distance: getRangeDistance(goal, reference) }))
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, count)
+    .map(({ goal }) => goal);
+}
+
+function findNearestPair(sourceGoals: readonly Goal[], targetGoals: readonly Goal[]) {
+  let nearestPair: { origin: Goal; goal: Goal; distance: number } | undefined;
+  for (const origin of sourceGoals.slice(0, MAX_COMPARED_ORIGIN_COUNT)) {
+    for (const goal of targetGoals) {
+      const distance = getRangeDistance(origin, goal);
+      if (!nearestPair || distance < nearestPair.distance) nearestPair = { origin, goal, distance };
+    }
+  }
+  return nearestPair;
+}
+
 /** Returns undefined when either list is empty. */
 export function planSearch(
   grid: RoutingGrid,
   sourceGoals: readonly Goal[],
   targetGoals: readonly Goal[],
 ): SearchPlan | undefined {
-  const [nearestPair, ...otherPairs] = targetGoals
-    .map((goal) => {
-      const origin = minBy(sourceGoals, (sourceGoal) => getRangeDistance(sourceGoal, goal));
-      return { goal, origin, distance: origin ? getRangeDistance(origin, goal) : 0 };
-    })
-    .sort((first, second) => first.distance - second.distance)
-    .slice(0, MAX_GOAL_COUNT);
-  if (!nearestPair?.origin) return undefined;
+  const nearestPair = findNearestPair(sourceGoals, targetGoals);
+  if (!nearestPair) return undefined;
 
   const { origin, goal } = nearestPair;
-  const extraGoals = otherPairs.filter(({ distance }) => distance <= MAX_EXTRA_GOAL_DISTANCE).map((pair) => pair.goal);
+  const otherOrigins = selectNearestGoals(sourceGoals, goal, MAX_ORIGIN_COUNT).filter((other) => other !== origin);
+  const nearbyGoals = targetGoals.filter(
+    (other) => other !== goal && getRangeDistance(other, origin) <= MAX_EXTRA_GOAL_DISTANCE,
+  );
   const barriers = findBarriers(grid, origin, goal);
   const column = clamp(goal.firstColumn, origin.firstColumn, origin.lastColumn);
   const row = clamp(goal.firstRow, origin.firstRow, origin.lastRow);
-  const estimatedCost = createHeuristic(goal, barriers, STEP_COST)(column, row, DIRECTIONS[0]);
-  return { origin, goals: [goal, ...extraGoals], barriers, estimatedLength: estimatedCost / STEP_COST };
-}
-
-/** Returns the lowest estimate among the goals of `plan`. */
-export function createPlanHeuristic({ goals, barriers }: SearchPlan, stepCost: number): Heuristic {
-  return goals
-    .map((goal) => createHeuristic(goal, barriers, stepCost))
-    .reduce(
-      (first, second) => (column, row, direction) =>
-        Math.min(first(column, row, direction), second(column, row, direction)),
-    );
+  return {
+    origins: [origin, ...otherOrigins],
+    goals: [goal, ...selectNearestGoals(nearbyGoals, origin, MAX_GOAL_COUNT - 1)],
+    barriers,
+    estimatedLength: Math.min(...createHeuristic([goal], barriers, STEP_COST)(column, row)) / STEP_COST,
+  };
 }
 
 function createLattice(lineCount: number, anchor: number, spacing: number): Uint8Array {
@@ -86,7 +99,11 @@ function createLattice(lineCount: number, anchor: number, spacing: number): Uint
 
 /** Returns every `spacing`-th line, and the lines through and around the ends and barriers of `plan`. */
 export function createTurnLines({ columnCount, rowCount }: RoutingGrid, plan: SearchPlan, spacing: number): TurnLines {
-  const { origin, goals, barriers } = plan;
+  const {
+    origins: [origin],
+    goals,
+    barriers,
+  } = plan;
   const columns = createLattice(columnCount, origin.firstColumn, spacing);
   const rows = createLattice(rowCount, origin.firstRow, spacing);
   function addOutline(range: CellRange, margin: number): void {

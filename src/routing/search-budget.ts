@@ -1,0 +1,38 @@
+/** Counts work in search expansions instead of time, so that every device computes the same routes. */
+export interface SearchBudget {
+  /** The work done so far. */
+  expansionCount: number;
+  /** Up to this count, searches are thorough and valid routes are improved. */
+  readonly optimizationLimit: number;
+  /** Beyond this count, a search finds only an unobstructed line. */
+  readonly searchLimit: number;
+}
+
+interface Workload {
+  readonly isEdit: boolean;
+  readonly connectionCount: number;
+  readonly newRouteCount: number;
+}
+
+const BASE_SEARCH_LIMIT = 20_000;
+const SEARCH_LIMIT_PER_ROUTE = 1000;
+const MAX_SEARCH_LIMIT = 400_000;
+
+/** An edit should fit in one frame, and validating the stored routes takes a part of it that grows with the sheet. */
+const EDIT_OPTIMIZATION_LIMIT = 1600;
+const VALIDATION_COST_PER_CONNECTION = 20;
+
+const LOAD_OPTIMIZATION_LIMIT = 80_000;
+/** With more new routes than this, optimization would reach too few of them to be worth its time. */
+const MAX_OPTIMIZED_ROUTE_COUNT = 100;
+
+function getOptimizationLimit({ isEdit, connectionCount, newRouteCount }: Workload): number {
+  if (isEdit) return EDIT_OPTIMIZATION_LIMIT - connectionCount * VALIDATION_COST_PER_CONNECTION;
+  return newRouteCount > MAX_OPTIMIZED_ROUTE_COUNT ? 0 : LOAD_OPTIMIZATION_LIMIT;
+}
+
+export function createSearchBudget(workload: Workload): SearchBudget {
+  const optimizationLimit = Math.max(0, getOptimizationLimit(workload));
+  const routingLimit = Math.min(BASE_SEARCH_LIMIT + workload.newRouteCount * SEARCH_LIMIT_PER_ROUTE, MAX_SEARCH_LIMIT);
+  return { expansionCount: 0, optimizationLimit, searchLimit: optimizationLimit + routingLimit };
+}
