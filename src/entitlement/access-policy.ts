@@ -19,6 +19,11 @@ export function getCacheAge(cache: Entitlement, now: number): number {
   return now - Date.parse(cache.checkedAt);
 }
 
+export function isCacheTrusted(cache: Entitlement, now: number): boolean {
+  const cacheAge = getCacheAge(cache, now);
+  return cacheAge >= -MAX_CLOCK_SKEW && cacheAge <= MAX_CACHE_AGE;
+}
+
 export function getEffectiveStatus(
   cache: Entitlement | undefined,
   now: number,
@@ -27,7 +32,5 @@ export function getEffectiveStatus(
   if (!cache) return "unknown";
   // Start-up and editing never wait for the store.
   if (checkState === "checking") return cache.status;
-
-  const cacheAge = getCacheAge(cache, now);
-  return cacheAge >= -MAX_CLOCK_SKEW && cacheAge <= MAX_CACHE_AGE ? cache.status : "unknown";
+  return isCacheTrusted(cache, now) ? cache.status : "unknown";
 }

@@ -66,6 +66,9 @@ export function createEntitlementMonitor(
 
   async function checkStatus(): Promise<void> {
     const sequenceNumber = ++latestSequenceNumber;
+    // As at launch, the device counts as online until getIsOnline answers. Otherwise an app that resumes after
+    // more than 7 days in the background would be view-only for that moment.
+    if (checkState === "verified") applyCheckState("checking", sequenceNumber);
     try {
       const isOnline = await networkService.getIsOnline();
       applyCheckState(isOnline ? "checking" : "offline", sequenceNumber);
@@ -84,9 +87,9 @@ export function createEntitlementMonitor(
 
   /** Evaluates the policy at the current time. */
   function checkCacheAge(): void {
-    onChange(getSnapshot());
     const isRecheckDue = entitlement !== undefined && getCacheAge(entitlement, Date.now()) > RECHECK_CACHE_AGE;
     if (isRecheckDue && checkState === "verified") void checkStatus();
+    onChange(getSnapshot());
   }
 
   return { getSnapshot, loadCache, checkStatus, recordPurchase, checkCacheAge };

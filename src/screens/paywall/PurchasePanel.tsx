@@ -4,9 +4,9 @@ import { ActionButton } from "@/components/ActionButton";
 import { Notice } from "@/components/Notice";
 import { TONE_ICONS } from "@/components/tone-icons";
 import type { Offer } from "@/entitlement/types";
-import { useEntitlementStore } from "@/store/AppStoresProvider";
+import { useAppStores, useEntitlementStore } from "@/store/AppStoresProvider";
 import { PURCHASE_MESSAGES, RESTORE_MESSAGES } from "./outcome-messages";
-import type { PaywallState } from "./paywall-state";
+import { getPaywallState, type PaywallState } from "./paywall-state";
 import { PlanCard } from "./PlanCard";
 import { STORE_NAME } from "./store-name";
 import { useOpenManagementPage } from "./use-open-management-page";
@@ -24,11 +24,18 @@ function getPurchaseLabel(offer: Offer, isPurchasing: boolean): string {
 
 export function PurchasePanel({ paywallState, onClose }: PurchasePanelProps) {
   const activeOperation = useEntitlementStore((state) => state.activeOperation);
-  const purchaseOffer = useEntitlementStore((state) => state.purchaseOffer);
-  const restorePurchases = useEntitlementStore((state) => state.restorePurchases);
-  const refreshStatus = useEntitlementStore((state) => state.refreshStatus);
+  const { entitlement, notifications } = useAppStores();
+  const { purchaseOffer, restorePurchases, refreshStatus } = entitlement.getState();
   const openManagementPage = useOpenManagementPage();
   const { notice, showOutcome } = usePaywallNotice(paywallState);
+
+  async function retryConnection() {
+    await refreshStatus();
+    // Offline, the check ends at once and would otherwise change nothing on the screen.
+    if (getPaywallState(entitlement.getState()).kind === "unavailable") {
+      notifications.getState().showToast({ tone: "warning", message: `Still can't reach ${STORE_NAME}.` });
+    }
+  }
 
   return (
     <View className="gap-3">
@@ -38,7 +45,9 @@ export function PurchasePanel({ paywallState, onClose }: PurchasePanelProps) {
         {paywallState.kind === "loading" && (
           <ActionButton label={`Contacting ${STORE_NAME}…`} variant="secondary" isBusy onPress={noop} />
         )}
-        {paywallState.kind === "unavailable" && <ActionButton label="Try again" onPress={() => void refreshStatus()} />}
+        {paywallState.kind === "unavailable" && (
+          <ActionButton label="Try again" onPress={() => void retryConnection()} />
+        )}
         {paywallState.kind === "offer" && (
           <ActionButton
             label={getPurchaseLabel(paywallState.offer, activeOperation === "purchase")}

@@ -13,7 +13,7 @@ export const PURCHASE_MESSAGES: Record<BillingOutcome, Toast> = {
     tone: "warning",
     message: "Your purchase is waiting for approval or payment. Portline unlocks when it goes through.",
   },
-  offline: { tone: "warning", message: "You're offline. Connect to the internet and try again." },
+  offline: { tone: "warning", message: "Couldn't connect. Check that you're online and try again." },
   storeUnavailable: { tone: "error", message: `Couldn't reach ${STORE_NAME}. Try again in a moment.` },
   failed: { tone: "error", message: "The purchase didn't go through. Check your payment method and try again." },
 };

@@ -1,4 +1,4 @@
-import { grantsAccess } from "@/entitlement/access-policy";
+import { grantsAccess, isCacheTrusted } from "@/entitlement/access-policy";
 import type { Entitlement, Offer } from "@/entitlement/types";
 import type { EntitlementState } from "@/store/entitlement-store";
 
@@ -13,9 +13,9 @@ export type PaywallState =
 
 export type ViewOnlyReason = "trialAvailable" | "lapsed" | "notVerified";
 
-/** Access that rests on the cache during a check is provisional: it ends if the cache is old and the check fails. */
-export function hasConfirmedAccess({ hasAccess, checkState }: EntitlementState): boolean {
-  return hasAccess && checkState !== "checking";
+/** False for the provisional access that an expired cache gives during a check, which ends if the check fails. */
+export function hasConfirmedAccess({ hasAccess, entitlement }: EntitlementState): boolean {
+  return hasAccess && entitlement !== undefined && isCacheTrusted(entitlement, Date.now());
 }
 
 function hasExpiredCache({ status, entitlement }: EntitlementState): boolean {
@@ -40,8 +40,9 @@ export function getPaywallState(state: EntitlementState): PaywallState {
 
 /** Undefined with access, and during the first check, so a subscriber who reinstalls sees no view-only message. */
 export function getViewOnlyReason(state: EntitlementState): ViewOnlyReason | undefined {
-  const { hasAccess, offerState } = state;
+  const { entitlement, hasAccess, offerState } = state;
   if (hasAccess || isFirstCheckRunning(state)) return undefined;
   if (hasExpiredCache(state)) return "notVerified";
-  return offerState.kind === "loaded" && offerState.offer.trialPeriod ? "trialAvailable" : "lapsed";
+  if (offerState.kind === "loaded" && offerState.offer.trialPeriod) return "trialAvailable";
+  return entitlement ? "lapsed" : "notVerified";
 }

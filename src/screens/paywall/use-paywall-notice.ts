@@ -16,6 +16,7 @@ export function usePaywallNotice(paywallState: PaywallState) {
   const navigation = useNavigation();
   const showToast = useNotificationStore((state) => state.showToast);
   const hasPendingPurchase = useEntitlementStore((state) => state.entitlement?.hasPendingPurchase);
+  const isLapsed = useEntitlementStore((state) => state.status === "lapsed");
   const isBusy = useEntitlementStore((state) => state.activeOperation !== undefined);
   const [outcomeMessage, setOutcomeMessage] = useState<Toast>();
 
@@ -34,7 +35,7 @@ export function usePaywallNotice(paywallState: PaywallState) {
     if (paywallState.kind === "subscribed") return undefined;
     if (outcomeMessage && !isBusy) return outcomeMessage;
     if (hasPendingPurchase) return PURCHASE_MESSAGES.pending;
-    return paywallState.kind === "offer" && !paywallState.offer.trialPeriod ? LAPSED_MESSAGE : undefined;
+    return isLapsed && paywallState.kind === "offer" && !paywallState.offer.trialPeriod ? LAPSED_MESSAGE : undefined;
   }
 
   return { notice: getNotice(), showOutcome };
