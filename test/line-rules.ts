@@ -1,6 +1,7 @@
 // Checks the drawing rules for lines. It shares no code with src/routing, whose output it judges.
+import { expandBox, getBoxFromCorners, hasOverlap } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
-import { getSymbolGeometry } from "@/project/symbol-geometry";
+import { getSymbolGeometry, type SymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection, Sheet } from "@/project/types";
 import { getNetGeometries } from "@/routing/net-geometry";
 
@@ -47,7 +48,7 @@ export function getGridPoints(polyline: readonly Point[]) {
   return points;
 }
 
-function* checkRoute(connection: Connection, portPoints: Map<string, string>, symbolBounds) {
+function* checkRoute(connection: Connection, portPoints: Map<string, string>, symbols: SymbolGeometry[]) {
   const { route = [], bends, isRouteBlocked } = connection;
   const expectedEnds = getPortKeys(connection).map((key) => portPoints.get(key));
   if (route.length < 2 || [route[0], route.at(-1)].map(formatPoint).join() !== expectedEnds.join()) {
@@ -63,8 +64,12 @@ function* checkRoute(connection: Connection, portPoints: Map<string, string>, sy
   const points = getGridPoints(route);
   const pointKeys = points.map(formatPoint);
   const touchesSymbol = ({ x, y }: Point) =>
-    symbolBounds.some((box) => x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height);
+    symbols.some(({ bounds: box }) => x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height);
   if (points.slice(1, -1).some(touchesSymbol)) yield "touches a symbol";
+  const strokes = getPairs(route).map(([start, end]) => expandBox(getBoxFromCorners(start, end), 1));
+  const labels = symbols.flatMap(({ ports }) => ports.flatMap(({ labelBounds }) => labelBounds ?? []));
+  if (points.length > 1 && labels.some((label) => strokes.some((stroke) => hasOverlap(label, stroke))))
+    yield "crosses a port label";
   if (pointKeys.some((key, index) => key === pointKeys[index + 2])) yield "doubles back";
 
   let pointIndex = 0;
@@ -135,9 +140,9 @@ export function findLineViolations(sheet: Sheet) {
       getSymbolGeometry(symbol).ports.map((port) => [`${symbol.id}.${port.id}`, formatPoint(port)]),
     ),
   );
-  const symbolBounds = sheet.symbols.map((symbol) => getSymbolGeometry(symbol).bounds);
+  const symbols = sheet.symbols.map(getSymbolGeometry);
   const routeViolations = sheet.connections.flatMap((connection) =>
-    [...checkRoute(connection, portPoints, symbolBounds)].map((violation) => `${connection.id} ${violation}`),
+    [...checkRoute(connection, portPoints, symbols)].map((violation) => `${connection.id} ${violation}`),
   );
   return routeViolations.length > 0 ? routeViolations : [...checkDrawing(sheet)];
 }

@@ -1,6 +1,5 @@
 import type { Point } from "@/geometry/point";
 import { GRID_STEP } from "@/geometry/units";
-import { hasSelfContact } from "./contact";
 import { getPathCost } from "./costs";
 import { type Direction, getBranchDirections, getDirection, LEFT_TURNS, RIGHT_TURNS } from "./directions";
 import { getCell, getCellPoint, getNetBranches, getTrack, OBSTACLE, type RoutingGrid } from "./grid";
@@ -71,5 +70,5 @@ export function centerJogs(grid: RoutingGrid, netId: number, path: readonly Poin
   for (let index = 0; index + 4 <= vertices.length; index++) {
     vertices.splice(index, 4, ...centerJog(grid, netId, vertices.slice(index, index + 4)));
   }
-  return hasSelfContact(vertices) ? path : vertices;
+  return vertices;
 }

@@ -13,26 +13,22 @@ import {
 
 // Costs are relative to STEP_COST, the cost of one grid step. Penalties are stored in bytes, so none exceeds 255.
 export const STEP_COST = 10;
-export const BEND_COST = 50;
-const CROSSING_COST = 80;
+export const BEND_COST = 75;
+const CROSSING_COST = 100;
 /** For each step one grid step away from a symbol or a parallel line. */
 const ADJACENCY_COST = 7;
-/** For each step less than one grid step away from a symbol. */
-export const NARROW_CLEARANCE_COST = 40;
-/** For each step through a port label. */
-export const LABEL_COST = 250;
 /** For a corner, junction or crossing one grid step outside a port. */
-export const EXIT_CROSSING_COST = 30;
+export const EXIT_CROSSING_COST = 40;
 /** For the tracks one, two and three grid steps outside a port of another net. */
 export const EXIT_RESERVATION_COSTS = [200, 60, 20];
 /** Exceeds the two bends of the jog that turns a four-way junction into two three-way junctions. */
-const FOUR_WAY_JUNCTION_COST = 180;
+const FOUR_WAY_JUNCTION_COST = 230;
 /** For a junction one grid step away from a port, corner, crossing or other junction. */
-const CROWDED_JUNCTION_COST = 55;
+const CROWDED_JUNCTION_COST = 90;
 /** For a line with bends that meets its own net before its end, which closes a loop. */
 export const LOOP_COST = 400;
 /** For each grid step between a tee and the tapped point. A tee moves one step to avoid a jog. */
-export const TEE_OFFSET_COST = 70;
+export const TEE_OFFSET_COST = 100;
 
 /** Returns the cost of a line on `track`, beyond STEP_COST. */
 export function getTrackCost({ owners, penalties, columnCount }: RoutingGrid, netId: number, track: number): number {
@@ -78,6 +74,9 @@ export function getPathCost(grid: RoutingGrid, netId: number, path: readonly Poi
   const endCells = [...path.slice(0, 1), ...path.slice(-1)].map((point) => getCell(grid, point));
   let cost = -BEND_COST;
   for (const cell of endCells) cost += getJunctionCost(grid, netId, cell);
-  for (const segment of getCellSegments(grid, path)) cost += BEND_COST + getSegmentCost(grid, netId, segment, endCells);
+  for (const segment of getCellSegments(grid, path)) {
+    cost += BEND_COST + getSegmentCost(grid, netId, segment, endCells);
+    if (cost === Infinity) break;
+  }
   return cost;
 }

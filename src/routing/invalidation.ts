@@ -1,11 +1,8 @@
 import { groupBy, partition } from "es-toolkit";
 import { type Box, expandBox, hasOverlap } from "@/geometry/box";
 import { getPolylineBounds } from "@/geometry/polyline";
-import { getSymbolGeometry } from "@/project/symbol-geometry";
-import type { Sheet, SymbolInstance } from "@/project/types";
 import { entersAnyBox, getContactBoxes } from "./contact";
 import type { Net } from "./nets";
-import { getProtrudingLabels } from "./obstacles";
 import { getWaypoints, type RouteTask } from "./route-task";
 import type { SheetChanges } from "./sheet-changes";
 
@@ -15,24 +12,6 @@ const RETRY_DISTANCE = 400;
 /** Returns whether the edit carried the route along with both of its symbols. */
 function isTranslated({ connection }: RouteTask, { placedSymbols }: SheetChanges): boolean {
   return placedSymbols.has(connection.fromSymbolId) && placedSymbols.has(connection.toSymbolId);
-}
-
-function getLabelBoxes(symbols: Iterable<SymbolInstance>): Box[] {
-  return [...symbols].flatMap((symbol) => getProtrudingLabels(getSymbolGeometry(symbol)));
-}
-
-/** Returns the tasks whose route the edit brought under a port label. */
-function findLabelCollisions(sheet: Sheet, tasks: readonly RouteTask[], changes: SheetChanges): RouteTask[] {
-  const placedLabels = getLabelBoxes(changes.placedSymbols.values());
-  let allLabels: Box[] | undefined;
-  return tasks.filter(
-    (task) =>
-      task.storedRoute &&
-      entersAnyBox(
-        task.storedRoute,
-        isTranslated(task, changes) ? (allLabels ??= getLabelBoxes(sheet.symbols)) : placedLabels,
-      ),
-  );
 }
 
 /**
@@ -68,7 +47,7 @@ export function shouldRetryBlockedTask(task: RouteTask, { changedConnections, va
  * Drops the stored routes that an edit spoiled in a way that the grid does not detect.
  * Unchanged connections come first in the result, so a moved or pasted line gives way to a stationary one.
  */
-export function invalidateTasks(sheet: Sheet, tasks: readonly RouteTask[], changes: SheetChanges): RouteTask[] {
+export function invalidateTasks(tasks: readonly RouteTask[], changes: SheetChanges): RouteTask[] {
   const [changedTasks, unchangedTasks] = partition(tasks, ({ connection }) =>
     changes.changedConnections.has(connection),
   );
@@ -77,10 +56,9 @@ export function invalidateTasks(sheet: Sheet, tasks: readonly RouteTask[], chang
     [...unchangedTasks.filter(({ netId }) => changedNetIds.has(netId)), ...changedTasks],
     ({ netId }) => netId,
   );
-  const invalidTasks = new Set([
-    ...findLabelCollisions(sheet, tasks, changes),
-    ...Object.values(tasksByChangedNet).flatMap((netTasks) => findAccidentalContacts(netTasks, changes)),
-  ]);
+  const invalidTasks = new Set(
+    Object.values(tasksByChangedNet).flatMap((netTasks) => findAccidentalContacts(netTasks, changes)),
+  );
   return [...unchangedTasks, ...changedTasks].map((task) =>
     invalidTasks.has(task) ? { ...task, storedRoute: undefined } : task,
   );

@@ -1,9 +1,9 @@
-import { type Box, containsBox, expandBox } from "@/geometry/box";
+import { type Box, expandBox } from "@/geometry/box";
 import { GRID_STEP } from "@/geometry/units";
 import type { PortGeometry, SymbolGeometry } from "@/project/symbol-geometry";
 import type { PortPair } from "./connection-ports";
-import { EXIT_CROSSING_COST, EXIT_RESERVATION_COSTS, LABEL_COST, NARROW_CLEARANCE_COST } from "./costs";
-import { type Axis, EXIT_DIRECTIONS, HORIZONTAL, VERTICAL } from "./directions";
+import { EXIT_CROSSING_COST, EXIT_RESERVATION_COSTS } from "./costs";
+import { EXIT_DIRECTIONS } from "./directions";
 import { type CellRange, getCell, getTrack, OBSTACLE, type RoutingGrid } from "./grid";
 
 /** Half the width of a working line. A line nearer than this to a symbol would touch it. */
@@ -19,13 +19,20 @@ function getCellRange({ area }: RoutingGrid, box: Box): CellRange {
   };
 }
 
+export function isSymbolCell({ owners }: RoutingGrid, cell: number): boolean {
+  return owners[2 * cell] === OBSTACLE || owners[2 * cell + 1] === OBSTACLE;
+}
+
 /** Returns the track, along the axis of the port's stub, that lies `stepCount` grid steps outside the port. */
 function getExitTrack(grid: RoutingGrid, port: PortGeometry, stepCount: number): number {
   const direction = EXIT_DIRECTIONS[port.side];
   return getTrack(getCell(grid, port) + stepCount * grid.cellSteps[direction], direction);
 }
 
-/** Fills the bounds of each symbol, except for the track of each connected port that no other symbol covers. */
+/**
+ * Fills the bounds of each symbol, except for the track of each connected port that no other symbol covers.
+ * Port labels need no cells of their own: each ends short of the first grid line outside its symbol.
+ */
 export function addSymbolObstacles(
   grid: RoutingGrid,
   symbols: readonly SymbolGeometry[],
@@ -33,16 +40,14 @@ export function addSymbolObstacles(
 ): void {
   const { owners, columnCount } = grid;
   for (const { bounds, ports } of symbols) {
-    const openPorts = ports
-      .map((port) => ({ track: getExitTrack(grid, port, 0), owner: netIdsByPort.get(port) ?? OBSTACLE }))
-      .filter(({ track }) => owners[track ^ 1] !== OBSTACLE && owners[track] !== OBSTACLE);
+    const openPorts = ports.filter((port) => netIdsByPort.has(port) && !isSymbolCell(grid, getCell(grid, port)));
     const range = getCellRange(grid, expandBox(bounds, CONTACT_MARGIN));
     const { firstColumn, lastColumn, firstRow, lastRow } = range;
     grid.symbolRanges.push(range);
     for (let row = firstRow; row <= lastRow; row++) {
       owners.fill(OBSTACLE, 2 * (row * columnCount + firstColumn), 2 * (row * columnCount + lastColumn + 1));
     }
-    for (const { track, owner } of openPorts) owners[track] = owner;
+    for (const port of openPorts) owners[getExitTrack(grid, port, 0)] = netIdsByPort.get(port) ?? OBSTACLE;
   }
 }
 
@@ -55,41 +60,7 @@ function raisePenalty({ penalties }: RoutingGrid, track: number, penalty: number
   if (penalty > (penalties[track] ?? 0)) penalties[track] = penalty;
 }
 
-function penalizeBox(grid: RoutingGrid, box: Box, axis: Axis, penalty: number): void {
-  const { firstColumn, lastColumn, firstRow, lastRow } = getCellRange(grid, box);
-  for (let row = firstRow; row <= lastRow; row++) {
-    for (let column = firstColumn; column <= lastColumn; column++) {
-      raisePenalty(grid, 2 * (row * grid.columnCount + column) + axis, penalty);
-    }
-  }
-}
-
-/** Beside an edge that is off the grid, the first free track has less than a grid step of clearance. */
-function penalizeNarrowClearance(grid: RoutingGrid, bounds: Box): void {
-  const { x, y, width, height } = bounds;
-  if (x % GRID_STEP === 0 && y % GRID_STEP === 0 && width % GRID_STEP === 0 && height % GRID_STEP === 0) return;
-  const margin = GRID_STEP - CONTACT_MARGIN;
-  penalizeBox(grid, { ...bounds, y: y - margin, height: height + 2 * margin }, HORIZONTAL, NARROW_CLEARANCE_COST);
-  penalizeBox(grid, { ...bounds, x: x - margin, width: width + 2 * margin }, VERTICAL, NARROW_CLEARANCE_COST);
-}
-
-/** Returns the areas of the port labels that extend beyond the symbol's bounds. */
-export function getProtrudingLabels({ bounds, ports }: SymbolGeometry): Box[] {
-  const labels: Box[] = [];
-  for (const { labelBounds } of ports) {
-    if (labelBounds && !containsBox(bounds, labelBounds)) labels.push(expandBox(labelBounds, CONTACT_MARGIN));
-  }
-  return labels;
-}
-
-function penalizeLabel(grid: RoutingGrid, label: Box): void {
-  // A label can lie between two grid points, so its box is lengthened along each axis to include one of them.
-  const margin = GRID_STEP / 2;
-  penalizeBox(grid, { ...label, x: label.x - margin, width: label.width + 2 * margin }, HORIZONTAL, LABEL_COST);
-  penalizeBox(grid, { ...label, y: label.y - margin, height: label.height + 2 * margin }, VERTICAL, LABEL_COST);
-}
-
-function penalizeExit(grid: RoutingGrid, port: PortGeometry): void {
+function reserveExit(grid: RoutingGrid, port: PortGeometry): void {
   const direction = EXIT_DIRECTIONS[port.side];
   const cell = getCell(grid, port);
   const trackStep = 2 * grid.cellSteps[direction];
@@ -99,12 +70,10 @@ function penalizeExit(grid: RoutingGrid, port: PortGeometry): void {
   EXIT_RESERVATION_COSTS.forEach((cost, index) => raisePenalty(grid, exitTrack + index * trackStep, cost));
 }
 
-/** Adds the costs that keep new lines clear of symbols, port labels and the exits of ports. */
-export function addSymbolPenalties(grid: RoutingGrid, symbols: readonly SymbolGeometry[]): void {
-  for (const symbol of symbols) {
-    penalizeNarrowClearance(grid, symbol.bounds);
-    for (const label of getProtrudingLabels(symbol)) penalizeLabel(grid, label);
-    for (const port of symbol.ports) penalizeExit(grid, port);
+/** Adds the costs that keep new lines clear of the exits of ports. */
+export function reserveExits(grid: RoutingGrid, symbols: readonly SymbolGeometry[]): void {
+  for (const { ports } of symbols) {
+    for (const port of ports) reserveExit(grid, port);
   }
 }
 

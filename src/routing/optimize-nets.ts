@@ -1,5 +1,6 @@
 import { sumBy, uniq } from "es-toolkit";
 import { getDistance, type Point } from "@/geometry/point";
+import { getPolylineLength } from "@/geometry/polyline";
 import type { PortPair } from "./connection-ports";
 import { entersAnyBox, getContactBoxes } from "./contact";
 import { getPathCost } from "./costs";
@@ -9,14 +10,19 @@ import type { RouteTask } from "./route-task";
 import type { SearchContext } from "./search";
 
 const BLOCKED_CONNECTION_COST = 100_000;
+const LENGTH_COST_PER_UNIT = 0.2;
 const VERTEX_COST_PER_UNIT = 0.15;
 const MAX_TRUNK_COUNT = 15;
 const ROUND_COUNT = 2;
 
-/** Each turn between the ports costs in proportion to their distance, also at a junction. That keeps main lines straight. */
+/**
+ * Returns the cost of the way from port to port, on top of the cost of the links. On a working line, each turn costs in
+ * proportion to the distance between the ports, also at a junction. That keeps main lines straight.
+ */
 function getRouteCost({ from, to, connection }: RouteTask, route: readonly Point[] | undefined): number {
   if (!route) return BLOCKED_CONNECTION_COST;
-  return connection.lineType === "working" ? route.length * getDistance(from, to) * VERTEX_COST_PER_UNIT : 0;
+  const vertexCost = connection.lineType === "working" ? getDistance(from, to) * VERTEX_COST_PER_UNIT : 0;
+  return getPolylineLength(route) * LENGTH_COST_PER_UNIT + route.length * vertexCost;
 }
 
 /** Removes the links of `nets` from the grid and returns what they cost there. */

@@ -53,7 +53,7 @@ export function repairRoutes(sheet: Sheet, previousSheet?: Sheet, tee?: TeeReque
   const activeTasks = createRouteTasks(sheet)
     .filter((task) => !isKnownBlocked(task) || (changes && shouldRetryBlockedTask(task, changes)))
     .map((task) => (task.connection.id === tee?.connectionId ? { ...task, teePoint: tee.point } : task));
-  const tasks = changes ? invalidateTasks(sheet, activeTasks, changes) : activeTasks;
+  const tasks = changes ? invalidateTasks(activeTasks, changes) : activeTasks;
   const routes = routeWithRipUp(createJob(sheet, tasks, changes !== undefined), tasks);
 
   const replacements = new Map<Connection, Connection>();

@@ -1,4 +1,3 @@
-import { partition } from "es-toolkit";
 import { expandBox, getBoxFromCorners } from "@/geometry/box";
 import { GRID_STEP } from "@/geometry/units";
 import { entersAnyBox } from "./contact";
@@ -17,17 +16,20 @@ function retryFailedTasks(
   const { routes, failedTasks } = result;
   const failedNetIds = new Set(failedTasks.map(({ netId }) => netId));
   const areas = failedTasks.flatMap(getWaypoints).map((point) => expandBox(getBoxFromCorners(point, point), radius));
-  const [nearbyTasks, otherTasks] = partition(
-    tasks.map((task) => ({ ...task, storedRoute: routes.get(task.connection) })),
-    ({ storedRoute = [] }) => entersAnyBox(storedRoute, areas),
-  );
-  if (nearbyTasks.length === 0) return result;
+  const firstStage: RouteTask[] = [];
+  const secondStage: RouteTask[] = [];
+  for (const task of tasks) {
+    const route = routes.get(task.connection);
+    const isInFailedNet = failedNetIds.has(task.netId);
+    // The first stage adds links to the failed nets, and a route that is restored after them could close a loop.
+    // A failed net therefore keeps its stored routes in the first stage, and its new routes are not restored.
+    const canGiveWay = route && entersAnyBox(route, areas) && !(isInFailedNet && route === task.storedRoute);
+    if (canGiveWay) secondStage.push({ ...task, storedRoute: isInFailedNet ? undefined : route });
+    else firstStage.push({ ...task, storedRoute: route });
+  }
+  if (secondStage.length === 0) return result;
 
-  // The first stage adds lines to the blocked nets, with which an old route of the same net could form a loop.
-  const secondStage = nearbyTasks.map((task) =>
-    failedNetIds.has(task.netId) ? { ...task, storedRoute: undefined } : task,
-  );
-  const newResult = routeStages(job, [otherTasks, secondStage]);
+  const newResult = routeStages(job, [firstStage, secondStage]);
   return newResult.routes.size > routes.size ? newResult : result;
 }
 

@@ -54,7 +54,7 @@ function createBendTarget(
 }
 
 /** Omits each bend that coincides with the previous bend or with a port. */
-function getBendCells(grid: RoutingGrid, { from, to, connection }: RouteTask): number[] {
+export function getBendCells(grid: RoutingGrid, { from, to, connection }: RouteTask): number[] {
   const portCells = [getCell(grid, from), getCell(grid, to)];
   return connection.bends
     .map((bend) => getCell(grid, bend))

@@ -3,11 +3,11 @@ import { expandBox, getUnionBox } from "@/geometry/box";
 import { getDistance, isSamePoint } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
 import type { PortGeometry, SymbolGeometry } from "@/project/symbol-geometry";
-import { createEmptyGrid, getCell, OBSTACLE, type RoutingGrid } from "./grid";
+import { createEmptyGrid, type RoutingGrid } from "./grid";
 import { linkNet, type PendingNet } from "./link-net";
-import { addSymbolObstacles, addSymbolPenalties, isPortCovered, releaseExits } from "./obstacles";
+import { addSymbolObstacles, isPortCovered, isSymbolCell, releaseExits, reserveExits } from "./obstacles";
 import { optimizeNets } from "./optimize-nets";
-import { routeThroughBends } from "./route-bends";
+import { getBendCells, routeThroughBends } from "./route-bends";
 import type { RouteMap, RouteTask } from "./route-task";
 import { tryOccupyRoute } from "./route-validation";
 import type { SearchBudget } from "./search-budget";
@@ -41,14 +41,9 @@ function createGrid(symbols: readonly SymbolGeometry[], tasks: readonly RouteTas
 }
 
 /** Detects, without a search, a task whose port or bend lies under a symbol. */
-function isCovered(grid: RoutingGrid, { from, to, connection }: RouteTask): boolean {
-  if (
-    connection.bends.some(
-      (bend) =>
-        grid.owners[2 * getCell(grid, bend)] === OBSTACLE && grid.owners[2 * getCell(grid, bend) + 1] === OBSTACLE,
-    )
-  )
-    return true;
+function isCovered(grid: RoutingGrid, task: RouteTask): boolean {
+  const { from, to } = task;
+  if (getBendCells(grid, task).some((cell) => isSymbolCell(grid, cell))) return true;
   return !isSamePoint(from, to) && (isPortCovered(grid, from) || isPortCovered(grid, to));
 }
 
@@ -81,7 +76,7 @@ export function routeStages(job: RoutingJob, stages: readonly (readonly RouteTas
     }
     const pendingTasks = tasks.filter((task) => !routes.has(task.connection) && !isCovered(grid, task));
     if (pendingTasks.length === 0) continue;
-    addSymbolPenalties(grid, job.symbols);
+    reserveExits(grid, job.symbols);
 
     const [tasksWithBends, otherTasks] = partition(pendingTasks, ({ connection }) => connection.bends.length > 0);
     for (const task of tasksWithBends) {

@@ -2,8 +2,10 @@ import { clamp } from "es-toolkit";
 import type { Point } from "@/geometry/point";
 import { type AStarProblem, runAStar } from "./a-star";
 import { centerJogs } from "./center-jogs";
+import { hasSelfContact } from "./contact";
 import type { RoutingGrid } from "./grid";
 import { createHeuristic } from "./heuristic";
+import { removeCorners } from "./remove-corners";
 import type { SearchBudget } from "./search-budget";
 import { getBranchStarts, type SearchSource } from "./search-ends";
 import { createTurnLines, planSearch } from "./search-plan";
@@ -41,6 +43,12 @@ function getSearchLevels({ expansionCount, optimizationLimit }: SearchBudget) {
     : [{ ...THOROUGH_LEVEL, maxExpansionCount }, ...SEARCH_LEVELS];
 }
 
+function refinePath(grid: RoutingGrid, netId: number, path: readonly Point[]): readonly Point[] {
+  const refinedPath = centerJogs(grid, netId, removeCorners(grid, netId, path));
+  // The path is not on the grid yet, so its cost does not show that a moved segment touches another one.
+  return hasSelfContact(refinedPath) ? path : refinedPath;
+}
+
 /** Returns the vertices of a path from the source to the target, or undefined when the bounded search finds none. */
 export function findPath({ grid, budget }: SearchContext, request: SearchRequest): readonly Point[] | undefined {
   const { netId, source, target, canOverlapNet } = request;
@@ -63,7 +71,7 @@ export function findPath({ grid, budget }: SearchContext, request: SearchRequest
       ),
     });
     budget.expansionCount += SETUP_EXPANSION_COUNT + expansionCount;
-    if (path) return centerJogs(grid, netId, path);
+    if (path) return refinePath(grid, netId, path);
   }
   return undefined;
 }
