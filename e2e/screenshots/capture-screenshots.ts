@@ -23,10 +23,12 @@ async function captureState(browser: Browser, baseURL: string, state: ScreenStat
   const page = await browser.newPage(options);
   page.setDefaultTimeout(15_000);
   page.on("pageerror", (error) => console.error(`${state.name} at ${size}: ${error.message}`));
+  const touch = await createTouchScreen(page);
+  // After a navigation, only the override of the newest session applies.
   const session = await page.context().newCDPSession(page);
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS[size] ?? {} });
   try {
-    await state.openState({ page, touch: await createTouchScreen(page) });
+    await state.openState({ page, touch });
     await page.waitForTimeout(ANIMATION_DURATION);
   } catch (error) {
     console.error(`${state.name} at ${size}: ${error.message}`);

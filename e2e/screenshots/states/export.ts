@@ -1,0 +1,49 @@
+import type { Page } from "@playwright/test";
+import { readReferenceCircuit } from "@test/reference-circuits";
+import { seedProjects } from "../../support/saved-projects";
+import type { ScreenState } from "../screen-state";
+
+const powerUnit = readReferenceCircuit("power-unit");
+
+async function openExportScreen(page: Page, project = powerUnit) {
+  await seedProjects(page, [project]);
+  await page.goto(`/project/${project.id}/export`);
+  await page.getByText("Tap a page to zoom").waitFor();
+}
+
+function createTapState(name: string, role: "button" | "radio", label: string): ScreenState {
+  return {
+    name,
+    async openState({ page }) {
+      await openExportScreen(page);
+      await page.getByRole(role, { name: label }).tap();
+    },
+  };
+}
+
+/** The browser services fetch the sheet fonts for each PDF, so `handleFontRequest` can stall or fail the export. */
+async function sharePdf(page: Page, handleFontRequest: Parameters<Page["route"]>[1]) {
+  await openExportScreen(page);
+  await page.route("**/*.ttf", handleFontRequest);
+  await page.getByRole("button", { name: "Share", exact: true }).tap();
+}
+
+export const SCREEN_STATES: ScreenState[] = [
+  { name: "export-pdf", openState: ({ page }) => openExportScreen(page) },
+  createTapState("export-png", "radio", "PNG, current sheet"),
+  createTapState("export-paper", "button", "Paper size"),
+  createTapState("export-zoom", "button", "Zoom in on Sheet 1 of 3"),
+  {
+    name: "export-small-text",
+    async openState({ page }) {
+      await openExportScreen(page, {
+        ...powerUnit,
+        name: "Power unit for the number 4 baler line, with accumulators and an off-line cooler",
+        paperSize: "A4",
+      });
+      await page.getByText("smaller than 5 pt").waitFor();
+    },
+  },
+  { name: "export-working", openState: ({ page }) => sharePdf(page, () => {}) },
+  { name: "export-failed", openState: ({ page }) => sharePdf(page, (route) => route.abort()) },
+];
