@@ -29,6 +29,9 @@ const CROWDED_JUNCTION_COST = 90;
 export const LOOP_COST = 400;
 /** For each grid step between a tee and the tapped point. A tee moves one step to avoid a jog. */
 export const TEE_OFFSET_COST = 100;
+/** For each grid step between any other junction and the port that the line leads to, up to the maximum. */
+export const PORT_OFFSET_COST = 3;
+export const MAX_PORT_OFFSET_COST = 60;
 
 /** Returns the cost of a line on `track`, beyond STEP_COST. */
 export function getTrackCost({ owners, penalties, columnCount }: RoutingGrid, netId: number, track: number): number {

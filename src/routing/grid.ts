@@ -140,6 +140,25 @@ export function occupyPath(grid: RoutingGrid, netId: number, path: readonly Poin
   occupySegments(grid, netId, getCellSegments(grid, path));
 }
 
+/** Like occupyPath, for a path that may overlap its net. Returns a function that restores the cells of `path`. */
+export function occupyPathReversibly(grid: RoutingGrid, netId: number, path: readonly Point[]): () => void {
+  const { owners, branches, cellSteps } = grid;
+  const savedTracks: { track: number; owner: number; branchMask: number }[] = [];
+  for (const { startCell, endCell, direction } of getCellSegments(grid, path)) {
+    for (let cell = startCell; cell !== endCell + cellSteps[direction]; cell += cellSteps[direction]) {
+      const track = getTrack(cell, direction);
+      savedTracks.push({ track, owner: owners[track] ?? FREE, branchMask: branches[cell] ?? 0 });
+    }
+  }
+  occupyPath(grid, netId, path);
+  return () => {
+    for (const { track, owner, branchMask } of savedTracks) {
+      owners[track] = owner;
+      branches[track >> 1] = branchMask;
+    }
+  };
+}
+
 function removeBranch({ owners, branches }: RoutingGrid, cell: number, direction: Direction): void {
   const branchMask = (branches[cell] ?? 0) & ~(1 << direction);
   const track = getTrack(cell, direction);
@@ -148,7 +167,7 @@ function removeBranch({ owners, branches }: RoutingGrid, cell: number, direction
   if (!isPort && !(branchMask & (1 << OPPOSITE_DIRECTIONS[direction]))) owners[track] = FREE;
 }
 
-/** Removes every stretch of `path`, including a stretch that another path of the net shares. */
+/** `path` must share no stretch with another path on the grid. */
 export function releasePath(grid: RoutingGrid, path: readonly Point[]): void {
   for (const { startCell, endCell, direction } of getCellSegments(grid, path)) {
     const cellStep = grid.cellSteps[direction];

@@ -63,6 +63,7 @@ function linkPorts(
       goals: isReversed ? fromComponent : toComponent,
       // A link cannot cross a third component of its net, so it may end there. The next link continues from it.
       isTargetCell: (cell) => !findRangeAtCell(grid, source.goals, cell),
+      port: isReversed ? from : to,
       teePoint,
     });
     const link = findPath(context, { netId, source, target, canOverlapNet: false });

@@ -35,15 +35,21 @@ function decodePoint(key: number): Point {
   };
 }
 
-/** Adds each grid step of `route` that `netBranches` lacks to both maps. */
-function addNewSteps(route: readonly Point[], netBranches: BranchMap, newBranches: BranchMap): void {
-  for (const { start, end } of getSegments(route)) {
+/** Adds each grid step of `routes` that `netBranches` lacks to both maps. */
+function addNewSteps(routes: readonly LinePolyline[], netBranches: BranchMap, newBranches: BranchMap): void {
+  // The routes of a large net share most of their segments.
+  const addedStepCounts = new Map<number, number>();
+  for (const { start, end } of routes.flatMap(({ points }) => getSegments(points))) {
     const direction = getDirection(start, end);
+    const startKey = encodePoint(start);
+    const stepCount = Math.abs(end.x - start.x + end.y - start.y) / GRID_STEP;
+    if (stepCount <= (addedStepCounts.get(4 * startKey + direction) ?? 0)) continue;
+    addedStepCounts.set(4 * startKey + direction, stepCount);
+
     const forwardBit = 1 << direction;
     const backwardBit = 1 << OPPOSITE_DIRECTIONS[direction];
     const keyStep = KEY_STEPS[direction];
-    const stepCount = Math.abs(end.x - start.x + end.y - start.y) / GRID_STEP;
-    for (let index = 0, key = encodePoint(start); index <= stepCount; index++, key += keyStep) {
+    for (let index = 0, key = startKey; index <= stepCount; index++, key += keyStep) {
       const netMask = netBranches.get(key) ?? 0;
       const newMask = ((index < stepCount ? forwardBit : 0) | (index > 0 ? backwardBit : 0)) & ~netMask;
       if (newMask === 0) continue;
@@ -105,7 +111,7 @@ export function mergeRoutes(routes: readonly LinePolyline[]): MergedRoutes {
     const typeRoutes = routes.filter((route) => route.lineType === lineType);
     if (typeRoutes.length === 0) return [];
     const typeBranches: BranchMap = new Map();
-    for (const { points } of typeRoutes) addNewSteps(points, netBranches, typeBranches);
+    addNewSteps(typeRoutes, netBranches, typeBranches);
     return extractPolylines(typeBranches).map((points) => ({ lineType, points }));
   });
   const junctions = getVertexKeys(netBranches)

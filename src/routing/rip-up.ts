@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import { expandBox, getBoxFromCorners } from "@/geometry/box";
 import { GRID_STEP } from "@/geometry/units";
 import { entersAnyBox } from "./contact";
@@ -38,7 +39,11 @@ function retryFailedTasks(
  * Such a line changes only if it is in the way and the retry leaves fewer tasks blocked.
  */
 export function routeWithRipUp(job: RoutingJob, tasks: readonly RouteTask[]): RouteMap {
-  let result = routeStages(job, [tasks]);
+  // A line that was blocked before is likely to fail again, so it must not spend the budget ahead of the others.
+  let result = routeStages(
+    job,
+    partition(tasks, ({ connection }) => !connection.isRouteBlocked),
+  );
   for (const radius of RIP_UP_RADII) {
     if (result.failedTasks.length === 0 || job.budget.expansionCount >= job.budget.searchLimit) break;
     result = retryFailedTasks(job, tasks, result, radius);

@@ -5,15 +5,7 @@ import type { PortGeometry } from "@/project/symbol-geometry";
 import { LOOP_COST } from "./costs";
 import { type Direction, EXIT_DIRECTIONS, LEFT_TURNS, RIGHT_TURNS } from "./directions";
 import { createGoal, findRangeAtCell, getRangeDistance, type Goal } from "./goal";
-import {
-  getCell,
-  getCellSegments,
-  getTrack,
-  isTrackAvailable,
-  occupyPath,
-  releasePath,
-  type RoutingGrid,
-} from "./grid";
+import { getCell, getCellSegments, getTrack, isTrackAvailable, occupyPathReversibly, type RoutingGrid } from "./grid";
 import { createHeuristic } from "./heuristic";
 import { createPortTree, getTreePath, type NetTree, traceNetTree } from "./net-tree";
 import type { RouteTask } from "./route-task";
@@ -79,27 +71,21 @@ function extendToPorts(grid: RoutingGrid, path: readonly Point[], fromTree: NetT
   ]);
 }
 
-/**
- * Routes a connection one leg at a time, from bend to bend, and adds the route to the grid.
- * `netRoutes` are the routes of the same net that are on the grid; a failure restores them.
- */
-export function routeThroughBends(
-  context: SearchContext,
-  task: RouteTask,
-  netRoutes: readonly (readonly Point[])[],
-): Point[] | undefined {
+/** Routes a connection one leg at a time, from bend to bend, and adds the route to the grid. */
+export function routeThroughBends(context: SearchContext, task: RouteTask): Point[] | undefined {
   const { grid } = context;
   const { netId, from, to, teePoint } = task;
   const bendCells = getBendCells(grid, task);
   const fromTree = getEndTree(grid, netId, from, bendCells[0]);
   const toTree = getEndTree(grid, netId, to, bendCells.at(-1));
   const path: Point[] = [];
+  const rollbacks: (() => void)[] = [];
 
   function createLegTarget(legIndex: number): SearchTarget {
     const bendCell = bendCells[legIndex];
     if (bendCell === undefined) {
       const isTargetCell = (cell: number) => findRangeAtCell(grid, toTree.edges, cell) !== undefined;
-      return createJoinTarget(grid, { netId, goals: toTree.edges, isTargetCell, teePoint });
+      return createJoinTarget(grid, { netId, goals: toTree.edges, isTargetCell, port: to, teePoint });
     }
     const nextBendCell = bendCells[legIndex + 1];
     const nextGoals =
@@ -113,7 +99,7 @@ export function routeThroughBends(
     const leg = findPath(context, { netId, source, target: createLegTarget(legIndex), canOverlapNet: true });
     const lastSegment = leg && getCellSegments(grid, leg).at(-1);
     if (!lastSegment) break;
-    occupyPath(grid, netId, leg);
+    rollbacks.unshift(occupyPathReversibly(grid, netId, leg));
     path.push(...leg);
     const { endCell, direction } = lastSegment;
     source = { goals: [createGoal(grid, endCell)], starts: getBendStarts(grid, netId, endCell, direction) };
@@ -121,7 +107,6 @@ export function routeThroughBends(
 
   const route = extendToPorts(grid, path, fromTree, toTree);
   if (isWellFormedRoute(route, task, task.connection.bends)) return route;
-  releasePath(grid, path);
-  for (const netRoute of netRoutes) occupyPath(grid, netId, netRoute);
+  for (const rollBack of rollbacks) rollBack();
   return undefined;
 }

@@ -9,7 +9,8 @@ import { addSymbolObstacles, isPortCovered, isSymbolCell, releaseExits, reserveE
 import { optimizeNets } from "./optimize-nets";
 import { getBendCells, routeThroughBends } from "./route-bends";
 import type { RouteMap, RouteTask } from "./route-task";
-import { tryOccupyRoute } from "./route-validation";
+import { createRouteLoader } from "./route-validation";
+import type { SearchContext } from "./search";
 import type { SearchBudget } from "./search-budget";
 
 export interface RoutingJob {
@@ -58,42 +59,42 @@ function orderNets(tasks: readonly RouteTask[]): PendingNet[] {
   return sortBy(nets, ["hasNoWorkingLine", "meanDistance"]);
 }
 
+/** Lines with bends come first, since they have the least freedom. */
+function routePendingTasks(context: SearchContext, pendingTasks: readonly RouteTask[], routes: RouteMap): void {
+  const [tasksWithBends, otherTasks] = partition(pendingTasks, ({ connection }) => connection.bends.length > 0);
+  for (const task of tasksWithBends) {
+    releaseExits(context.grid, [task]);
+    const route = routeThroughBends(context, task);
+    if (route) routes.set(task.connection, route);
+  }
+  const linkedNets = orderNets(otherTasks).map((net) => {
+    releaseExits(context.grid, net.tasks);
+    return linkNet(context, net);
+  });
+  for (const net of optimizeNets(context, linkedNets)) {
+    net.routes.forEach((route, connection) => routes.set(connection, route));
+  }
+}
+
 /**
  * Each stage keeps its stored routes that are still valid, in task order, and then routes its other tasks.
- * An earlier stage therefore has priority over the stored routes of a later one. Stored routes must be well-formed.
+ * An earlier stage therefore has priority over the stored routes of a later one.
  */
-export function routeStages(job: RoutingJob, stages: readonly (readonly RouteTask[])[]): RoutingResult {
+export function routeStages({ symbols, budget }: RoutingJob, stages: readonly (readonly RouteTask[])[]): RoutingResult {
   const routes: RouteMap = new Map();
   const failedTasks: RouteTask[] = [];
-  const allTasks = stages.flat();
-  const grid = createGrid(job.symbols, allTasks);
+  const grid = createGrid(symbols, stages.flat());
   if (!grid) return { routes, failedTasks };
-  const context = { grid, budget: job.budget };
 
   for (const tasks of stages) {
+    const tryOccupyRoute = createRouteLoader(grid);
     for (const { connection, netId, storedRoute } of tasks) {
-      if (storedRoute && tryOccupyRoute(grid, netId, storedRoute)) routes.set(connection, storedRoute);
+      if (storedRoute && tryOccupyRoute(netId, storedRoute)) routes.set(connection, storedRoute);
     }
     const pendingTasks = tasks.filter((task) => !routes.has(task.connection) && !isCovered(grid, task));
     if (pendingTasks.length === 0) continue;
-    reserveExits(grid, job.symbols);
-
-    const [tasksWithBends, otherTasks] = partition(pendingTasks, ({ connection }) => connection.bends.length > 0);
-    for (const task of tasksWithBends) {
-      releaseExits(grid, [task]);
-      const netRoutes = allTasks
-        .filter(({ netId }) => netId === task.netId)
-        .map(({ connection }) => routes.get(connection) ?? []);
-      const route = routeThroughBends(context, task, netRoutes);
-      if (route) routes.set(task.connection, route);
-    }
-    const linkedNets = orderNets(otherTasks).map((net) => {
-      releaseExits(grid, net.tasks);
-      return linkNet(context, net);
-    });
-    for (const net of optimizeNets(context, linkedNets)) {
-      net.routes.forEach((route, connection) => routes.set(connection, route));
-    }
+    reserveExits(grid, symbols);
+    routePendingTasks({ grid, budget }, pendingTasks, routes);
     failedTasks.push(...pendingTasks.filter(({ connection }) => !routes.has(connection)));
   }
   return { routes, failedTasks };

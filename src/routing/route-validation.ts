@@ -3,7 +3,7 @@ import { isSamePoint, type Point } from "@/geometry/point";
 import { GRID_STEP } from "@/geometry/units";
 import { MAX_COORDINATE, MIN_COORDINATE } from "@/project/limits";
 import type { PortPair } from "./connection-ports";
-import { OPPOSITE_DIRECTIONS } from "./directions";
+import { type Direction, OPPOSITE_DIRECTIONS } from "./directions";
 import { type CellSegment, FREE, getCellSegments, getTrack, occupySegments, type RoutingGrid } from "./grid";
 
 /** The coordinate limits apply to the origin of a symbol. Its bounds, and the lines around them, extend beyond. */
@@ -70,14 +70,32 @@ function isSegmentAvailable({ owners, cellSteps }: RoutingGrid, netId: number, s
   return true;
 }
 
-/** Adds a well-formed route to the grid, unless it doubles back or meets a symbol or another net. Returns whether it did. */
-export function tryOccupyRoute(grid: RoutingGrid, netId: number, route: readonly Point[]): boolean {
-  const segments = getCellSegments(grid, route);
-  const isValid = segments.every(
-    (segment, index) =>
-      segments[index + 1]?.direction !== OPPOSITE_DIRECTIONS[segment.direction] &&
-      isSegmentAvailable(grid, netId, segment),
-  );
-  if (isValid) occupySegments(grid, netId, segments);
-  return isValid;
+/**
+ * Returns a function that adds a well-formed route to the grid and returns true, unless the route doubles back or
+ * meets a symbol or another net.
+ */
+export function createRouteLoader(grid: RoutingGrid): (netId: number, route: readonly Point[]) => boolean {
+  // The routes of a large net share most of their segments, and each needs to be checked and added only once.
+  const loadedSpans = new Map<number, number>();
+  const getKey = ({ startCell, direction }: CellSegment) => 4 * startCell + direction;
+  const getSpan = ({ startCell, endCell }: CellSegment) => Math.abs(endCell - startCell);
+
+  return (netId, route) => {
+    const newSegments: CellSegment[] = [];
+    let previousDirection: Direction | undefined;
+    for (const segment of getCellSegments(grid, route)) {
+      const { startCell, direction } = segment;
+      if (previousDirection === OPPOSITE_DIRECTIONS[direction]) return false;
+      previousDirection = direction;
+      const isLoaded =
+        grid.owners[getTrack(startCell, direction)] === netId &&
+        (loadedSpans.get(getKey(segment)) ?? 0) >= getSpan(segment);
+      if (isLoaded) continue;
+      if (!isSegmentAvailable(grid, netId, segment)) return false;
+      newSegments.push(segment);
+    }
+    occupySegments(grid, netId, newSegments);
+    for (const segment of newSegments) loadedSpans.set(getKey(segment), getSpan(segment));
+    return true;
+  };
 }

@@ -4,7 +4,7 @@ export interface SearchBudget {
   expansionCount: number;
   /** Up to this count, searches are thorough and valid routes are improved. */
   readonly optimizationLimit: number;
-  /** Beyond this count, a search finds only an unobstructed line. */
+  /** Beyond this count, no search starts, and the remaining lines are blocked. */
   readonly searchLimit: number;
 }
 
@@ -14,9 +14,9 @@ interface Workload {
   readonly newRouteCount: number;
 }
 
-const BASE_SEARCH_LIMIT = 20_000;
+const BASE_SEARCH_LIMIT = 60_000;
 const SEARCH_LIMIT_PER_ROUTE = 1000;
-const MAX_SEARCH_LIMIT = 400_000;
+const MAX_SEARCH_LIMIT = 600_000;
 
 /** An edit should fit in one frame, and validating the stored routes takes a part of it that grows with the sheet. */
 const EDIT_OPTIMIZATION_LIMIT = 1600;

@@ -1,5 +1,5 @@
 import type { Point } from "@/geometry/point";
-import { getJunctionCost, getTrackCost, TEE_OFFSET_COST } from "./costs";
+import { getJunctionCost, getTrackCost, MAX_PORT_OFFSET_COST, PORT_OFFSET_COST, TEE_OFFSET_COST } from "./costs";
 import { ALL_BRANCHES, type Direction, getBranchDirections } from "./directions";
 import { createGoal, getRangeDistance, type Goal } from "./goal";
 import { getCell, getNetBranches, getTrack, isTrackAvailable, type RoutingGrid } from "./grid";
@@ -61,21 +61,26 @@ interface JoinParameters {
   readonly netId: number;
   readonly goals: readonly Goal[];
   readonly isTargetCell: (cell: number) => boolean;
+  /** The port that the line leads to. */
+  readonly port: Point;
   readonly teePoint: Point | undefined;
 }
 
 /** Returns the target of a line that joins its net: at `teePoint` if there is one, and otherwise at any good point. */
 export function createJoinTarget(
   grid: RoutingGrid,
-  { netId, goals, isTargetCell, teePoint }: JoinParameters,
+  { netId, goals, isTargetCell, port, teePoint }: JoinParameters,
 ): SearchTarget {
-  const teeGoal = teePoint && createGoal(grid, getCell(grid, teePoint));
+  const anchor = createGoal(grid, getCell(grid, teePoint ?? port));
   return {
-    goals: teeGoal ? [teeGoal] : goals,
+    goals: teePoint ? [anchor] : goals,
     getEndCost: (cell) => {
       if (!isTargetCell(cell)) return undefined;
-      const teeOffset = teeGoal ? getRangeDistance(teeGoal, createGoal(grid, cell)) : 0;
-      return getJunctionCost(grid, netId, cell) + teeOffset * TEE_OFFSET_COST;
+      const offset = getRangeDistance(anchor, createGoal(grid, cell));
+      const offsetCost = teePoint
+        ? offset * TEE_OFFSET_COST
+        : Math.min(offset * PORT_OFFSET_COST, MAX_PORT_OFFSET_COST);
+      return getJunctionCost(grid, netId, cell) + offsetCost;
     },
   };
 }

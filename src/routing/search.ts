@@ -1,14 +1,14 @@
-import { clamp } from "es-toolkit";
 import type { Point } from "@/geometry/point";
 import { type AStarProblem, runAStar } from "./a-star";
 import { centerJogs } from "./center-jogs";
 import { hasSelfContact } from "./contact";
+import { findRangeAtCell } from "./goal";
 import type { RoutingGrid } from "./grid";
 import { createHeuristic } from "./heuristic";
 import { removeCorners } from "./remove-corners";
 import type { SearchBudget } from "./search-budget";
 import { getBranchStarts, type SearchSource } from "./search-ends";
-import { createTurnLines, planSearch } from "./search-plan";
+import { createTurnLines, planSearch, type SearchPlan } from "./search-plan";
 
 export interface SearchContext {
   readonly grid: RoutingGrid;
@@ -19,28 +19,57 @@ interface SearchRequest extends Pick<AStarProblem, "netId" | "target" | "canOver
   readonly source: SearchSource;
 }
 
-/**
- * A search tries each level that covers its estimated length, in grid steps, until one finds a path. A `stepEstimate`
- * above STEP_COST and a wider `spacing` of turn lines both expand fewer nodes and may miss the cheapest path.
- */
-const SEARCH_LEVELS = [
-  { maxLength: 40, spacing: 2, stepEstimate: 12, maxExpansionCount: 100 },
-  { maxLength: 120, spacing: 4, stepEstimate: 15, maxExpansionCount: 150 },
-  { maxLength: Infinity, spacing: 8, stepEstimate: 30, maxExpansionCount: 3000 },
-  { maxLength: Infinity, spacing: 1, stepEstimate: 30, maxExpansionCount: 20_000 },
-];
-const THOROUGH_LEVEL = { maxLength: Infinity, spacing: 2, stepEstimate: 11, maxExpansionCount: 3000 };
+/** A higher `stepEstimate` and a wider `spacing` both expand fewer nodes and may miss the cheapest path. */
+interface SearchLevel {
+  /** In grid steps. A search whose estimated length is greater skips the level. */
+  readonly maxLength: number;
+  /** Grid steps between turn lines. */
+  readonly spacing: number;
+  /** The heuristic's cost for each remaining step, where STEP_COST would be exact. */
+  readonly stepEstimate: number;
+  readonly maxExpansionCount: number;
+}
 
-/** The limit of each search after the budget is spent. It suffices for an unobstructed line. */
-const MIN_EXPANSION_COUNT = 100;
+const THOROUGH_LEVEL = { maxLength: Infinity, spacing: 2, stepEstimate: 11, maxExpansionCount: 3000 };
+const FAST_LEVELS = [
+  { maxLength: 50, spacing: 2, stepEstimate: 13, maxExpansionCount: 60 },
+  { maxLength: 120, spacing: 4, stepEstimate: 17, maxExpansionCount: 120 },
+  { maxLength: Infinity, spacing: 8, stepEstimate: 35, maxExpansionCount: 3000 },
+];
+const EXHAUSTIVE_LEVEL = { maxLength: Infinity, spacing: 1, stepEstimate: 35, maxExpansionCount: 20_000 };
+const ENCLOSURE_TEST_EXPANSION_COUNT = 400;
+
 /** The work around one search takes about as long as this many expansions. */
 const SETUP_EXPANSION_COUNT = 30;
 
-function getSearchLevels({ expansionCount, optimizationLimit }: SearchBudget) {
+function getSearchLevels({ expansionCount, optimizationLimit, searchLimit }: SearchBudget): SearchLevel[] {
+  const levels = [...FAST_LEVELS];
   const maxExpansionCount = Math.min(optimizationLimit - expansionCount, THOROUGH_LEVEL.maxExpansionCount);
-  return maxExpansionCount < MIN_EXPANSION_COUNT
-    ? SEARCH_LEVELS
-    : [{ ...THOROUGH_LEVEL, maxExpansionCount }, ...SEARCH_LEVELS];
+  if (maxExpansionCount > SETUP_EXPANSION_COUNT) levels.unshift({ ...THOROUGH_LEVEL, maxExpansionCount });
+  // Half of the budget is reserved for the fast levels, so that a few impossible lines cannot block the others.
+  if (expansionCount + EXHAUSTIVE_LEVEL.maxExpansionCount <= searchLimit / 2) levels.push(EXHAUSTIVE_LEVEL);
+  return levels;
+}
+
+/** A search toward an enclosed port or bend runs to its limit, but a search away from it runs out of nodes at once. */
+function isTargetEnclosed(
+  { grid, budget }: SearchContext,
+  { netId, target }: SearchRequest,
+  plan: SearchPlan,
+): boolean {
+  if (target.bendCell === undefined && plan.goals[0]?.entryDirection === undefined) return false;
+  const turnLines = createTurnLines(grid, plan, EXHAUSTIVE_LEVEL.spacing);
+  const { path, expansionCount } = runAStar(grid, {
+    netId,
+    starts: getBranchStarts(grid, netId, plan.goals, turnLines),
+    target: { goals: plan.origins, getEndCost: (cell) => (findRangeAtCell(grid, plan.goals, cell) ? undefined : 0) },
+    canOverlapNet: false,
+    estimateCosts: createHeuristic([plan.origins[0]], [], EXHAUSTIVE_LEVEL.stepEstimate),
+    turnLines,
+    maxExpansionCount: ENCLOSURE_TEST_EXPANSION_COUNT,
+  });
+  budget.expansionCount += expansionCount;
+  return !path && expansionCount < ENCLOSURE_TEST_EXPANSION_COUNT;
 }
 
 function refinePath(grid: RoutingGrid, netId: number, path: readonly Point[]): readonly Point[] {
@@ -50,12 +79,15 @@ function refinePath(grid: RoutingGrid, netId: number, path: readonly Point[]): r
 }
 
 /** Returns the vertices of a path from the source to the target, or undefined when the bounded search finds none. */
-export function findPath({ grid, budget }: SearchContext, request: SearchRequest): readonly Point[] | undefined {
+export function findPath(context: SearchContext, request: SearchRequest): readonly Point[] | undefined {
+  const { grid, budget } = context;
   const { netId, source, target, canOverlapNet } = request;
+  if (budget.expansionCount >= budget.searchLimit) return undefined;
   const plan = planSearch(grid, source.goals, target.goals);
   if (!plan) return undefined;
   for (const level of getSearchLevels(budget)) {
     if (plan.estimatedLength > level.maxLength) continue;
+    if (level === EXHAUSTIVE_LEVEL && isTargetEnclosed(context, request, plan)) break;
     const turnLines = createTurnLines(grid, plan, level.spacing);
     const { path, expansionCount } = runAStar(grid, {
       netId,
@@ -64,11 +96,7 @@ export function findPath({ grid, budget }: SearchContext, request: SearchRequest
       canOverlapNet,
       estimateCosts: createHeuristic(plan.goals, plan.barriers, level.stepEstimate),
       turnLines,
-      maxExpansionCount: clamp(
-        budget.searchLimit - budget.expansionCount,
-        MIN_EXPANSION_COUNT,
-        level.maxExpansionCount,
-      ),
+      maxExpansionCount: level.maxExpansionCount,
     });
     budget.expansionCount += SETUP_EXPANSION_COUNT + expansionCount;
     if (path) return refinePath(grid, netId, path);
