@@ -1,6 +1,7 @@
 import type { Box } from "@/geometry/box";
 import type { Side } from "@/geometry/placement";
 import type { Point } from "@/geometry/point";
+import type { HydraulicBehavior } from "./behavior";
 import type { SymbolCategory } from "./categories";
 
 export const LINE_TYPES = ["working", "pilot", "drain"] as const;
@@ -27,6 +28,8 @@ export interface PortDefinition extends Point {
   readonly ansiLabel: string;
   /** Absent when both labels are empty. */
   readonly labelBounds?: PortLabelBounds;
+  /** Set on the ports of a valve face, whose labels repeat within the symbol. One-based. */
+  readonly stationNumber?: number;
 }
 
 /** `solid` is filled and has no stroke. Every other style is stroked and has no fill. */
@@ -55,6 +58,7 @@ export interface SymbolDefinition {
   readonly bounds: Box;
   readonly ports: readonly PortDefinition[];
   readonly artwork: Artwork;
+  readonly behavior: HydraulicBehavior;
   /** Set on each directional valve that is generated from a spool and an operator. */
   readonly combination?: { readonly spoolKey: string; readonly operatorKey: string };
   /** Set on drawing notation, which is not a part that can be ordered. */

@@ -1,3 +1,5 @@
+import type { HydraulicBehavior } from "@/symbols/behavior";
+import { PASSIVE_BEHAVIOR } from "../behaviors";
 import { definePort, defineSymbol, type PortLabels, type PortSource } from "../define-symbol";
 import { drawArrowhead } from "../drawing/arrows";
 import type { Drawing } from "../drawing/elements";
@@ -6,6 +8,7 @@ import { mirrorDrawing, rotateDrawing, translateDrawing } from "../drawing/trans
 import { CHECK_ELEMENT } from "../primitives/check";
 
 const NO_LABELS: PortLabels = ["", ""];
+const THROUGH_BEHAVIOR: HydraulicBehavior = { paths: { open: [["P", "A1"]] } };
 
 function defineInlinePorts(bodyHalfWidth: number, portX: number): PortSource[] {
   return [
@@ -36,6 +39,7 @@ export const FITTINGS = [
     name: "hose",
     aliases: ["flexible line", "hose assembly", "whip"],
     ports: defineInlinePorts(20, 40),
+    behavior: THROUGH_BEHAVIOR,
     drawing: [drawPath("M-20 0 A22.67 22.67 0 0 0 20 0", "working"), drawJunctions([-20, 0], [20, 0])],
   }),
   defineSymbol({
@@ -44,6 +48,7 @@ export const FITTINGS = [
     name: "coupler, quick, connected",
     aliases: ["quick disconnect", "qd", "flat face", "ag coupler", "quick connect"],
     ports: defineInlinePorts(21, 40),
+    behavior: THROUGH_BEHAVIOR,
     drawing: [drawCouplerCheck(), mirrorDrawing(drawCouplerCheck()), drawPath("M0 -5 V5")],
   }),
   defineSymbol({
@@ -52,6 +57,7 @@ export const FITTINGS = [
     name: "coupler, quick, half",
     aliases: ["remote outlet", "auxiliary coupler", "disconnected", "qd nipple"],
     ports: [definePort("P", NO_LABELS, [-21, 0], [-40, 0])],
+    behavior: { roles: { coupling: ["P"] } },
     drawing: [drawCouplerCheck(), drawPath("M10 -5 H0 V5 H10")],
   }),
   defineSymbol({
@@ -60,6 +66,7 @@ export const FITTINGS = [
     name: "plug or cap",
     aliases: ["plugged port", "blank", "blocked port", "cap"],
     ports: [definePort("P", NO_LABELS, [0, 0], [-20, 0])],
+    behavior: { roles: { plug: ["P"] } },
     drawing: drawPath("M-5 -5 L5 5 M-5 5 L5 -5"),
   }),
 ];
@@ -72,6 +79,7 @@ export const OFF_SHEET_CONNECTORS = [
     aliases: ["off-sheet", "off page", "continuation", "goes to"],
     notation: "outgoingConnector",
     ports: [definePort("P", NO_LABELS, [-20, 0], [-40, 0])],
+    behavior: PASSIVE_BEHAVIOR,
     drawing: drawConnectorFlag(),
   }),
   defineSymbol({
@@ -81,6 +89,7 @@ export const OFF_SHEET_CONNECTORS = [
     aliases: ["off-sheet", "off page", "continuation", "comes from"],
     notation: "incomingConnector",
     ports: [definePort("P", NO_LABELS, [20, 0], [40, 0])],
+    behavior: PASSIVE_BEHAVIOR,
     drawing: drawConnectorFlag(),
   }),
 ];
@@ -91,5 +100,6 @@ export const SWIVEL = defineSymbol({
   name: "swivel joint",
   aliases: ["rotary union", "live swivel", "hose reel"],
   ports: defineInlinePorts(10, 30),
+  behavior: THROUGH_BEHAVIOR,
   drawing: [drawCircle([0, 0], 10), drawSwivelArrow()],
 });

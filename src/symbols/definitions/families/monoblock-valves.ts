@@ -1,5 +1,6 @@
 import { range } from "es-toolkit";
 import type { SymbolDefinition } from "@/symbols/types";
+import { createBranchPaths } from "../behaviors";
 import { definePort, defineSymbol, type PortSource, type SymbolSource } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
 import { drawJunctions, drawPath, drawRectangle } from "../drawing/shapes";
@@ -44,7 +45,7 @@ function drawSectionLines({ pressureX, tankX }: Galleries, isTopSection: boolean
 function createMonoblock(
   spools: readonly Drawing[],
   galleries: Galleries,
-): Pick<SymbolSource, "category" | "ports" | "drawing"> {
+): Pick<SymbolSource, "category" | "ports" | "behavior" | "drawing"> {
   const { pressureX, tankX } = galleries;
   const topIndex = spools.length - 1;
   const getSectionY = (index: number) => (topIndex / 2 - index) * SECTION_PITCH;
@@ -59,14 +60,26 @@ function createMonoblock(
     return definePort(index === 0 ? letter : label, [label, label], [right, y], [right + 20, y]);
   }
 
+  const workPorts = range(topIndex, -1, -1).flatMap((index) => [
+    defineWorkPort("A", index),
+    defineWorkPort("B", index),
+  ]);
   return {
     category: "directionalValve",
     ports: [
       definePort("P", ["P", "IN"], [BYPASS_X, inletY], [BYPASS_X, bottom + 20]),
       definePort("T", ["T", "OUT"], [tankX, inletY], [tankX, bottom + 20]),
       definePort("N", ["N", "PB"], [BYPASS_X, top + 30], [BYPASS_X, top - 20]),
-      ...range(topIndex, -1, -1).flatMap((index) => [defineWorkPort("A", index), defineWorkPort("B", index)]),
+      ...workPorts,
     ],
+    behavior: {
+      paths: {
+        relief: [["P", "T"]],
+        switched: [["P", "N"], ...workPorts.flatMap(({ port }) => createBranchPaths(port.id, ["P", "T"]))],
+      },
+      // Without a power beyond sleeve, N is plugged and the bypass discharges into T.
+      roles: { optional: ["N"] },
+    },
     drawing: [
       drawRectangle([Math.min(pressureX - 20, LEVER_CLEARANCE_X), top], [right, bottom]),
       spools.map((spool, index) =>

@@ -1,3 +1,4 @@
+import { createBranchPaths } from "../behaviors";
 import { definePort, defineSymbol } from "../define-symbol";
 import { drawArrow } from "../drawing/arrows";
 import type { Drawing } from "../drawing/elements";
@@ -32,6 +33,7 @@ export const PILOT_AND_LOGIC_VALVES = [
       definePort("A", ["A", "A"], [-90, -10], [-90, -120], "pilot"),
       definePort("B", ["B", "B"], [90, -10], [90, -120], "pilot"),
     ],
+    behavior: { paths: { switched: ["P", "T"].flatMap((portId) => createBranchPaths(portId, ["A", "B"])) } },
     drawing: [
       drawRectangle([-110, -100], [110, 50]),
       [drawPilotReducingValve(), mirrorDrawing(drawPilotReducingValve())],
@@ -49,6 +51,8 @@ export const PILOT_AND_LOGIC_VALVES = [
       definePort("A", ["B", "B"], [20, 20], [40, 20]),
       definePort("X", ["X", "PIL"], [0, -30], [0, -50], "pilot"),
     ],
+    // With a pilot relief on X, the cartridge is the main stage of a relief.
+    behavior: { paths: { closable: [["P", "A"]], partial: [["P", "X"]] } },
     drawing: [
       drawRectangle([-20, -30], [20, 30]),
       drawPath("M-20 -5 H20 M-20 8 H-12 V18 L0 30 L12 18 V8 H20"),

@@ -1,3 +1,4 @@
+import type { HydraulicBehavior } from "@/symbols/behavior";
 import { definePort, defineSymbol } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
 import { drawJunctions, drawPath } from "../drawing/shapes";
@@ -13,8 +14,8 @@ function drawPassageLoop(first: Passage, second: Passage): Drawing {
   return drawPath(`M${PASSAGE_OFFSETS[first]} 20 V0 H${PASSAGE_OFFSETS[second]} V20`, "working");
 }
 
-function createCoverPlate(contents: Drawing) {
-  return createPlate({ height: 40, hasValveFace: false, contents });
+function createCoverPlate(contents: Drawing, behavior: HydraulicBehavior) {
+  return createPlate({ height: 40, hasValveFace: false, contents, behavior });
 }
 
 export const SUBPLATE = defineSymbol({
@@ -27,6 +28,7 @@ export const SUBPLATE = defineSymbol({
 const RELIEF_PLATE = createPlate({
   height: 100,
   straightPassages: PASSAGES,
+  behavior: { paths: { relief: [["P", "T"]] }, roles: { optional: ["M"], gauge: ["M"] } },
   contents: [
     drawReliefBranch({ inletX: PASSAGE_OFFSETS.P, outletX: PASSAGE_OFFSETS.T, y: 0, scale: PLATE_VALVE_SCALE }),
     drawJunctions([PASSAGE_OFFSETS.P, -20]),
@@ -46,18 +48,28 @@ export const COVER_PLATES = [
     key: "plate-cover",
     name: "plate, cover",
     aliases: ["blanking plate", "blank station", "block-off"],
-    ...createCoverPlate(PASSAGES.map(drawBlockedPassage)),
+    ...createCoverPlate(PASSAGES.map(drawBlockedPassage), { roles: { plug: ["A1", "P", "T", "B1"] } }),
   }),
   defineSymbol({
     key: "plate-cover-series",
     name: "plate, cover, pressure to tank",
     aliases: ["series cover", "p to t plate", "bypass plate"],
-    ...createCoverPlate([drawBlockedPassage("A"), drawPassageLoop("P", "T"), drawBlockedPassage("B")]),
+    ...createCoverPlate([drawBlockedPassage("A"), drawPassageLoop("P", "T"), drawBlockedPassage("B")], {
+      paths: { open: [["P", "T"]] },
+      roles: { plug: ["A1", "B1"] },
+    }),
   }),
   defineSymbol({
     key: "plate-crossover",
     name: "plate, crossover",
     aliases: ["p to a and b to t", "connecting plate", "flushing plate"],
-    ...createCoverPlate([drawPassageLoop("P", "A"), drawPassageLoop("B", "T")]),
+    ...createCoverPlate([drawPassageLoop("P", "A"), drawPassageLoop("B", "T")], {
+      paths: {
+        open: [
+          ["P", "A1"],
+          ["B1", "T"],
+        ],
+      },
+    }),
   }),
 ];

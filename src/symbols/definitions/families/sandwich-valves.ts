@@ -1,10 +1,18 @@
+import { createOpposedPaths } from "../behaviors";
 import { defineSymbol } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
 import { drawJunctions, drawPath } from "../drawing/shapes";
 import { flipDrawing, mirrorDrawing, scaleDrawing, translateDrawing } from "../drawing/transforms";
 import { CHECK_ELEMENT, SPRING_CHECK_ELEMENT } from "../primitives/check";
 import { drawInline } from "../primitives/inline";
-import { createPlate, type Passage, PASSAGE_OFFSETS, PASSAGES, PLATE_VALVE_SCALE } from "../primitives/plate";
+import {
+  createPassagePaths,
+  createPlate,
+  type Passage,
+  PASSAGE_OFFSETS,
+  PASSAGES,
+  PLATE_VALVE_SCALE,
+} from "../primitives/plate";
 import {
   drawAdjustableSpring,
   drawClosedPressureBox,
@@ -15,6 +23,8 @@ import { drawReliefBranch } from "../primitives/relief-branch";
 import { drawAdjustableThrottle } from "../primitives/throttle";
 
 const SANDWICH_ALIASES = ["modular valve", "stack valve"];
+
+const WORK_PASSAGE_PATHS = createPassagePaths(["A", "B"]);
 
 /** Repeats the components of passage A in passage B. */
 function drawBothWorkPassages(passageA: Drawing): Drawing {
@@ -81,37 +91,66 @@ export const SANDWICH_VALVES = [
     key: "sandwich-relief",
     name: "sandwich valve, relief",
     aliases: ["p to t relief", ...SANDWICH_ALIASES],
-    ...createPlate({ height: 100, straightPassages: PASSAGES, contents: drawPassageRelief("P", "T") }),
+    ...createPlate({
+      height: 100,
+      straightPassages: PASSAGES,
+      behavior: { paths: { relief: [["P", "T"]] } },
+      contents: drawPassageRelief("P", "T"),
+    }),
   }),
   defineSymbol({
     key: "sandwich-pilot-check",
     name: "sandwich valve, dual pilot check",
     aliases: ["po check", "lock module", ...SANDWICH_ALIASES],
-    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawPilotChecks() }),
+    ...createPlate({
+      height: 100,
+      straightPassages: ["P", "T"],
+      behavior: { paths: { switched: WORK_PASSAGE_PATHS } },
+      contents: drawPilotChecks(),
+    }),
   }),
   defineSymbol({
     key: "sandwich-meter-out",
     name: "sandwich valve, dual meter-out",
     aliases: ["flow control", "throttle check", ...SANDWICH_ALIASES],
-    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawFlowControls("down") }),
+    ...createPlate({
+      height: 100,
+      straightPassages: ["P", "T"],
+      behavior: { paths: { closable: WORK_PASSAGE_PATHS } },
+      contents: drawFlowControls("down"),
+    }),
   }),
   defineSymbol({
     key: "sandwich-meter-in",
     name: "sandwich valve, dual meter-in",
     aliases: ["flow control", "throttle check", ...SANDWICH_ALIASES],
-    ...createPlate({ height: 100, straightPassages: ["P", "T"], contents: drawFlowControls("up") }),
+    ...createPlate({
+      height: 100,
+      straightPassages: ["P", "T"],
+      behavior: { paths: { closable: WORK_PASSAGE_PATHS } },
+      contents: drawFlowControls("up"),
+    }),
   }),
   defineSymbol({
     key: "sandwich-reducing",
     name: "sandwich valve, pressure reducing",
     aliases: ["reducer module", ...SANDWICH_ALIASES],
-    ...createPlate({ height: 100, straightPassages: ["A", "T", "B"], contents: drawReducingValve() }),
+    ...createPlate({
+      height: 100,
+      straightPassages: ["A", "T", "B"],
+      behavior: { paths: { closable: createPassagePaths(["P"]) } },
+      contents: drawReducingValve(),
+    }),
   }),
   defineSymbol({
     key: "sandwich-counterbalance",
     name: "sandwich valve, dual counterbalance",
     aliases: ["overcenter module", ...SANDWICH_ALIASES],
-    ...createPlate({ height: 200, contents: drawCounterbalanceValves() }),
+    ...createPlate({
+      height: 200,
+      behavior: { paths: { open: createPassagePaths(["P", "T"]), closable: WORK_PASSAGE_PATHS } },
+      contents: drawCounterbalanceValves(),
+    }),
   }),
   defineSymbol({
     key: "sandwich-crossover-relief",
@@ -120,6 +159,7 @@ export const SANDWICH_VALVES = [
     ...createPlate({
       height: 200,
       straightPassages: PASSAGES,
+      behavior: { paths: { relief: createOpposedPaths("A1", "B1") } },
       contents: [drawPassageRelief("A", "B", { y: -40 }), drawPassageRelief("B", "A", { y: 50 })],
     }),
   }),
@@ -130,6 +170,14 @@ export const SANDWICH_VALVES = [
     ...createPlate({
       height: 100,
       straightPassages: PASSAGES,
+      behavior: {
+        paths: {
+          relief: [
+            ["A1", "T"],
+            ["B1", "T"],
+          ],
+        },
+      },
       contents: [drawPassageRelief("A", "T", { centerX: -70 }), drawPassageRelief("B", "T", { centerX: 70 })],
     }),
   }),
@@ -140,6 +188,7 @@ export const SANDWICH_VALVES = [
     ...createPlate({
       height: 60,
       straightPassages: ["A", "T", "B"],
+      behavior: { paths: { oneWay: createPassagePaths(["P"]) } },
       contents: drawInline(SPRING_CHECK_ELEMENT, [PASSAGE_OFFSETS.P, 30], [PASSAGE_OFFSETS.P, -30]),
     }),
   }),

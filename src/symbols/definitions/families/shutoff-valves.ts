@@ -1,3 +1,4 @@
+import { createBranchPaths } from "../behaviors";
 import { definePort, defineSymbol } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
 import { drawCircle, drawPath } from "../drawing/shapes";
@@ -20,6 +21,7 @@ export const SHUTOFF_VALVES = [
     name: "valve, shutoff, normally open",
     aliases: ["ball valve", "gate valve", "isolation valve", "2-way"],
     ports: SHUTOFF_PORTS,
+    behavior: { paths: { closable: [["P", "A"]] } },
     drawing: [OPEN_SHUTOFF_ELEMENT.drawing, drawHandle()],
   }),
   defineSymbol({
@@ -28,6 +30,7 @@ export const SHUTOFF_VALVES = [
     name: "valve, shutoff, normally closed",
     aliases: ["ball valve", "drain valve", "release valve", "tow valve"],
     ports: SHUTOFF_PORTS,
+    behavior: { paths: { closable: [["P", "A"]] } },
     drawing: [CLOSED_SHUTOFF_ELEMENT.drawing, drawHandle()],
   }),
   defineSymbol({
@@ -40,6 +43,7 @@ export const SHUTOFF_VALVES = [
       definePort("A", ["A1", "OUT1"], [-27, 0], [-50, 0]),
       definePort("B", ["A2", "OUT2"], [27, 0], [50, 0]),
     ],
+    behavior: { paths: { partial: createBranchPaths("P", ["A", "B"]) } },
     drawing: [
       [-90, 0, 90].map((angle) => rotateDrawing(drawPath("M0 7 L10 27 H-10 Z"), angle)),
       drawCircle([0, 0], 7),

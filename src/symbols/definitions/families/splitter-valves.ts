@@ -1,3 +1,4 @@
+import type { HydraulicBehavior } from "@/symbols/behavior";
 import { definePort, defineSymbol } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
 import { drawJunctions, drawPath, drawRectangle } from "../drawing/shapes";
@@ -9,12 +10,17 @@ import { drawOperatedSpool } from "../primitives/spool-valve";
 import { drawOilTriangle } from "../primitives/triangle";
 import { CENTERED_LEVER_END, type EndFace } from "../spools/operator-list";
 import { getSpool } from "../spools/spool-list";
+import { deriveSpoolPaths } from "../spools/spool-paths";
 import { CROSSED_POSITION, PARALLEL_POSITION } from "../spools/spool-source";
 
 const SUPPLY_PORTS = [
   definePort("P", ["P", "IN"], [-10, 20], [-10, 160]),
   definePort("T", ["T", "OUT"], [80, 90], [80, 160]),
 ];
+
+const SPLITTER_BEHAVIOR: HydraulicBehavior = {
+  paths: { ...deriveSpoolPaths(getSpool("4-3-tandem")), relief: [["P", "T"]] },
+};
 
 function drawInletRelief(): Drawing {
   return [
@@ -38,6 +44,7 @@ export const LOG_SPLITTER_VALVE = defineSymbol({
     definePort("A", ["A", "A"], [-10, -20], [-10, -80]),
     definePort("B", ["B", "B"], [10, -20], [10, -80]),
   ],
+  behavior: SPLITTER_BEHAVIOR,
   drawing: [
     drawRectangle([-120, -60], [100, 140]),
     drawOperatedSpool(getSpool("4-3-tandem"), { left: CENTERED_LEVER_END, right: createDetentEnd(1) }),
@@ -93,6 +100,7 @@ export const AUTO_CYCLE_VALVE = defineSymbol({
     definePort("B", ["B", "B"], [100, -150], [120, -150]),
     definePort("A", ["A", "A"], [100, -50], [120, -50]),
   ],
+  behavior: SPLITTER_BEHAVIOR,
   drawing: [
     drawRectangle([-170, -180], [100, 140]),
     drawCycleSpool(EXTEND_SPOOL),

@@ -4,6 +4,7 @@ import { getEdgePoint, getSpoolEnds } from "../primitives/spool";
 import { drawOperatedSpool } from "../primitives/spool-valve";
 import { getOperator, type OperatorSource } from "../spools/operator-list";
 import { SPOOLS } from "../spools/spool-list";
+import { deriveSpoolPaths } from "../spools/spool-paths";
 import type { LabeledSpoolPort, SpoolSource } from "../spools/spool-source";
 
 function defineSpoolPort(port: LabeledSpoolPort): PortSource {
@@ -12,13 +13,15 @@ function defineSpoolPort(port: LabeledSpoolPort): PortSource {
 
 function defineCombination(spool: SpoolSource, operator: OperatorSource): SymbolDefinition {
   const { left, right } = getSpoolEnds(spool);
+  const operatorPorts = operator.definePorts?.(left, right) ?? [];
   return defineSymbol({
     key: `valve-${spool.key}-${operator.key}`,
     category: "directionalValve",
     name: `${spool.name}, ${operator.name}`,
     aliases: [...spool.aliases, ...operator.aliases],
     combination: { spoolKey: spool.key, operatorKey: operator.key },
-    ports: [...spool.ports.map(defineSpoolPort), ...(operator.definePorts?.(left, right) ?? [])],
+    ports: [...spool.ports.map(defineSpoolPort), ...operatorPorts],
+    behavior: { paths: deriveSpoolPaths(spool), roles: operator.portRoles },
     drawing: drawOperatedSpool(spool, operator),
   });
 }

@@ -6,6 +6,8 @@ import { drawMotor, drawMotorTriangle } from "../primitives/machine";
 import type { Spool, SpoolPosition } from "../primitives/spool";
 import { drawOperatedSpool } from "../primitives/spool-valve";
 import { createCenteredEnd } from "../spools/operator-list";
+import { getSpool } from "../spools/spool-list";
+import { deriveSpoolPaths } from "../spools/spool-paths";
 
 const METER_RADIUS = 20;
 
@@ -56,6 +58,9 @@ const STEERING_PORTS = [
   definePort("B", ["R", "R"], [50, -120], [50, -140]),
 ];
 
+/** The meter ports are internal, so from outside the unit switches like a 4-way valve. */
+const STEERING_BEHAVIOR = { paths: deriveSpoolPaths(getSpool("4-3-closed")) };
+
 function drawSteeringWheel(center: Coordinates): Drawing {
   const radius = 15;
   return [
@@ -84,6 +89,7 @@ export const STEERING_UNITS = [
     name: "steering unit, open center",
     aliases: ["orbitrol", "orbital valve", "hydrostatic steering"],
     ports: STEERING_PORTS,
+    behavior: STEERING_BEHAVIOR,
     drawing: drawSteeringUnit(OPEN_CENTER_SPOOL),
   }),
   defineSymbol({
@@ -92,6 +98,7 @@ export const STEERING_UNITS = [
     name: "steering unit, load sensing",
     aliases: ["ls orbitrol", "closed center steering"],
     ports: [...STEERING_PORTS, definePort("LS", ["X", "LS"], [160, 40], [180, 40], "pilot")],
+    behavior: STEERING_BEHAVIOR,
     drawing: [drawSteeringUnit(LOAD_SENSING_SPOOL), drawPath("M-30 20 V40 H160", "pilot")],
   }),
 ];

@@ -1,3 +1,4 @@
+import type { HydraulicBehavior } from "@/symbols/behavior";
 import type { OperatorDefinition } from "@/symbols/types";
 import { definePort, type PortLabels, type PortSource } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
@@ -38,6 +39,7 @@ export interface OperatorSource extends OperatorDefinition, OperatorEnds {
   readonly aliases: readonly string[];
   /** Receives the x coordinates of the spool's end faces. */
   readonly definePorts?: (left: number, right: number) => PortSource[];
+  readonly portRoles?: HydraulicBehavior["roles"];
 }
 
 /** A lever or a pedal on a stem of this length clears a centering spring. */
@@ -136,6 +138,7 @@ const TWO_POSITION_OPERATORS: readonly OperatorSource[] = [
     left: { lower: drawPilotOperator("air") },
     right: SPRING_END,
     definePorts: (left) => [definePilotPort("X", ["X", "AIR"], left)],
+    portRoles: { optional: ["X"] },
   },
   {
     key: "solenoid-pilot-spring",
@@ -215,6 +218,7 @@ const MULTI_POSITION_OPERATORS: readonly OperatorSource[] = [
       definePilotPort("X", ["X1", "AIR1"], left),
       definePilotPort("X2", ["X2", "AIR2"], right),
     ],
+    portRoles: { optional: ["X", "X2"] },
   },
   {
     key: "solenoid-pilot-centered",

@@ -1,3 +1,4 @@
+import { DOUBLE_ACTING_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawArrow } from "../../drawing/arrows";
 import { drawPath } from "../../drawing/shapes";
@@ -16,6 +17,7 @@ export const CYLINDER_DOUBLE_ACTING = defineSymbol({
   name: "cylinder, double acting",
   aliases: ["ram", "tie rod cylinder", "welded cylinder", "log splitter cylinder"],
   ports: CYLINDER_PORTS,
+  behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: drawCylinder(),
 });
 
@@ -25,6 +27,7 @@ export const CYLINDER_DOUBLE_ROD = defineSymbol({
   name: "cylinder, double rod",
   aliases: ["steering cylinder", "through rod", "double ended", "equal area"],
   ports: [definePort("A", ["A", "A"], [-40, 20], [-40, 40]), definePort("B", ["B", "B"], [40, 20], [40, 40])],
+  behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: [
     drawPath("M-50 -5 V-20 H50 V-5 M-50 5 V20 H50 V5"),
     drawPiston(-10, 10),
@@ -39,6 +42,7 @@ export const CYLINDER_TELESCOPIC_DOUBLE_ACTING = defineSymbol({
   name: "cylinder, telescopic, double acting",
   aliases: ["multistage", "power down hoist", "ejector cylinder"],
   ports: CYLINDER_PORTS,
+  behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: [
     drawBarrel({ rodThickness: 26 }),
     // The head of the outer stage is a ring, so cap end pressure also reaches the head of the inner stage.
@@ -60,6 +64,7 @@ export const CYLINDER_CUSHION_FIXED = defineSymbol({
   name: "cylinder, fixed cushions",
   aliases: ["cushioned cylinder", "end damping"],
   ports: CYLINDER_PORTS,
+  behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: CUSHIONED_CYLINDER,
 });
 
@@ -69,6 +74,7 @@ export const CYLINDER_CUSHION_ADJUSTABLE = defineSymbol({
   name: "cylinder, adjustable cushions",
   aliases: ["cushioned cylinder", "nfpa cylinder", "mill cylinder"],
   ports: CYLINDER_PORTS,
+  behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: [CUSHIONED_CYLINDER, drawArrow([-25, 16], [-9, -36])],
 });
 
@@ -78,6 +84,7 @@ export const CYLINDER_PILOT_CHECK = defineSymbol({
   name: "cylinder, with lock valve",
   aliases: ["outrigger", "stabilizer", "top link", "load holding cylinder"],
   ports: [definePort("A", ["A", "CAP"], [-20, 90], [-20, 120]), definePort("B", ["B", "ROD"], [20, 90], [20, 120])],
+  behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: [
     drawCylinder(),
     drawPath("M-50 20 V100 H50 V20"),
@@ -92,6 +99,7 @@ export const CYLINDER_REPHASING = defineSymbol({
   name: "cylinder, rephasing",
   aliases: ["series cylinder", "phasing cylinder", "synchronized"],
   ports: CYLINDER_PORTS,
+  behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: [
     drawCylinder(),
     drawPath("M18 -20 V-33 H46 V-20"),
@@ -105,5 +113,6 @@ export const CYLINDER_POSITION_SENSOR = defineSymbol({
   name: "cylinder, with position sensor",
   aliases: ["smart cylinder", "feedback", "linear transducer", "lvdt"],
   ports: CYLINDER_PORTS,
+  behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: [drawCylinder(), translateDrawing(drawLetteredTransducerBox("G"), [-35, -35])],
 });

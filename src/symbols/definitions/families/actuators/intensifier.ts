@@ -13,6 +13,7 @@ export const INTENSIFIER = defineSymbol({
     definePort("B", ["B", "B"], [0, 20], [0, 40]),
     definePort("OUT", ["P", "OUT"], [50, 0], [70, 0]),
   ],
+  behavior: { roles: { load: ["A", "B", "OUT"] } },
   drawing: [
     translateDrawing(drawBarrel({ length: 60 }), [-20, 0]),
     [drawPiston(-30, -20), drawRod(-20, 30)],

@@ -1,3 +1,4 @@
+import { DOUBLE_ACTING_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawPath } from "../../drawing/shapes";
 import { flipDrawing, translateDrawing } from "../../drawing/transforms";
@@ -12,6 +13,7 @@ export const ACTUATOR_ROTARY = defineSymbol({
   name: "actuator, rotary",
   aliases: ["semi-rotary", "rack and pinion", "helical", "vane actuator", "rotator"],
   ports: [definePort("A", ["A", "A"], [-28, -10], [-50, -10]), definePort("B", ["B", "B"], [-28, 10], [-50, 10])],
+  behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: [
     drawPath("M10 -30 H0 A30 30 0 0 0 0 30 H10 Z"),
     [INLET_TRIANGLE, flipDrawing(INLET_TRIANGLE)],

@@ -16,6 +16,7 @@ export const CYLINDER_SINGLE_ACTING = defineSymbol({
   name: "cylinder, single acting",
   aliases: ["gravity down", "load return", "hoist cylinder", "push cylinder"],
   ports: [CAP_END_PORT],
+  behavior: { roles: { load: ["A"] } },
   drawing: [drawCylinder(), drawVent(40)],
 });
 
@@ -25,6 +26,7 @@ export const CYLINDER_SPRING_RETURN = defineSymbol({
   name: "cylinder, single acting, spring return",
   aliases: ["press ram", "jack", "clamp cylinder"],
   ports: [CAP_END_PORT],
+  behavior: { roles: { load: ["A"] } },
   drawing: [drawCylinder(), drawVent(40), drawChamberSpring(-10, 50, 3)],
 });
 
@@ -34,6 +36,7 @@ export const CYLINDER_PULL = defineSymbol({
   name: "cylinder, pull, spring extend",
   aliases: ["pull back ram", "spring extended"],
   ports: [ROD_END_PORT],
+  behavior: { roles: { load: ["B"] } },
   drawing: [drawBarrel(), drawPiston(10, 30), drawRod(30, 100), drawChamberSpring(-50, 10, 3), drawVent(-40)],
 });
 
@@ -43,6 +46,7 @@ export const CYLINDER_PLUNGER = defineSymbol({
   name: "cylinder, plunger",
   aliases: ["displacement cylinder", "ram", "lift ram"],
   ports: [CAP_END_PORT],
+  behavior: { roles: { load: ["A"] } },
   drawing: [drawBarrel({ rodThickness: 24 }), drawRectangle([-30, -12], [80, 12])],
 });
 
@@ -52,6 +56,7 @@ export const CYLINDER_TELESCOPIC = defineSymbol({
   name: "cylinder, telescopic, single acting",
   aliases: ["dump hoist", "multistage", "tipper ram"],
   ports: [CAP_END_PORT],
+  behavior: { roles: { load: ["A"] } },
   drawing: [
     drawBarrel({ rodThickness: 26 }),
     drawPath("M-32 -13 H80 V-5 M-32 13 H80 V5"),
@@ -75,6 +80,7 @@ export const BRAKE_SPRING_APPLIED = defineSymbol({
   name: "brake, spring applied",
   aliases: ["winch brake", "fail-safe brake", "parking brake", "sahr"],
   ports: [definePort("B", ["X", "BRK"], [20, 20], [20, 40])],
+  behavior: { roles: { load: ["B"] } },
   drawing: [drawBrakeCylinder(54), drawChamberSpring(-30, -5, 2), BRAKE_DISK],
 });
 
@@ -84,5 +90,6 @@ export const BRAKE_PRESSURE_APPLIED = defineSymbol({
   name: "brake, pressure applied",
   aliases: ["service brake", "caliper", "clutch"],
   ports: [definePort("A", ["X", "BRK"], [-20, 20], [-20, 40])],
+  behavior: { roles: { load: ["A"] } },
   drawing: [drawBrakeCylinder(49), drawChamberSpring(3, 30, 2), BRAKE_DISK],
 });

@@ -1,3 +1,4 @@
+import { createBranchPaths, FORWARD_PATH, ONE_WAY_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { drawSpring } from "../../drawing/spring";
@@ -16,6 +17,7 @@ export const CHECK = defineSymbol({
     definePort("IN", ["P", "IN"], [0, CHECK_ELEMENT.inletY], [0, 30]),
     definePort("OUT", ["A", "OUT"], [0, CHECK_ELEMENT.outletY], [0, -30]),
   ],
+  behavior: ONE_WAY_BEHAVIOR,
   drawing: CHECK_ELEMENT.drawing,
 });
 
@@ -28,6 +30,7 @@ export const CHECK_SPRING = defineSymbol({
     definePort("IN", ["P", "IN"], [0, SPRING_CHECK_ELEMENT.inletY], [0, 30]),
     definePort("OUT", ["A", "OUT"], [0, SPRING_CHECK_ELEMENT.outletY], [0, -40]),
   ],
+  behavior: ONE_WAY_BEHAVIOR,
   drawing: SPRING_CHECK_ELEMENT.drawing,
 });
 
@@ -37,6 +40,7 @@ export const CHECK_ANTI_CAVITATION_DUAL = defineSymbol({
   name: "valve, anti-cavitation, dual",
   aliases: ["makeup checks", "replenishing valve", "charge checks"],
   ports: [definePort("IN", ["P", "IN"], [0, 20], [0, 50]), ...defineNumberedOutlets([-20, 20], [-25, -50])],
+  behavior: { paths: { oneWay: createBranchPaths("IN", ["OUT", "OUT2"]) } },
   drawing: [
     drawRectangle([-40, -30], [40, 30]),
     drawPath("M-20 10 V20 H20 V10", "working"),
@@ -51,6 +55,7 @@ export const VELOCITY_FUSE = defineSymbol({
   name: "valve, hose burst",
   aliases: ["velocity fuse", "line rupture", "excess flow valve"],
   ports: [definePort("IN", ["A", "V"], [0, 38], [0, 70]), definePort("OUT", ["B", "C"], [0, 8], [0, -70])],
+  behavior: { paths: { oneWay: FORWARD_PATH, closable: FORWARD_PATH } },
   drawing: [
     drawRectangle([-20, -50], [20, 50]),
     translateDrawing(drawThrottle(), [0, -20]),

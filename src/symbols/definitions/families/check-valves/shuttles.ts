@@ -1,3 +1,4 @@
+import { createBranchPaths, FORWARD_PATH } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawRectangle } from "../../drawing/shapes";
 import { drawShuttle } from "../../primitives/check";
@@ -13,6 +14,7 @@ export const SHUTTLE = defineSymbol({
     definePort("IN2", ["P2", "IN2"], [40, 0], [60, 0]),
     definePort("OUT", ["A", "OUT"], [0, 0], [0, -40]),
   ],
+  behavior: { paths: { oneWay: [...FORWARD_PATH, ["IN2", "OUT"]], switched: createBranchPaths("OUT", ["IN", "IN2"]) } },
   drawing: drawShuttle(),
 });
 
@@ -26,5 +28,7 @@ export const SHUTTLE_FLUSHING = defineSymbol({
     definePort("IN2", ["B", "B"], [10, 50], [10, 100]),
     definePort("OUT", ["T", "TANK"], [0, -60], [0, -90]),
   ],
+  // The spool blocks the relief while the loop is in neutral.
+  behavior: { paths: { switched: createBranchPaths("OUT", ["IN", "IN2"]) } },
   drawing: [drawRectangle([-95, -72], [95, 80]), drawFlushingValve()],
 });

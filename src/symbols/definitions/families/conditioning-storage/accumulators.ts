@@ -1,3 +1,4 @@
+import { FORWARD_PATH } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { translateDrawing } from "../../drawing/transforms";
@@ -19,6 +20,7 @@ export const ACCUMULATOR_BLADDER = defineSymbol({
   name: "accumulator, bladder",
   aliases: ["gas charged", "nitrogen", "shock absorber"],
   ports: ACCUMULATOR_PORTS,
+  behavior: { roles: { load: ["IN"] } },
   drawing: [GAS_CAPSULE, drawPath("M-20 -3 A21 21 0 0 0 20 -3")],
 });
 
@@ -28,6 +30,7 @@ export const ACCUMULATOR_DIAPHRAGM = defineSymbol({
   name: "accumulator, diaphragm",
   aliases: ["membrane", "ride control", "pulsation damper"],
   ports: ACCUMULATOR_PORTS,
+  behavior: { roles: { load: ["IN"] } },
   drawing: [GAS_CAPSULE, drawPath("M-20 0 H20")],
 });
 
@@ -37,6 +40,7 @@ export const ACCUMULATOR_PISTON = defineSymbol({
   name: "accumulator, piston",
   aliases: ["gas charged piston", "nitrogen"],
   ports: ACCUMULATOR_PORTS,
+  behavior: { roles: { load: ["IN"] } },
   drawing: [GAS_CAPSULE, drawPath("M-20 -5 H20 M-20 10 H20")],
 });
 
@@ -51,6 +55,8 @@ export const ACCUMULATOR_SAFETY_BLOCK = defineSymbol({
     definePort("OUT", ["A", "A"], [-70, -50], [-70, -90]),
     definePort("M", ["M", "G"], [-70, -50], [-110, -50], "pilot"),
   ],
+  // Both shutoffs are operated only for maintenance, so they are declared in their service positions.
+  behavior: { paths: { open: FORWARD_PATH, relief: [["OUT", "T"]] }, roles: { optional: ["M"], gauge: ["M"] } },
   drawing: [
     drawRectangle([-90, -65], [100, 60], "enclosure"),
     drawInline(OPEN_SHUTOFF_ELEMENT, [-70, 50], [-70, -50]),

@@ -1,3 +1,4 @@
+import { OPEN_BEHAVIOR, TANK_ACCESSORY_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawCircle, drawPath, drawRectangle } from "../../drawing/shapes";
 import { flipDrawing, rotateDrawing, translateDrawing } from "../../drawing/transforms";
@@ -12,6 +13,7 @@ export const FILTER = defineSymbol({
   name: "filter",
   aliases: ["pressure filter", "inline filter", "element"],
   ports: defineConditionerPorts(DIAMOND_RADIUS, 50),
+  behavior: OPEN_BEHAVIOR,
   drawing: drawFilter(),
 });
 
@@ -21,6 +23,7 @@ export const STRAINER = defineSymbol({
   name: "strainer, suction",
   aliases: ["suction screen", "sump strainer", "pickup"],
   ports: defineConditionerPorts(STRAINER_RADIUS, 40),
+  behavior: OPEN_BEHAVIOR,
   drawing: drawFilter(STRAINER_RADIUS),
 });
 
@@ -32,6 +35,7 @@ export const FILTER_BYPASS = defineSymbol({
   name: "filter, with bypass",
   aliases: ["return filter", "spin-on", "tank top filter"],
   ports: defineConditionerPorts(DIAMOND_RADIUS, 70),
+  behavior: OPEN_BEHAVIOR,
   drawing: [drawRectangle([-70, -50], [40, 50]), BYPASSED_FILTER],
 });
 
@@ -41,6 +45,7 @@ export const FILTER_BYPASS_INDICATOR = defineSymbol({
   name: "filter, with bypass and indicator",
   aliases: ["clogging indicator", "dirt alarm", "pressure filter"],
   ports: defineConditionerPorts(DIAMOND_RADIUS, 70),
+  behavior: OPEN_BEHAVIOR,
   drawing: [
     drawRectangle([-70, -50], [65, 50]),
     BYPASSED_FILTER,
@@ -62,6 +67,7 @@ export const FILTER_DUPLEX = defineSymbol({
   name: "filter, duplex",
   aliases: ["changeover filter", "twin filter"],
   ports: defineConditionerPorts(77, 110),
+  behavior: OPEN_BEHAVIOR,
   drawing: [
     drawRectangle([-85, -90], [85, 90]),
     [-45, 45].map((x) => translateDrawing(drawFilter(), [x, 0])),
@@ -75,5 +81,6 @@ export const BREATHER = defineSymbol({
   name: "breather, filler",
   aliases: ["filler cap", "vent cap", "tank breather", "desiccant"],
   ports: [definePort("IN", ["", ""], [0, DIAMOND_RADIUS], [0, 50])],
+  behavior: TANK_ACCESSORY_BEHAVIOR,
   drawing: drawBreather(),
 });

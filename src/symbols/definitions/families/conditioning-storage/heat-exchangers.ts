@@ -1,3 +1,4 @@
+import { OPEN_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawCircle, drawLetter, drawPath, drawRectangle } from "../../drawing/shapes";
 import { flipDrawing, rotateDrawing, translateDrawing } from "../../drawing/transforms";
@@ -14,6 +15,7 @@ export const COOLER = defineSymbol({
   name: "cooler",
   aliases: ["heat exchanger", "oil cooler", "radiator"],
   ports: DIAMOND_PORTS,
+  behavior: OPEN_BEHAVIOR,
   drawing: drawCooler(),
 });
 
@@ -23,6 +25,7 @@ export const COOLER_BYPASS = defineSymbol({
   name: "cooler, with bypass",
   aliases: ["cold start bypass", "oil cooler with check"],
   ports: defineConditionerPorts(DIAMOND_RADIUS, 70),
+  behavior: OPEN_BEHAVIOR,
   drawing: [drawRectangle([-70, -50], [40, 50]), drawCooler(), drawBypass(SPRING_CHECK_ELEMENT, -50, 40)],
 });
 
@@ -34,6 +37,7 @@ export const COOLER_FAN = defineSymbol({
   name: "cooler, with fan",
   aliases: ["air blast", "air cooled", "fan cooler"],
   ports: defineConditionerPorts(DIAMOND_RADIUS, 60),
+  behavior: OPEN_BEHAVIOR,
   drawing: [
     drawRectangle([-105, -40], [40, 40]),
     drawCooler(),
@@ -53,6 +57,7 @@ export const COOLER_WATER = defineSymbol({
     definePort("WATER_IN", ["W1", "W1"], [18, -10], [70, -10]),
     definePort("WATER_OUT", ["W2", "W2"], [18, 10], [70, 10]),
   ],
+  behavior: { ...OPEN_BEHAVIOR, roles: { optional: ["WATER_IN", "WATER_OUT"] } },
   drawing: [
     drawCooler(),
     translateDrawing(rotateDrawing(drawLineArrowhead([0, 0]), -90), [34, -10]),
@@ -66,5 +71,7 @@ export const HEATER = defineSymbol({
   name: "heater",
   aliases: ["tank heater", "immersion heater", "oil preheater"],
   ports: DIAMOND_PORTS,
+  // An immersion heater has no lines.
+  behavior: { ...OPEN_BEHAVIOR, roles: { optional: ["IN", "OUT"] }, isTankAccessory: true },
   drawing: drawHeater(),
 });

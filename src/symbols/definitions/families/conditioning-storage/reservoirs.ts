@@ -24,6 +24,8 @@ function drawOilLevel(halfWidth: number, y: number): Drawing {
   return drawPath(`M${-halfWidth} ${y} H${halfWidth} M17 ${y + 4} h16 m-12 4 h8`);
 }
 
+const RESERVOIR_BEHAVIOR = { roles: { tank: ["OUT", "IN", "L"], optional: ["OUT", "IN", "L"] } };
+
 const OPEN_RESERVOIR = [drawTank([-80, -20], [80, 30]), drawOilLevel(80, -5)];
 
 export const RESERVOIR = defineSymbol({
@@ -32,6 +34,7 @@ export const RESERVOIR = defineSymbol({
   name: "reservoir",
   aliases: ["tank", "oil tank", "sump", "vented reservoir"],
   ports: [defineSuctionPort(20, -40), ...defineReturnPorts(20, -40)],
+  behavior: RESERVOIR_BEHAVIOR,
   drawing: OPEN_RESERVOIR,
 });
 
@@ -41,6 +44,7 @@ export const RESERVOIR_OVERHEAD = defineSymbol({
   name: "reservoir, bottom outlet",
   aliases: ["flooded suction", "overhead tank", "prefill tank"],
   ports: [defineSuctionPort(30, 50), ...defineReturnPorts(20, -40)],
+  behavior: RESERVOIR_BEHAVIOR,
   drawing: OPEN_RESERVOIR,
 });
 
@@ -52,6 +56,7 @@ export const RESERVOIR_EQUIPPED = defineSymbol({
   name: "reservoir, with strainer and breather",
   aliases: ["complete tank", "tank assembly", "sight glass"],
   ports: [defineSuctionPort(-5, -100), ...defineReturnPorts(40, -100)],
+  behavior: RESERVOIR_BEHAVIOR,
   drawing: [
     [drawRectangle([-120, -40], [120, 50]), drawOilLevel(120, -20), BAFFLE],
     [translateDrawing(drawFilter(STRAINER_RADIUS), [-50, 15]), drawPath("M-50 35 V42", "working")],
@@ -66,6 +71,7 @@ export const RESERVOIR_PRESSURIZED = defineSymbol({
   name: "reservoir, pressurized",
   aliases: ["sealed tank", "closed reservoir"],
   ports: [defineSuctionPort(20, -50), ...defineReturnPorts(20, -50)],
+  behavior: RESERVOIR_BEHAVIOR,
   drawing: [
     drawPath("M-60 -30 H60 A30 30 0 0 1 60 30 H-60 A30 30 0 0 1 -60 -30 Z"),
     drawOilLevel(90, 0),
@@ -80,6 +86,7 @@ export const TANK_RETURN = defineSymbol({
   aliases: ["to tank", "return to tank", "drain to tank", "small tank", "suction"],
   notation: "tankReturn",
   ports: [definePort("IN", ["", ""], [0, 6], [0, -30])],
+  behavior: { roles: { tank: ["IN"] } },
   drawing: drawSmallTank(),
 });
 
@@ -90,5 +97,6 @@ export const TANK_RETURN_ABOVE_LEVEL = defineSymbol({
   aliases: ["free drain", "gravity drain"],
   notation: "tankReturn",
   ports: [definePort("IN", ["", ""], [0, -10], [0, -30])],
+  behavior: { roles: { tank: ["IN"] } },
   drawing: drawSmallTank(),
 });

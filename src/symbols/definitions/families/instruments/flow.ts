@@ -1,3 +1,4 @@
+import { OPEN_BEHAVIOR } from "../../behaviors";
 import { defineSymbol } from "../../define-symbol";
 import { translateDrawing } from "../../drawing/transforms";
 import { drawFlowMeter, drawLetteredTransducerBox } from "../../primitives/instruments";
@@ -9,6 +10,7 @@ export const FLOW_METER = defineSymbol({
   name: "flow meter",
   aliases: ["gpm meter", "flow gauge", "flow indicator"],
   ports: defineConditionerPorts(20, 40),
+  behavior: OPEN_BEHAVIOR,
   drawing: drawFlowMeter(),
 });
 
@@ -18,5 +20,6 @@ export const TRANSDUCER_FLOW = defineSymbol({
   name: "transducer, flow",
   aliases: ["flow sensor", "turbine meter", "flow transmitter"],
   ports: defineConditionerPorts(20, 40),
+  behavior: OPEN_BEHAVIOR,
   drawing: [drawFlowMeter(), translateDrawing(drawLetteredTransducerBox("F"), [35, 0])],
 });

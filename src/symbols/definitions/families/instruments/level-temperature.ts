@@ -1,3 +1,4 @@
+import { TANK_ACCESSORY_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol, type PortSource } from "../../define-symbol";
 import { drawCircle, drawPath, drawRectangle } from "../../drawing/shapes";
 import { translateDrawing } from "../../drawing/transforms";
@@ -15,6 +16,7 @@ export const GAUGE_LEVEL = defineSymbol({
   name: "gauge, oil level",
   aliases: ["sight glass", "sight gauge", "level indicator"],
   ports: [defineProbePort(20, 40)],
+  behavior: TANK_ACCESSORY_BEHAVIOR,
   drawing: drawLevelGauge(),
 });
 
@@ -24,6 +26,7 @@ export const GAUGE_TEMPERATURE = defineSymbol({
   name: "gauge, temperature",
   aliases: ["thermometer", "temp gauge"],
   ports: [defineProbePort(20, 40)],
+  behavior: TANK_ACCESSORY_BEHAVIOR,
   drawing: drawTemperatureGauge(),
 });
 
@@ -33,6 +36,7 @@ export const GAUGE_LEVEL_TEMPERATURE = defineSymbol({
   name: "gauge, oil level and temperature",
   aliases: ["sight glass with thermometer", "level temp gauge"],
   ports: [defineProbePort(30, 50)],
+  behavior: TANK_ACCESSORY_BEHAVIOR,
   drawing: [
     drawRectangle([-50, -30], [50, 30]),
     translateDrawing(drawLevelGauge(), [-20, 0]),
@@ -46,6 +50,7 @@ export const SWITCH_LEVEL = defineSymbol({
   name: "switch, oil level",
   aliases: ["float switch", "low oil switch"],
   ports: [defineProbePort(20, 40)],
+  behavior: TANK_ACCESSORY_BEHAVIOR,
   drawing: [drawLevelGauge(), ATTACHED_SWITCH],
 });
 
@@ -55,6 +60,7 @@ export const SWITCH_TEMPERATURE = defineSymbol({
   name: "switch, temperature",
   aliases: ["thermostat", "fan switch", "high temp switch"],
   ports: [defineProbePort(20, 40)],
+  behavior: TANK_ACCESSORY_BEHAVIOR,
   drawing: [drawTemperatureGauge(), ATTACHED_SWITCH],
 });
 
@@ -64,5 +70,6 @@ export const TRANSDUCER_TEMPERATURE = defineSymbol({
   name: "transducer, temperature",
   aliases: ["temperature sensor", "rtd", "thermocouple"],
   ports: [defineProbePort(15, 40)],
+  behavior: TANK_ACCESSORY_BEHAVIOR,
   drawing: drawTransducerBox([drawPath("M1 -8 V2"), drawCircle([1, 3], 2.5, "solid")]),
 });

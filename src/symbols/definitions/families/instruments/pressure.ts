@@ -1,3 +1,4 @@
+import { PASSIVE_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol, type PortSource } from "../../define-symbol";
 import { drawPath } from "../../drawing/shapes";
 import { drawSpring } from "../../drawing/spring";
@@ -20,6 +21,7 @@ export const GAUGE_PRESSURE = defineSymbol({
   name: "gauge, pressure",
   aliases: ["gage", "psi gauge", "manometer", "vacuum gauge"],
   ports: [defineGaugePort(20, 40)],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: drawPressureGauge(),
 });
 
@@ -29,6 +31,7 @@ export const GAUGE_PRESSURE_SHUTOFF = defineSymbol({
   name: "gauge, pressure, with shutoff",
   aliases: ["gauge isolator", "gauge cock"],
   ports: [defineGaugePort(70, 90)],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: [drawPressureGauge(), drawInline(OPEN_SHUTOFF_ELEMENT, [0, 80], [0, 20])],
 });
 
@@ -38,6 +41,7 @@ export const GAUGE_PRESSURE_SNUBBER = defineSymbol({
   name: "gauge, pressure, with snubber",
   aliases: ["damped gauge", "gauge orifice"],
   ports: [defineGaugePort(20, 80)],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: [drawPressureGauge(), translateDrawing(drawThrottle(), [0, 45])],
 });
 
@@ -47,6 +51,7 @@ export const GAUGE_DIFFERENTIAL = defineSymbol({
   name: "gauge, differential pressure",
   aliases: ["delta p", "pressure drop", "filter gauge"],
   ports: defineUpwardPorts(["M1", "HI"], ["M2", "LO"], 20, 40),
+  behavior: PASSIVE_BEHAVIOR,
   drawing: drawPressureGauge(),
 });
 
@@ -56,6 +61,7 @@ export const TEST_POINT = defineSymbol({
   name: "test point",
   aliases: ["test port", "gauge port", "diagnostic coupler", "minimess"],
   ports: [defineGaugePort(5, 30)],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: [flipDrawing(CHECK_ELEMENT.drawing), drawPath("M0 -8 V-18 M-8 -18 H8", "working")],
 });
 
@@ -65,6 +71,7 @@ export const SWITCH_PRESSURE = defineSymbol({
   name: "switch, pressure",
   aliases: ["pressure cutoff", "pressure cutout"],
   ports: [defineGaugePort(15, 40)],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: [drawSwitchBox(), rotateDrawing(drawAdjustableSpring(15), -90)],
 });
 
@@ -74,6 +81,7 @@ export const SWITCH_DIFFERENTIAL = defineSymbol({
   name: "switch, differential pressure",
   aliases: ["filter switch", "clogging switch", "delta p switch"],
   ports: [definePort("IN", ["M1", "HI"], [0, 15], [0, 40]), definePort("OUT", ["M2", "LO"], [0, -15], [0, -60])],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: [translateDrawing(drawSwitchBox(), [7, 0]), drawSpring([13, -15], [13, -35], { width: 14 })],
 });
 
@@ -83,5 +91,6 @@ export const TRANSDUCER_PRESSURE = defineSymbol({
   name: "transducer, pressure",
   aliases: ["pressure sensor", "transmitter", "sender", "4-20 ma"],
   ports: [defineGaugePort(15, 40)],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: drawLetteredTransducerBox("P"),
 });

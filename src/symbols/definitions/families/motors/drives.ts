@@ -1,3 +1,4 @@
+import { PASSIVE_BEHAVIOR } from "../../behaviors";
 import { defineSymbol } from "../../define-symbol";
 import { drawLetter, drawPath, drawRectangle } from "../../drawing/shapes";
 import { drawDriveLetter, drawElectricMotor, drawEngine, drawMachineCircle, drawShaft } from "../../primitives/machine";
@@ -10,6 +11,7 @@ export const MOTOR_ELECTRIC = defineSymbol({
   name: "motor, electric",
   aliases: ["ac motor", "prime mover", "three phase", "single phase"],
   ports: [],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: [drawElectricMotor(), OUTPUT_SHAFT],
 });
 
@@ -19,6 +21,7 @@ export const MOTOR_ELECTRIC_DC = defineSymbol({
   name: "motor, electric, direct current",
   aliases: ["dc motor", "12 volt", "24 volt", "battery"],
   ports: [],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: [
     drawMachineCircle(),
     drawDriveLetter([0, -6]),
@@ -33,6 +36,7 @@ export const ENGINE = defineSymbol({
   name: "engine",
   aliases: ["gas engine", "diesel", "prime mover", "combustion"],
   ports: [],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: [drawEngine(), OUTPUT_SHAFT],
 });
 
@@ -42,5 +46,6 @@ export const POWER_TAKE_OFF = defineSymbol({
   name: "power take-off",
   aliases: ["pto", "tractor drive", "truck drive", "prime mover"],
   ports: [],
+  behavior: PASSIVE_BEHAVIOR,
   drawing: [drawRectangle([-30, -20], [30, 20]), drawLetter("PTO", [0, 0], 16), OUTPUT_SHAFT],
 });

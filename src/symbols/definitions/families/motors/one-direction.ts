@@ -1,3 +1,4 @@
+import { MOTOR_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol, type PortSource } from "../../define-symbol";
 import { drawRectangle } from "../../drawing/shapes";
 import { CHECK_ELEMENT, drawBypass } from "../../primitives/check";
@@ -14,6 +15,7 @@ export const MOTOR_FIXED = defineSymbol({
   name: "motor",
   aliases: ["hydraulic motor", "gear motor", "fixed displacement", "one direction"],
   ports: defineMotorPorts(),
+  behavior: MOTOR_BEHAVIOR,
   drawing: [drawMotor(), drawShaft(30, 60)],
 });
 
@@ -23,6 +25,7 @@ export const MOTOR_FIXED_DRAIN = defineSymbol({
   name: "motor, with case drain",
   aliases: ["fan motor", "mower motor", "saw motor"],
   ports: [...defineMotorPorts(), defineCaseDrainPort()],
+  behavior: MOTOR_BEHAVIOR,
   drawing: [drawMotor(), drawShaft(30, 60), drawCaseDrain()],
 });
 
@@ -32,6 +35,7 @@ export const MOTOR_ANTI_CAVITATION = defineSymbol({
   name: "motor, with anti-cavitation check",
   aliases: ["overrunning check", "coast down", "blower motor"],
   ports: [...defineMotorPorts(80), defineCaseDrainPort(80)],
+  behavior: MOTOR_BEHAVIOR,
   drawing: [
     drawRectangle([-75, -60], [50, 60]),
     [drawMotor(), drawShaft(30, 70), drawCaseDrain()],

@@ -1,3 +1,4 @@
+import { createOpposedPaths, MOTOR_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol, type PortSource } from "../../define-symbol";
 import type { Drawing } from "../../drawing/elements";
 import { drawJunctions, drawLetter, drawLine, drawPath, drawRectangle } from "../../drawing/shapes";
@@ -34,6 +35,7 @@ export const MOTOR_REVERSIBLE = defineSymbol({
   name: "motor, reversible",
   aliases: ["bidirectional", "orbital", "gerotor", "lsht", "wheel motor", "auger motor"],
   ports: defineReversiblePorts(),
+  behavior: MOTOR_BEHAVIOR,
   drawing: [drawReversibleMotor(), drawShaft(30, 60), drawRotationArrow()],
 });
 
@@ -43,6 +45,7 @@ export const MOTOR_REVERSIBLE_DRAIN = defineSymbol({
   name: "motor, reversible, with case drain",
   aliases: ["piston motor", "bent axis", "drive motor"],
   ports: DRAINED_PORTS,
+  behavior: MOTOR_BEHAVIOR,
   drawing: drawDrainedMotor(),
 });
 
@@ -52,6 +55,7 @@ export const MOTOR_VARIABLE_REVERSIBLE = defineSymbol({
   name: "motor, variable, reversible",
   aliases: ["variable displacement motor", "swash plate motor"],
   ports: DRAINED_PORTS,
+  behavior: MOTOR_BEHAVIOR,
   drawing: [drawDrainedMotor(), drawDisplacementArrow()],
 });
 
@@ -65,6 +69,7 @@ export const MOTOR_TWO_SPEED = defineSymbol({
     defineCaseDrainPort(80),
     definePort("X", ["X", "PIL"], [-70, 0], [-100, 0], "pilot"),
   ],
+  behavior: MOTOR_BEHAVIOR,
   drawing: [
     drawDrainedMotor(),
     drawDisplacementControl(drawFixedSpring(0)),
@@ -90,6 +95,7 @@ export const MOTOR_BRAKE = defineSymbol({
     defineCaseDrainPort(90),
     definePort("X", ["X", "BRK"], [60, 30], [60, 90], "pilot"),
   ],
+  behavior: MOTOR_BEHAVIOR,
   drawing: [drawDrainedMotor(110), translateDrawing(SHAFT_BRAKE, [89, 0]), drawPath("M60 30 H75", "pilot")],
 });
 
@@ -103,6 +109,7 @@ export const MOTOR_CROSSOVER_RELIEF = defineSymbol({
     definePort("B", ["B", "B"], [90, 30], [90, 80]),
     definePort("L", ["L", "DR"], [130, 30], [130, 80], "drain"),
   ],
+  behavior: { ...MOTOR_BEHAVIOR, paths: { ...MOTOR_BEHAVIOR.paths, relief: createOpposedPaths("A", "B") } },
   drawing: [
     drawRectangle([-155, -60], [150, 60]),
     translateDrawing(drawDrainedMotor(80), [90, 0]),
@@ -123,6 +130,7 @@ export const MOTOR_FLUSHING = defineSymbol({
     definePort("B", ["B", "B"], [80, 30], [80, 130]),
     definePort("L", ["L", "DR"], [120, 30], [120, 130], "drain"),
   ],
+  behavior: MOTOR_BEHAVIOR,
   drawing: [
     drawRectangle([-135, -100], [140, 110]),
     translateDrawing(drawDrainedMotor(80), [80, 0]),
@@ -141,6 +149,7 @@ export const PUMP_MOTOR = defineSymbol({
   name: "pump-motor",
   aliases: ["energy recovery", "motor pump unit"],
   ports: DRAINED_PORTS,
+  behavior: MOTOR_BEHAVIOR,
   drawing: [
     drawMachineCircle(),
     PUMP_MOTOR_TRIANGLES,

@@ -1,3 +1,4 @@
+import { DUAL_LINE_PATHS, FORWARD_PATH } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { translateDrawing } from "../../drawing/transforms";
@@ -20,6 +21,7 @@ export const COUNTERBALANCE = defineSymbol({
   name: "valve, counterbalance",
   aliases: ["overcenter", "holding valve", "load control", "cbv"],
   ports: COUNTERBALANCE_PORTS,
+  behavior: { paths: { oneWay: FORWARD_PATH, closable: FORWARD_PATH } },
   drawing: HOUSED_COUNTERBALANCE,
 });
 
@@ -29,6 +31,7 @@ export const COUNTERBALANCE_VENTED = defineSymbol({
   name: "valve, counterbalance, vented",
   aliases: ["4-port counterbalance", "back pressure insensitive"],
   ports: [...COUNTERBALANCE_PORTS, defineSpringDrainPort(80)],
+  behavior: { paths: { oneWay: FORWARD_PATH, closable: FORWARD_PATH }, roles: { optional: ["L"] } },
   drawing: [HOUSED_COUNTERBALANCE, drawSpringDrain()],
 });
 
@@ -38,6 +41,7 @@ export const COUNTERBALANCE_DUAL = defineSymbol({
   name: "valve, counterbalance, dual",
   aliases: ["double overcenter", "motion control", "dual holding valve"],
   ports: defineDualLinePorts(70, [20, 80], [-20, -80]),
+  behavior: { paths: { oneWay: DUAL_LINE_PATHS, closable: DUAL_LINE_PATHS } },
   drawing: [drawRectangle([-160, -60], [160, 60]), drawDualCounterbalance()],
 });
 
@@ -50,6 +54,7 @@ export const COUNTERBALANCE_BRAKE_RELEASE = defineSymbol({
     ...defineDualLinePorts(70, [20, 150], [-20, -80]),
     definePort("BRAKE", ["X", "BRK"], [0, 120], [180, 120], "pilot"),
   ],
+  behavior: { paths: { oneWay: DUAL_LINE_PATHS, closable: DUAL_LINE_PATHS } },
   drawing: [
     drawRectangle([-160, -60], [160, 130]),
     drawDualCounterbalance(),

@@ -1,3 +1,4 @@
+import { CLOSABLE_BEHAVIOR, FORWARD_PATH, REVERSE_PATH } from "../../behaviors";
 import { defineSymbol } from "../../define-symbol";
 import { drawRectangle } from "../../drawing/shapes";
 import { translateDrawing } from "../../drawing/transforms";
@@ -13,6 +14,7 @@ export const ORIFICE = defineSymbol({
   name: "orifice, fixed",
   aliases: ["restrictor", "fixed throttle", "orifice plug"],
   ports: defineInlineValvePorts(0, 40),
+  behavior: { paths: { partial: FORWARD_PATH } },
   drawing: drawThrottle(),
 });
 
@@ -22,6 +24,7 @@ export const NEEDLE_VALVE = defineSymbol({
   name: "valve, needle",
   aliases: ["adjustable throttle", "variable orifice", "restrictor"],
   ports: defineInlineValvePorts(0, 40),
+  behavior: CLOSABLE_BEHAVIOR,
   drawing: drawAdjustableThrottle(),
 });
 
@@ -34,6 +37,7 @@ export const ORIFICE_CHECK = defineSymbol({
   name: "orifice, with check",
   aliases: ["one-way restrictor", "restrictor check", "orifice disk"],
   ports: defineInlineValvePorts(0, 60),
+  behavior: { paths: { partial: FORWARD_PATH, oneWay: REVERSE_PATH } },
   drawing: [drawThrottle(), HOUSED_BYPASS],
 });
 
@@ -43,6 +47,7 @@ export const FLOW_CONTROL_ONE_WAY = defineSymbol({
   name: "valve, flow control, with check",
   aliases: ["speed control", "throttle check", "meter in", "meter out", "one-way"],
   ports: defineInlineValvePorts(0, 60),
+  behavior: { paths: { closable: FORWARD_PATH, oneWay: REVERSE_PATH } },
   drawing: [drawAdjustableThrottle(), HOUSED_BYPASS],
 });
 
@@ -52,6 +57,7 @@ export const FLOW_REGULATOR_FIXED = defineSymbol({
   name: "valve, flow regulator, fixed",
   aliases: ["lowering valve", "constant flow", "preset flow control"],
   ports: defineInlineValvePorts(0, 60),
+  behavior: { paths: { partial: FORWARD_PATH } },
   drawing: [drawRectangle([-20, -40], [20, 40]), drawThrottle(), drawCompensationArrowhead()],
 });
 
@@ -63,6 +69,7 @@ export const FLOW_CONTROL_COMPENSATED = defineSymbol({
   name: "valve, flow control, compensated",
   aliases: ["pressure compensated", "flow regulator", "2-port flow control"],
   ports: defineInlineValvePorts(0, 60),
+  behavior: CLOSABLE_BEHAVIOR,
   drawing: HOUSED_REGULATOR,
 });
 
@@ -72,6 +79,7 @@ export const FLOW_CONTROL_COMPENSATED_CHECK = defineSymbol({
   name: "valve, flow control, compensated, with check",
   aliases: ["pressure compensated", "free reverse flow", "feed control"],
   ports: defineInlineValvePorts(0, 70),
+  behavior: { paths: { closable: FORWARD_PATH, oneWay: REVERSE_PATH } },
   drawing: [
     drawRectangle([-30, -50], [60, 50]),
     [drawAdjustableThrottle(), drawCompensationArrowhead()],
@@ -85,5 +93,6 @@ export const FLOW_CONTROL_PROPORTIONAL = defineSymbol({
   name: "valve, flow control, proportional",
   aliases: ["electric flow control", "electronic speed control"],
   ports: defineInlineValvePorts(0, 60),
+  behavior: CLOSABLE_BEHAVIOR,
   drawing: [HOUSED_REGULATOR, translateDrawing(drawProportionalSolenoid(), [-30, 0]), drawFixedSpring(30)],
 });

@@ -1,3 +1,4 @@
+import { createBranchPaths, DIVIDER_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol, type SymbolSource } from "../../define-symbol";
 import type { Drawing } from "../../drawing/elements";
 import { drawJunctions, drawLine, drawPath, drawRectangle } from "../../drawing/shapes";
@@ -25,6 +26,7 @@ export const FLOW_DIVIDER = defineSymbol({
   name: "flow divider, spool",
   aliases: ["proportional divider", "splitter", "50/50"],
   ports: SPOOL_DIVIDER_PORTS,
+  behavior: DIVIDER_BEHAVIOR,
   drawing: drawSpoolDivider(drawCompensationArrowhead()),
 });
 
@@ -34,15 +36,19 @@ export const FLOW_DIVIDER_COMBINER = defineSymbol({
   name: "flow divider-combiner",
   aliases: ["synchronizing valve", "50/50", "equalizer", "differential lock"],
   ports: SPOOL_DIVIDER_PORTS,
+  behavior: DIVIDER_BEHAVIOR,
   drawing: drawSpoolDivider([drawCompensationArrowhead(), flipDrawing(drawCompensationArrowhead())]),
 });
 
 /** `offsets` lists the x coordinates of the sections, which are 60 apart and symmetric about the inlet. */
-function buildGearDivider(offsets: readonly number[]): Pick<SymbolSource, "ports" | "drawing"> {
+function buildGearDivider(offsets: readonly number[]): Pick<SymbolSource, "ports" | "behavior" | "drawing"> {
   const outerX = Math.max(...offsets);
   const innerOffsets = offsets.slice(1, -1);
+  const outlets = defineNumberedOutlets(offsets, [-20, -50]);
+  const outletIds = outlets.map(({ port }) => port.id);
   return {
-    ports: [DIVIDER_INLET, ...defineNumberedOutlets(offsets, [-20, -50])],
+    ports: [DIVIDER_INLET, ...outlets],
+    behavior: { paths: { partial: createBranchPaths("IN", outletIds) } },
     drawing: [
       drawRectangle([-outerX - 30, -30], [outerX + 30, 50]),
       offsets.map((x) => translateDrawing(flipDrawing(drawMotor(20)), [x, 0])),

@@ -1,3 +1,4 @@
+import { DIVIDER_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { rotateDrawing, translateDrawing } from "../../drawing/transforms";
@@ -14,6 +15,7 @@ export const FLOW_CONTROL_PRIORITY = defineSymbol({
   name: "valve, priority flow control",
   aliases: ["3-port flow control", "bypass flow regulator", "motor speed control"],
   ports: [...defineUpwardPorts(["P", "IN"], ["A", "CF"], 0, 60), definePort("OUT2", ["B", "EF"], [40, 0], [40, -60])],
+  behavior: DIVIDER_BEHAVIOR,
   drawing: [
     drawRectangle([-30, -40], [55, 40]),
     COMPENSATED_THROTTLE,
@@ -32,6 +34,8 @@ export const FLOW_CONTROL_PRIORITY_RELIEF = defineSymbol({
     definePort("OUT", ["A", "CF"], [-40, 0], [-40, -110]),
     definePort("OUT2", ["B", "EF"], [50, 0], [50, -110]),
   ],
+  // The relief is declared at IN, because OUT leads to tank in a bleed-off circuit.
+  behavior: { paths: { ...DIVIDER_BEHAVIOR.paths, relief: [["IN", "OUT2"]] } },
   drawing: [
     drawRectangle([-70, -90], [65, 80]),
     translateDrawing(COMPENSATED_THROTTLE, [-40, 40]),
@@ -63,6 +67,7 @@ export const PRIORITY_LOAD_SENSING = defineSymbol({
     definePort("OUT2", ["B", "EF"], [10, -20], [10, -60]),
     definePort("X", ["X", "LS"], [20, 10], [70, 10], "pilot"),
   ],
+  behavior: DIVIDER_BEHAVIOR,
   drawing: [
     [drawSpool(PRIORITY_SPOOL), drawProportionalRails(PRIORITY_SPOOL)],
     translateDrawing(drawFixedSpring(), [0, -9]),

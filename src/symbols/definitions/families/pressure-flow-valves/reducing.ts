@@ -1,3 +1,4 @@
+import { CLOSABLE_BEHAVIOR, FORWARD_PATH } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawDoubleArrow } from "../../drawing/arrows";
 import { translateDrawing } from "../../drawing/transforms";
@@ -19,6 +20,7 @@ export const REDUCING = defineSymbol({
   name: "valve, pressure reducing",
   aliases: ["reducer", "pressure regulator"],
   ports: [...defineInlineValvePorts(20, 50), defineSpringDrainPort(50)],
+  behavior: CLOSABLE_BEHAVIOR,
   drawing: [drawOpenPressureBox(), drawPilotLoop(), drawAdjustableSpring(), drawSpringDrain()],
 });
 
@@ -36,6 +38,7 @@ export const REDUCING_RELIEVING = defineSymbol({
   name: "valve, pressure reducing-relieving",
   aliases: ["3-way reducing", "reducer reliever"],
   ports: RELIEVING_PORTS,
+  behavior: { paths: { closable: FORWARD_PATH, relief: [["OUT", "L"]] } },
   drawing: [RELIEVING_BOX, drawAdjustableSpring()],
 });
 
@@ -45,6 +48,7 @@ export const REDUCING_PROPORTIONAL = defineSymbol({
   name: "valve, pressure reducing, proportional",
   aliases: ["electric reducing", "pilot pressure control"],
   ports: RELIEVING_PORTS,
+  behavior: { paths: { closable: FORWARD_PATH, relief: [["OUT", "L"]] } },
   drawing: [RELIEVING_BOX, drawProportionalSpring()],
 });
 
@@ -54,5 +58,6 @@ export const PRESSURE_COMPENSATOR = defineSymbol({
   name: "compensator, pressure",
   aliases: ["hydrostat", "load sense compensator", "inline compensator"],
   ports: [...defineInlineValvePorts(20, 50), definePort("X", ["X", "LS"], [20, 10], [70, 10], "pilot")],
+  behavior: CLOSABLE_BEHAVIOR,
   drawing: [drawOpenPressureBox(), drawPilotLoop(), translateDrawing(drawFixedSpring(), [0, -9])],
 });

@@ -1,3 +1,4 @@
+import { createOpposedPaths, DUAL_LINE_PATHS, RELIEF_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { rotateDrawing, translateDrawing } from "../../drawing/transforms";
@@ -18,6 +19,7 @@ export const RELIEF = defineSymbol({
   name: "valve, relief",
   aliases: ["pressure relief", "prv", "direct acting", "adjustable relief", "safety valve"],
   ports: defineReliefPorts(),
+  behavior: RELIEF_BEHAVIOR,
   drawing: drawRelief(),
 });
 
@@ -27,6 +29,7 @@ export const RELIEF_FIXED = defineSymbol({
   name: "valve, relief, fixed setting",
   aliases: ["preset relief", "thermal relief", "tamper proof"],
   ports: defineReliefPorts(),
+  behavior: RELIEF_BEHAVIOR,
   drawing: drawRelief(drawFixedSpring()),
 });
 
@@ -36,6 +39,7 @@ export const RELIEF_PROPORTIONAL = defineSymbol({
   name: "valve, relief, proportional",
   aliases: ["electric relief", "electronic pressure control", "tonnage control"],
   ports: defineReliefPorts(),
+  behavior: RELIEF_BEHAVIOR,
   drawing: drawRelief(drawProportionalSpring()),
 });
 
@@ -48,6 +52,7 @@ export const RELIEF_PILOT_OPERATED = defineSymbol({
   name: "valve, relief, pilot operated",
   aliases: ["two-stage relief", "balanced piston", "ventable relief", "compound relief"],
   ports: [...defineReliefPorts(), definePort("X", ["X", "VENT"], [40, -10], [40, -50], "pilot")],
+  behavior: { ...RELIEF_BEHAVIOR, roles: { optional: ["X"] } },
   drawing: TWO_STAGE_RELIEF,
 });
 
@@ -60,6 +65,7 @@ export const RELIEF_SOLENOID_VENTED = defineSymbol({
     definePort("IN", ["P", "IN"], [-70, 10], [-70, -100]),
     definePort("OUT", ["T", "TANK"], [-70, 50], [-70, 100]),
   ],
+  behavior: RELIEF_BEHAVIOR,
   drawing: [
     drawRectangle([-120, -80], [130, 80]),
     translateDrawing(TWO_STAGE_RELIEF, [-70, 30]),
@@ -76,6 +82,8 @@ export const RELIEF_ANTI_CAVITATION = defineSymbol({
   name: "valve, port relief, anti-cavitation",
   aliases: ["shock valve", "work port relief", "relief with makeup check"],
   ports: defineReliefPorts(-80, 80),
+  // The makeup check is omitted: in a reversed valve it would put both ports on the tank side.
+  behavior: RELIEF_BEHAVIOR,
   drawing: [drawRectangle([-50, -60], [90, 60]), drawRelief(), drawBypass(CHECK_ELEMENT, 70, 48)],
 });
 
@@ -92,5 +100,6 @@ export const RELIEF_CROSSOVER = defineSymbol({
   name: "valve, crossover relief",
   aliases: ["cushion valve", "cross port relief", "dual relief"],
   ports: defineDualLinePorts(60, [0, 130], [0, -130]),
+  behavior: { paths: { open: DUAL_LINE_PATHS, relief: createOpposedPaths("IN", "IN2") } },
   drawing: [drawRectangle([-75, -110], [75, 110]), CROSSOVER_BRANCH, rotateDrawing(CROSSOVER_BRANCH, 180)],
 });

@@ -1,3 +1,4 @@
+import { createOpposedPaths, ONE_WAY_BEHAVIOR } from "../../behaviors";
 import { defineSymbol } from "../../define-symbol";
 import { drawRectangle } from "../../drawing/shapes";
 import { CHECK_ELEMENT, drawBypass } from "../../primitives/check";
@@ -11,6 +12,7 @@ export const SEQUENCE = defineSymbol({
   name: "valve, sequence",
   aliases: ["pressure sequence", "externally drained"],
   ports: [...defineInlineValvePorts(20, 50), defineSpringDrainPort(50)],
+  behavior: ONE_WAY_BEHAVIOR,
   drawing: [drawUpwardRelief(), drawSpringDrain()],
 });
 
@@ -20,6 +22,7 @@ export const SEQUENCE_CHECK = defineSymbol({
   name: "valve, sequence, with check",
   aliases: ["clamp then press", "sequence with reverse flow"],
   ports: [...defineInlineValvePorts(20, 80), defineSpringDrainPort(80)],
+  behavior: { paths: { oneWay: createOpposedPaths("IN", "OUT") } },
   drawing: [
     drawRectangle([-80, -60], [60, 60]),
     drawUpwardRelief(),

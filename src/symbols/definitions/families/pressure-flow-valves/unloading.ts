@@ -1,3 +1,4 @@
+import { FORWARD_PATH, RELIEF_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { mirrorDrawing, translateDrawing } from "../../drawing/transforms";
@@ -14,6 +15,7 @@ export const UNLOADING = defineSymbol({
   name: "valve, unloading",
   aliases: ["hi-lo valve", "unloader", "remote piloted"],
   ports: [...defineReliefPorts(-40, 40), definePort("X", ["X", "PIL"], [-20, 0], [-40, 0], "pilot")],
+  behavior: RELIEF_BEHAVIOR,
   drawing: UNLOADING_BOX,
 });
 
@@ -27,6 +29,7 @@ export const ACCUMULATOR_CHARGING = defineSymbol({
     definePort("OUT", ["A", "OUT"], [-50, -60], [-50, -90]),
     definePort("L", ["T", "TANK"], [20, 50], [20, 80]),
   ],
+  behavior: { paths: { oneWay: FORWARD_PATH, relief: [["IN", "L"]] } },
   drawing: [
     drawRectangle([-70, -70], [70, 60]),
     drawInline(CHECK_ELEMENT, [-50, -10], [-50, -60]),

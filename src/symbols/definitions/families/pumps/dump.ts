@@ -1,3 +1,4 @@
+import { PUMP_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { translateDrawing } from "../../drawing/transforms";
@@ -15,6 +16,8 @@ export const PUMP_DUMP = defineSymbol({
     definePort("S", ["S", "IN"], [-30, 80], [-30, 120]),
     definePort("T", ["T", "TANK"], [60, 70], [60, 120]),
   ],
+  // A two-line installation plugs T and returns the oil through S.
+  behavior: { roles: { ...PUMP_BEHAVIOR.roles, optional: ["T"] } },
   drawing: [
     drawRectangle([-140, -85], [135, 100]),
     translateDrawing([drawPump(), drawShaft(-30, -130)], [-30, 50]),

@@ -1,3 +1,4 @@
+import { FIXED_PUMP_BEHAVIOR, PUMP_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { translateDrawing } from "../../drawing/transforms";
@@ -27,6 +28,7 @@ export const PUMP_FIXED = defineSymbol({
   name: "pump",
   aliases: ["gear pump", "vane pump", "fixed displacement", "pto pump", "clutch pump"],
   ports: definePumpPorts(),
+  behavior: FIXED_PUMP_BEHAVIOR,
   drawing: [drawPump(), INPUT_SHAFT],
 });
 
@@ -36,6 +38,7 @@ export const PUMP_FIXED_DRAIN = defineSymbol({
   name: "pump, with case drain",
   aliases: ["fixed piston pump", "bent axis", "radial piston"],
   ports: [...definePumpPorts(), defineCaseDrainPort()],
+  behavior: FIXED_PUMP_BEHAVIOR,
   drawing: [drawPump(), INPUT_SHAFT, drawCaseDrain()],
 });
 
@@ -45,6 +48,7 @@ export const PUMP_ELECTRIC_MOTOR = defineSymbol({
   name: "pump, with electric motor",
   aliases: ["motor pump set", "close coupled", "electric pump"],
   ports: definePumpPorts(),
+  behavior: FIXED_PUMP_BEHAVIOR,
   drawing: drawDrivenPump(drawElectricMotor()),
 });
 
@@ -54,6 +58,7 @@ export const PUMP_ENGINE = defineSymbol({
   name: "pump, with engine",
   aliases: ["gas engine pump", "diesel", "engine driven"],
   ports: definePumpPorts(),
+  behavior: FIXED_PUMP_BEHAVIOR,
   drawing: drawDrivenPump(drawEngine()),
 });
 
@@ -66,6 +71,7 @@ export const PUMP_AIR_DRIVEN = defineSymbol({
   name: "pump, air driven",
   aliases: ["air over hydraulic", "air hydraulic foot pump"],
   ports: [...definePumpPorts(), definePort("AIR", ["X", "AIR"], [-100, 0], [-120, 0], "pilot")],
+  behavior: { roles: { ...PUMP_BEHAVIOR.roles, optional: ["AIR"] } },
   drawing: [drawPump(), drawCouplingShaft(-60, -30), translateDrawing(AIR_MOTOR, [-80, 0])],
 });
 
@@ -75,6 +81,7 @@ export const PUMP_RELIEF = defineSymbol({
   name: "pump, with relief valve",
   aliases: ["power steering pump", "built-in relief"],
   ports: definePumpPorts(-80, 80),
+  behavior: { ...PUMP_BEHAVIOR, paths: { relief: [["P", "S"]] } },
   drawing: [
     drawRectangle([-40, -60], [145, 60]),
     [drawPump(), INPUT_SHAFT],
@@ -92,6 +99,7 @@ export const PUMP_HAND = defineSymbol({
   name: "pump, hand",
   aliases: ["manual pump", "lever pump", "emergency pump"],
   ports: definePumpPorts(),
+  behavior: PUMP_BEHAVIOR,
   drawing: HAND_PUMP,
 });
 
@@ -101,6 +109,7 @@ export const PUMP_HAND_RESERVOIR = defineSymbol({
   name: "pump, hand, with tank and release",
   aliases: ["jack pump", "shop press pump", "porta power"],
   ports: [definePort("P", ["P", "OUT"], [0, -75], [0, -110])],
+  behavior: { roles: { pumpOutlet: ["P"] } },
   drawing: [
     drawRectangle([-80, -90], [90, 110], "enclosure"),
     drawTank([-20, 75], [80, 100]),

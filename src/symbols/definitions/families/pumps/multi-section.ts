@@ -1,3 +1,4 @@
+import { FIXED_PUMP_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
 import { mirrorDrawing, translateDrawing } from "../../drawing/transforms";
@@ -12,6 +13,8 @@ export const PUMP_TWO_STAGE = defineSymbol({
   name: "pump, two-stage hi-lo",
   aliases: ["log splitter pump", "2 stage", "high low"],
   ports: [definePort("P", ["P", "OUT"], [0, -75], [0, -110]), definePort("S", ["S", "IN"], [0, 50], [0, 100])],
+  // The unloading valve does not protect the high-pressure section.
+  behavior: FIXED_PUMP_BEHAVIOR,
   drawing: [
     drawRectangle([-100, -90], [135, 80]),
     // The high-pressure section feeds P directly.
@@ -38,6 +41,7 @@ export const PUMP_DOUBLE = defineSymbol({
     definePort("P2", ["P2", "OUT2"], [40, -30], [40, -50]),
     definePort("S", ["S", "IN"], [0, 50], [0, 70]),
   ],
+  behavior: { roles: { pumpInlet: ["S"], pumpOutlet: ["P", "P2"] }, needsRelief: true },
   drawing: [
     [-40, 40].map((x) => translateDrawing(drawPump(), [x, 0])),
     [drawShaft(-70, -100), drawCouplingShaft(-10, 10)],
@@ -57,6 +61,7 @@ export const PUMP_TRIPLE = defineSymbol({
     definePort("P3", ["P3", "OUT3"], [80, -30], [80, -50]),
     definePort("S", ["S", "IN"], [0, 30], [0, 70]),
   ],
+  behavior: { roles: { pumpInlet: ["S"], pumpOutlet: ["P", "P2", "P3"] }, needsRelief: true },
   drawing: [
     [-80, 0, 80].map((x) => translateDrawing(drawPump(), [x, 0])),
     [drawShaft(-110, -140), drawCouplingShaft(-50, -30), drawCouplingShaft(30, 50)],

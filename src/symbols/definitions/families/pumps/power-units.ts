@@ -37,6 +37,7 @@ export const POWER_UNIT_SINGLE_ACTING = defineSymbol({
   name: "power unit, single acting",
   aliases: ["dump trailer pump", "power up gravity down", "12 volt", "lift gate", "hpu"],
   ports: [definePort("P", ["A", "A"], [-50, -100], [-50, -130])],
+  behavior: { roles: { pumpOutlet: ["P"] } },
   drawing: [
     drawRectangle([-180, -110], [175, 120], "enclosure"),
     drawTank([-80, 80], [150, 110]),
@@ -56,6 +57,7 @@ export const POWER_UNIT_DOUBLE_ACTING = defineSymbol({
   name: "power unit, double acting",
   aliases: ["dump trailer pump", "power up power down", "12 volt", "hpu"],
   ports: [definePort("P", ["A", "A"], [-50, -140], [-50, -180]), definePort("P2", ["B", "B"], [40, -85], [40, -180])],
+  behavior: { roles: { pumpOutlet: ["P", "P2"] }, isReversible: true },
   drawing: [
     drawRectangle([-180, -160], [215, 180], "enclosure"),
     drawTank([-80, 140], [185, 170]),
@@ -81,6 +83,7 @@ export const POWER_UNIT = defineSymbol({
     definePort("P", ["P", "P"], [-50, -80], [-50, -120]),
     definePort("T", ["T", "T"], [130, -30 - DIAMOND_RADIUS], [130, -120]),
   ],
+  behavior: { paths: { relief: [["P", "T"]] }, roles: { pumpOutlet: ["P"], tank: ["T"] } },
   drawing: [
     drawRectangle([-180, -100], [170, 100], "enclosure"),
     drawTank([-85, 25], [160, 90]),

@@ -29,6 +29,7 @@ export const PUMP_FIXED_REVERSIBLE = defineSymbol({
   name: "pump, reversible",
   aliases: ["bidirectional pump", "birotational"],
   ports: LOOP_PORTS,
+  behavior: { roles: { pumpOutlet: ["P", "B"] }, isReversible: true, needsRelief: true },
   drawing: [drawReversiblePump(), drawShaft(-30, -60), mirrorDrawing(drawRotationArrow()), drawCaseDrain()],
 });
 
@@ -38,6 +39,7 @@ export const PUMP_VARIABLE_REVERSIBLE = defineSymbol({
   name: "pump, variable, over-center",
   aliases: ["bidirectional variable", "closed circuit", "reversible piston pump"],
   ports: LOOP_PORTS,
+  behavior: { roles: { pumpOutlet: ["P", "B"] }, isReversible: true },
   drawing: [OVER_CENTER_PUMP, drawShaft(-30, -60)],
 });
 
@@ -59,6 +61,16 @@ export const PUMP_HYDROSTATIC = defineSymbol({
     definePort("S", ["S", "IN"], [-70, 20], [-70, 130]),
     definePort("L", ["L", "DR"], [10, 86], [10, 130], "drain"),
   ],
+  behavior: {
+    paths: {
+      relief: [
+        ["P", "L"],
+        ["B", "L"],
+      ],
+    },
+    roles: { pumpInlet: ["S"], pumpOutlet: ["P", "B"] },
+    isReversible: true,
+  },
   drawing: [
     drawRectangle([-205, -110], [210, 110]),
     translateDrawing([OVER_CENTER_PUMP, drawShaft(-30, -80), drawCouplingShaft(30, 60)], [-150, 0]),

@@ -1,3 +1,4 @@
+import { PUMP_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath } from "../../drawing/shapes";
 import { rotateDrawing, translateDrawing } from "../../drawing/transforms";
@@ -13,6 +14,7 @@ export const PUMP_VARIABLE = defineSymbol({
   name: "pump, variable displacement",
   aliases: ["piston pump", "swash plate"],
   ports: [...definePumpPorts(), defineCaseDrainPort()],
+  behavior: PUMP_BEHAVIOR,
   drawing: [drawPump(), drawShaft(-30, -60), drawDisplacementArrow(), drawCaseDrain()],
 });
 
@@ -30,6 +32,7 @@ export const PUMP_PRESSURE_COMPENSATED = defineSymbol({
   name: "pump, pressure compensated",
   aliases: ["pc pump", "compensator", "closed center pump", "piston pump"],
   ports: [...definePumpPorts(-60, 80), defineCaseDrainPort(80)],
+  behavior: PUMP_BEHAVIOR,
   drawing: COMPENSATED_PUMP,
 });
 
@@ -43,6 +46,7 @@ export const PUMP_LOAD_SENSING = defineSymbol({
     defineCaseDrainPort(110),
     definePort("X", ["X", "LS"], [-24, 100], [-100, 100], "pilot"),
   ],
+  behavior: PUMP_BEHAVIOR,
   drawing: [
     COMPENSATED_PUMP,
     drawPath("M-50 50 H-34"),
@@ -57,6 +61,7 @@ export const PUMP_PROPORTIONAL = defineSymbol({
   name: "pump, electric displacement control",
   aliases: ["proportional pump", "edc", "electrohydraulic pump"],
   ports: [...definePumpPorts(-50, 80), defineCaseDrainPort(80)],
+  behavior: PUMP_BEHAVIOR,
   drawing: [
     [drawPump(), drawShaft(-30, -110), drawDisplacementArrow(), drawCaseDrain()],
     translateDrawing(drawPilotOperator(), [-45, 45]),
