@@ -2,6 +2,8 @@ import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join, parse } from "node:path";
 import { parseArgs } from "node:util";
 import { type Browser, chromium } from "@playwright/test";
+import { findCircuitFindings } from "@/checks/find-circuit-findings";
+import { buildPartsList, formatPartsCsv } from "@/export/parts-list";
 import { parseImportedProject } from "@/persistence/import-project";
 import { type Convention, CONVENTIONS, type Project } from "@/project/types";
 import { getChromiumLaunchOptions } from "./chromium";
@@ -40,6 +42,8 @@ async function writeOutputFiles(browser: Browser, project: Project, directory: s
   const contentsByFileName = {
     "project.pdf": await printProjectPdf(browser, project),
     "geometry.json": JSON.stringify(buildGeometryReport(project)),
+    "findings.json": JSON.stringify(findCircuitFindings(project), ["code", "designator", "portId"]),
+    "parts.csv": formatPartsCsv(buildPartsList(project)),
   };
   mkdirSync(directory, { recursive: true });
   for (const [fileName, contents] of Object.entries(contentsByFileName)) {

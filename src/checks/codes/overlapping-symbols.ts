@@ -1,0 +1,30 @@
+import type { Box } from "@/geometry/box";
+import { BoxIndex } from "@/geometry/box-index";
+import { getSymbolGeometry } from "@/project/symbol-geometry";
+import type { SymbolInstance } from "@/project/types";
+import { getSymbolDefinition } from "@/symbols/library";
+import type { SheetContext } from "../check-context";
+import { createFinding, type Finding } from "../finding";
+
+function isMountedOn(accessory: SymbolInstance, tank: SymbolInstance): boolean {
+  const { isTankAccessory = false } = getSymbolDefinition(accessory.defKey).behavior;
+  return isTankAccessory && getSymbolDefinition(tank.defKey).behavior.roles?.tank !== undefined;
+}
+
+/** Reports each symbol that covers an older one once, so a stack of n symbols has n - 1 findings. */
+export function findOverlappingSymbols({ sheet }: SheetContext): Finding[] {
+  const index = new BoxIndex<Box & { symbol: SymbolInstance }>();
+  const findings: Finding[] = [];
+  for (const symbol of sheet.symbols) {
+    const { bounds } = getSymbolGeometry(symbol);
+    const coveredEntry = index
+      .search(bounds)
+      .find((entry) => !isMountedOn(symbol, entry.symbol) && !isMountedOn(entry.symbol, symbol));
+    if (coveredEntry) {
+      const message = `${symbol.designator} overlaps ${coveredEntry.symbol.designator}`;
+      findings.push(createFinding("overlappingSymbols", symbol, message));
+    }
+    index.insert({ ...bounds, symbol });
+  }
+  return findings;
+}
