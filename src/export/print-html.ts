@@ -6,6 +6,7 @@ import { buildScene } from "@/scene/build-scene";
 import { getPageSizeInPoints } from "@/scene/paper";
 import type { Scene } from "@/scene/types";
 import type { FontWeight } from "@/text/measure-text";
+import { normalizeSpaces } from "@/text/wrap-text";
 import { formatSceneSvg } from "./scene-svg";
 
 /** A block of the full paper height can overflow by rounding and add a blank page. In points; it is part of the margin. */
@@ -80,7 +81,7 @@ export async function buildPrintHtml(project: Project, options: PrintHtmlOptions
 
   return [
     '<!DOCTYPE html><html><head><meta charset="utf-8">',
-    `<title>${escape(project.name)}</title>`,
+    `<title>${escape(normalizeSpaces(project.name))}</title>`,
     `<style>${formatStyleSheet(fonts, blockSize)}</style>`,
     "</head><body>",
     ...pages,

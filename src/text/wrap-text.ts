@@ -43,12 +43,17 @@ function splitWord(word: MeasuredText, font: Font, maxWidth: number): MeasuredTe
   return joinParts(graphemes, createMeasuredText("", font), maxWidth);
 }
 
-/** Splits `text` at line breaks, reduces spaces and control characters to single spaces, and omits blank lines. */
+/** Reduces each run of spaces and unprintable characters to one space, and trims both ends. */
+export function normalizeSpaces(text: string): string {
+  return text.replace(SEPARATOR_PATTERN, " ").trim();
+}
+
+/** Splits `text` at line breaks, normalizes spaces and omits blank lines. */
 export function measureParagraphs(text: string, font: Font): MeasuredText[] {
   if (text === "") return [];
   return text
     .split(LINE_BREAK_PATTERN)
-    .map((paragraph) => createMeasuredText(paragraph.replace(SEPARATOR_PATTERN, " ").trim(), font))
+    .map((paragraph) => createMeasuredText(normalizeSpaces(paragraph), font))
     .filter((paragraph) => paragraph.text !== "");
 }
 

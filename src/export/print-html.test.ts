@@ -1,0 +1,62 @@
+import { AbortError, range } from "es-toolkit";
+import { buildProject, buildSheet, buildSymbol } from "@test/builders";
+import { buildPrintHtml } from "./print-html";
+
+const fonts = { regular: "UkVHVUxBUg==", bold: "Qk9MRA==" };
+const threeSheetProject = buildProject({ sheets: range(3).map((index) => buildSheet({ id: `sheet-${index}` })) });
+
+test("the pages are in sheet order", async () => {
+  const html = await buildPrintHtml(threeSheetProject, { fonts });
+
+  expect(html.match(/Sheet \d of \d/g)).toEqual(["Sheet 1 of 3", "Sheet 2 of 3", "Sheet 3 of 3"]);
+});
+
+test("the only resources are the two embedded fonts", async () => {
+  const html = await buildPrintHtml(buildProject(), { fonts });
+
+  expect(html.match(/url\(.*?\)|src=|href=/g)).toEqual([
+    `url(data:font/ttf;base64,${fonts.regular})`,
+    `url(data:font/ttf;base64,${fonts.bold})`,
+  ]);
+});
+
+test("markup and control characters in any field stay text", async () => {
+  const text = "<b>\u0000&";
+  const titleBlock = {
+    jobName: text,
+    jobNumber: text,
+    customer: text,
+    drawnBy: text,
+    date: "2027-01-09",
+    revision: text,
+  };
+  const sheets = [buildSheet({ title: text, symbols: [buildSymbol({ note: text })] })];
+
+  const html = await buildPrintHtml(buildProject({ name: text, titleBlock, sheets }), { fonts });
+
+  expect(html).toContain("&lt;b&gt; &amp;");
+  expect(html).not.toContain("<b>");
+  expect(html).not.toContain("\u0000");
+});
+
+test("onProgress reports each completed sheet", async () => {
+  const onProgress = jest.fn();
+
+  await buildPrintHtml(threeSheetProject, { fonts, onProgress });
+
+  expect(onProgress.mock.calls).toEqual([
+    [1, 3],
+    [2, 3],
+    [3, 3],
+  ]);
+});
+
+test("an abort from another task stops the export before the next sheet", async () => {
+  const controller = new AbortController();
+  const onProgress = jest.fn(() => setTimeout(() => controller.abort(), 0));
+
+  const promise = buildPrintHtml(threeSheetProject, { fonts, onProgress, signal: controller.signal });
+
+  await expect(promise).rejects.toBeInstanceOf(AbortError);
+  expect(onProgress).toHaveBeenCalledTimes(1);
+});

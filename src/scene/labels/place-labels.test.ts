@@ -1,0 +1,83 @@
+import { containsBox } from "@/geometry/box";
+import { getSymbolGeometry } from "@/project/symbol-geometry";
+import { buildConnection, buildSheet, buildSymbol } from "@test/builders";
+import { buildPumpGrid, buildSheetScene, findTexts, getTextBounds, readTexts } from "@test/scene-builders";
+import { findLabelCollisions } from "@test/scene-rules";
+
+const LONG_NOTE = "Set to 2500 PSI at 6 GPM, then lock the adjuster. ".repeat(4).trim();
+
+const pump = buildSymbol({ id: "pump", x: 300, y: 300 });
+const pumpBounds = getSymbolGeometry(pump).bounds;
+const pumpRight = pumpBounds.x + pumpBounds.width;
+
+function getLabelBounds(scene, symbolId = "pump") {
+  return scene.labels.find((label) => label.symbolId === symbolId && label.kind === "designator").bounds;
+}
+
+test("a label is centered on the right of an isolated pump", () => {
+  const { x, y, height } = getLabelBounds(buildSheetScene({ symbols: [pump] }));
+
+  expect({ x, centerY: y + height / 2 }).toEqual({ x: pumpRight + 5, centerY: pump.y });
+});
+
+test("a cylinder's label is above the barrel, not at the end of the rod", () => {
+  const cylinder = buildSymbol({ id: "cylinder", defKey: "cylinder-double-acting", designator: "A1" });
+
+  const { y, height } = getLabelBounds(buildSheetScene({ symbols: [cylinder] }), "cylinder");
+
+  expect(y + height).toBe(getSymbolGeometry(cylinder).bounds.y - 5);
+});
+
+test("a long note wraps in full inside the bounds of its label", () => {
+  const scene = buildSheetScene({ symbols: [{ ...pump, note: LONG_NOTE }] });
+
+  expect(readTexts(scene, "note").join(" ")).toBe(LONG_NOTE);
+  expect(findTexts(scene, "note").filter((text) => !containsBox(getLabelBounds(scene), getTextBounds(text)))).toEqual(
+    [],
+  );
+});
+
+test("a label avoids a free gap in which it would be as near to another symbol", () => {
+  const { width } = getLabelBounds(buildSheetScene({ symbols: [pump] }));
+  const neighbor = buildSymbol({ id: "neighbor", designator: "P2", x: pump.x + pumpBounds.width + width + 10, y: 300 });
+
+  const bounds = getLabelBounds(buildSheetScene({ symbols: [pump, neighbor] }));
+
+  expect(bounds.x).toBeLessThan(pumpBounds.x);
+});
+
+test("a label moves to the other side of its symbol, right-aligned, to avoid a line", () => {
+  const bends = [{ x: pumpRight + 20, y: pump.y }];
+  const connections = [buildConnection("pump.P", "pump.S", { bends })];
+
+  const scene = buildSheetScene({ symbols: [{ ...pump, note: "6 GPM" }], connections });
+
+  const lines = [...findTexts(scene, "designator"), ...findTexts(scene, "note")];
+  expect(lines.map(({ x, width }) => x + width)).toEqual([pumpBounds.x - 5, pumpBounds.x - 5]);
+});
+
+test("labelOffset sets the top-left corner of a label", () => {
+  const scene = buildSheetScene({ symbols: [{ ...pump, labelOffset: { x: -100, y: 70 } }] });
+
+  expect(getLabelBounds(scene)).toMatchObject({ x: 200, y: 370 });
+});
+
+test("an automatic label avoids the dragged label of a newer symbol", () => {
+  const newerPump = buildSymbol({ id: "newer", designator: "P2", x: 600, y: 300, labelOffset: { x: -265, y: -7 } });
+  const sheet = buildSheet({ symbols: [pump, newerPump] });
+
+  expect(findLabelCollisions(sheet, buildSheetScene(sheet))).toEqual([]);
+});
+
+test("a distant symbol that makes the page grow moves no label", () => {
+  const distantPump = buildSymbol({ id: "distant", designator: "P2", x: 3000, y: 2000 });
+  const expectedBounds = getLabelBounds(buildSheetScene({ symbols: [pump] }));
+
+  expect(getLabelBounds(buildSheetScene({ symbols: [distantPump, pump] }))).toEqual(expectedBounds);
+});
+
+test("every symbol has a label when no position is free", () => {
+  const symbols = buildPumpGrid(60, { x: 300, y: 300, note: LONG_NOTE });
+
+  expect(readTexts(buildSheetScene({ symbols }), "designator")).toEqual(symbols.map(({ designator }) => designator));
+});
