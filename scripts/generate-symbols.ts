@@ -1,33 +1,27 @@
-import { mkdirSync, writeFileSync } from "node:fs";
+import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
-import { kebabCase } from "es-toolkit";
-import { SYMBOL_CATEGORIES } from "@/symbols/categories";
+import { groupBy, kebabCase } from "es-toolkit";
 import { buildLibrary } from "@/symbols/definitions/build-library";
 import type { SymbolDefinition } from "@/symbols/types";
-import { renderContactSheets } from "./symbols/contact-sheet";
+import type { ContactSheetOptions } from "./symbols/contact-sheet";
 import { serializeLibrary } from "./symbols/serialize-library";
 
 const LIBRARY_PATH = join(__dirname, "../src/symbols/symbols.json");
+const DOCS_DIRECTORY = join(__dirname, "../docs/symbols");
+const DOCS_OPTIONS: ContactSheetOptions = { convention: "ISO", rotation: 0, scale: 1.6 };
 
-const { values: options } = parseArgs({
-  options: {
-    sheets: { type: "string" },
-    match: { type: "string", default: "" },
-    scale: { type: "string", default: "1.8" },
-    ansi: { type: "boolean", default: false },
-    bounds: { type: "boolean", default: false },
-  },
-});
-
-function writeContactSheets(symbols: readonly SymbolDefinition[], outputDirectory: string): void {
+async function writeContactSheets(
+  symbols: readonly SymbolDefinition[],
+  outputDirectory: string,
+  options: ContactSheetOptions,
+) {
+  // The renderer reads symbols.json when it is imported, so it is imported after the file is written.
+  const { renderContactSheets } = await import("./symbols/contact-sheet");
   mkdirSync(outputDirectory, { recursive: true });
-  for (const category of SYMBOL_CATEGORIES) {
-    const images = renderContactSheets(
-      symbols.filter((symbol) => symbol.category === category),
-      { labelField: options.ansi ? "ansiLabel" : "isoLabel", scale: Number(options.scale), hasBounds: options.bounds },
-    );
-    for (const [index, image] of images.entries()) {
+  for (const [category, members] of Object.entries(groupBy(symbols, (symbol) => symbol.category))) {
+    const keys = members.map(({ key }) => key);
+    for (const [index, image] of renderContactSheets(keys, options).entries()) {
       const path = join(outputDirectory, `${kebabCase(category)}-${index + 1}.png`);
       writeFileSync(path, image);
       console.log(`Wrote ${path}`);
@@ -35,14 +29,31 @@ function writeContactSheets(symbols: readonly SymbolDefinition[], outputDirector
   }
 }
 
-const library = buildLibrary();
-writeFileSync(LIBRARY_PATH, serializeLibrary(library));
-console.log(`Wrote ${library.symbols.length} symbols to ${LIBRARY_PATH}`);
+async function generateSymbols(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      sheets: { type: "string" },
+      match: { type: "string", default: "" },
+      scale: { type: "string", default: "2" },
+      ansi: { type: "boolean" },
+      rotated: { type: "boolean" },
+    },
+  });
+  const library = buildLibrary();
+  writeFileSync(LIBRARY_PATH, serializeLibrary(library));
+  console.log(`Wrote ${library.symbols.length} symbols to ${LIBRARY_PATH}`);
 
-if (options.sheets) {
-  const pattern = new RegExp(options.match);
-  writeContactSheets(
-    library.symbols.filter(({ key, category }) => pattern.test(key) || pattern.test(category)),
-    options.sheets,
-  );
+  if (values.sheets === undefined) {
+    rmSync(DOCS_DIRECTORY, { recursive: true, force: true });
+    return writeContactSheets(library.symbols, DOCS_DIRECTORY, DOCS_OPTIONS);
+  }
+  const pattern = new RegExp(values.match);
+  const symbols = library.symbols.filter(({ key, category }) => pattern.test(key) || pattern.test(category));
+  return writeContactSheets(symbols, values.sheets, {
+    convention: values.ansi ? "ANSI" : "ISO",
+    rotation: values.rotated ? 90 : 0,
+    scale: Number(values.scale),
+  });
 }
+
+void generateSymbols();

@@ -1,81 +1,41 @@
 import { Resvg } from "@resvg/resvg-js";
-import { escape } from "es-toolkit";
-import { getBoxCenter } from "@/geometry/box";
-import type { Point } from "@/geometry/point";
-import { ARTWORK_STROKES, JUNCTION_RADIUS } from "@/symbols/strokes";
-import {
-  type Artwork,
-  ARTWORK_STYLES,
-  type ArtworkStyle,
-  PORT_LABEL_FONT_SIZE,
-  type SymbolDefinition,
-} from "@/symbols/types";
+import { sumBy } from "es-toolkit";
+import { formatSceneSvg } from "@/export/scene-svg";
+import { type Box, getBoxCenter } from "@/geometry/box";
+import type { Rotation } from "@/geometry/placement";
+import { subtractPoints } from "@/geometry/point";
+import { getSymbolGeometry, type SymbolPlacement } from "@/project/symbol-geometry";
+import type { Convention } from "@/project/types";
+import { createSceneText, type TextStyle } from "@/scene/scene-text";
+import { buildSymbolItem } from "@/scene/symbol-item";
+import type { SceneItem } from "@/scene/types";
+import { createMeasuredText } from "@/text/wrap-text";
+import { getSheetFontPath } from "../sheet-fonts";
 
-const FONT_FILES = ["400Regular/RobotoCondensed_400Regular.ttf", "700Bold/RobotoCondensed_700Bold.ttf"].map((file) =>
-  require.resolve(`@expo-google-fonts/roboto-condensed/${file}`),
-);
-const CAP_HEIGHT_RATIO = 0.711;
 const PAGE_WIDTH = 1000;
 const PAGE_HEIGHT = 800;
 const COLUMN_WIDTH = 50;
 const CELL_PADDING = 16;
-const CAPTION_FONT_SIZE = 9;
 const CAPTION_HEIGHT = 14;
+const CAPTION_STYLE: TextStyle = { kind: "note", fontSize: 9, fontWeight: "regular", color: "sheetForeground" };
 
 export interface ContactSheetOptions {
-  readonly labelField: "isoLabel" | "ansiLabel";
+  readonly convention: Convention;
+  readonly rotation: Rotation;
   /** Pixels per sheet unit. */
   readonly scale: number;
-  readonly hasBounds: boolean;
 }
 
-interface Cell extends Point {
-  readonly symbol: SymbolDefinition;
-  readonly width: number;
-  readonly height: number;
-}
+type Row = readonly SymbolPlacement[];
 
-function formatText(text: string, center: Point, fontSize: number, attributes = ""): string {
-  const baseline = center.y + (fontSize * CAP_HEIGHT_RATIO) / 2;
-  return `<text x="${center.x}" y="${baseline}" font-size="${fontSize}" ${attributes}>${escape(text)}</text>`;
-}
-
-function formatPath(artwork: Artwork, style: ArtworkStyle): string {
-  const data = artwork[style];
-  if (!data) return "";
-  if (style === "solid") return `<path d="${data}"/>`;
-  const { width, dashArray } = ARTWORK_STROKES[style];
-  const dashes = dashArray?.join(" ") ?? "none";
-  return `<path d="${data}" fill="none" stroke="black" stroke-width="${width}" stroke-dasharray="${dashes}"/>`;
-}
-
-function formatSymbol({ artwork, bounds, ports }: SymbolDefinition, options: ContactSheetOptions): string {
-  const { x, y, width, height } = bounds;
-  return [
-    options.hasBounds ? `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="#eef4ff"/>` : "",
-    ...ARTWORK_STYLES.map((style) => formatPath(artwork, style)),
-    ...artwork.junctions.map((center) => `<circle cx="${center.x}" cy="${center.y}" r="${JUNCTION_RADIUS}"/>`),
-    ...artwork.letters.map((letter) => formatText(letter.text, letter, letter.fontSize, 'font-weight="700"')),
-    ...ports.map((port) =>
-      port.labelBounds
-        ? formatText(port[options.labelField], getBoxCenter(port.labelBounds.horizontal), PORT_LABEL_FONT_SIZE)
-        : "",
-    ),
-  ].join("");
-}
-
-function formatCell(cell: Cell, options: ContactSheetOptions): string {
-  const symbolCenter = getBoxCenter(cell.symbol.bounds);
-  const { x, y } = getBoxCenter(cell);
-  const transform = `translate(${x - symbolCenter.x} ${y - CAPTION_HEIGHT / 2 - symbolCenter.y})`;
-  const captionCenter = { x, y: cell.y + cell.height - CAPTION_HEIGHT };
-  const caption = formatText(cell.symbol.key, captionCenter, CAPTION_FONT_SIZE, 'fill="#1d4ed8"');
-  return `<g transform="${transform}">${formatSymbol(cell.symbol, options)}</g>${caption}`;
-}
-
-function getCellWidth(symbol: SymbolDefinition): number {
-  const contentWidth = Math.max(symbol.bounds.width, symbol.key.length * CAPTION_FONT_SIZE * 0.42);
+function getCellWidth(symbol: SymbolPlacement): number {
+  const captionWidth = createMeasuredText(symbol.defKey, CAPTION_STYLE).width;
+  const contentWidth = Math.max(getSymbolGeometry(symbol).bounds.width, captionWidth);
   return Math.ceil((contentWidth + CELL_PADDING) / COLUMN_WIDTH) * COLUMN_WIDTH;
+}
+
+function getRowHeight(row: Row): number {
+  return Math.max(...row.map((symbol) => getSymbolGeometry(symbol).bounds.height)) + 2 * CELL_PADDING + CAPTION_HEIGHT;
 }
 
 /** Splits `items` into consecutive groups whose sizes total at most `limit`. A larger item has its own group. */
@@ -93,45 +53,48 @@ function splitBySize<Item>(items: readonly Item[], getSize: (item: Item) => numb
   return groups;
 }
 
-function getRowHeight(row: readonly SymbolDefinition[]): number {
-  return Math.max(...row.map((symbol) => symbol.bounds.height)) + 2 * CELL_PADDING + CAPTION_HEIGHT;
+function buildCellItem(symbol: SymbolPlacement, cell: Box, convention: Convention): SceneItem {
+  const center = getBoxCenter({ ...cell, height: cell.height - CAPTION_HEIGHT });
+  const position = subtractPoints(center, getBoxCenter(getSymbolGeometry(symbol).bounds));
+  const { paths, texts } = buildSymbolItem({ ...symbol, ...position }, convention, 1);
+  const line = createMeasuredText(symbol.defKey, CAPTION_STYLE);
+  const caption = createSceneText(
+    line,
+    CAPTION_STYLE,
+    center.x - line.width / 2,
+    cell.y + cell.height - CAPTION_HEIGHT,
+  );
+  return { bounds: cell, paths, texts: [...texts, caption] };
 }
 
-function layOutCells(rows: readonly (readonly SymbolDefinition[])[]): Cell[] {
-  const cells: Cell[] = [];
-  let y = 0;
-  for (const row of rows) {
-    const height = getRowHeight(row);
-    let x = 0;
-    for (const symbol of row) {
-      const width = getCellWidth(symbol);
-      cells.push({ symbol, x, y, width, height });
-      x += width;
-    }
-    y += height;
-  }
-  return cells;
+function buildPageItems(rows: readonly Row[], convention: Convention): SceneItem[] {
+  return rows.flatMap((row, rowIndex) => {
+    const y = sumBy(rows.slice(0, rowIndex), getRowHeight);
+    return row.map((symbol, columnIndex) => {
+      const x = sumBy(row.slice(0, columnIndex), getCellWidth);
+      return buildCellItem(symbol, { x, y, width: getCellWidth(symbol), height: getRowHeight(row) }, convention);
+    });
+  });
 }
 
-function renderPage(cells: readonly Cell[], options: ContactSheetOptions): Buffer {
-  const width = Math.max(PAGE_WIDTH, ...cells.map((cell) => cell.x + cell.width));
-  const height = Math.max(...cells.map((cell) => cell.y + cell.height));
-  const svg = [
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"`,
-    ' font-family="Roboto Condensed" text-anchor="middle" stroke-linejoin="round">',
-    ...cells.map((cell) => formatCell(cell, options)),
-    "</svg>",
-  ].join("");
-  const renderer = new Resvg(svg, {
+function renderPage(rows: readonly Row[], { convention, scale }: ContactSheetOptions): Buffer {
+  const width = Math.max(PAGE_WIDTH, ...rows.map((row) => sumBy(row, getCellWidth)));
+  const viewBox = { x: 0, y: 0, width, height: sumBy(rows, getRowHeight) };
+  const renderer = new Resvg(formatSceneSvg({ items: buildPageItems(rows, convention) }, viewBox), {
     background: "white",
-    fitTo: { mode: "zoom", value: options.scale },
-    font: { fontFiles: FONT_FILES, loadSystemFonts: false },
+    fitTo: { mode: "zoom", value: scale },
+    font: {
+      fontFiles: [getSheetFontPath("regular"), getSheetFontPath("bold")],
+      loadSystemFonts: false,
+      defaultFontFamily: "Roboto Condensed",
+    },
   });
   return renderer.render().asPng();
 }
 
-/** Returns one PNG image per page. */
-export function renderContactSheets(symbols: readonly SymbolDefinition[], options: ContactSheetOptions): Buffer[] {
+/** Draws the symbols as a sheet prints them, captioned with their keys. Returns one PNG image per page. */
+export function renderContactSheets(keys: readonly string[], options: ContactSheetOptions): Buffer[] {
+  const symbols = keys.map((defKey) => ({ defKey, x: 0, y: 0, rotation: options.rotation }));
   const rows = splitBySize(symbols, getCellWidth, PAGE_WIDTH);
-  return splitBySize(rows, getRowHeight, PAGE_HEIGHT).map((pageRows) => renderPage(layOutCells(pageRows), options));
+  return splitBySize(rows, getRowHeight, PAGE_HEIGHT).map((pageRows) => renderPage(pageRows, options));
 }

@@ -10,9 +10,11 @@ import { createOverlapTest, getTextBox, type TextOrientation } from "./artwork";
 
 const LABEL_HEIGHT = Math.ceil(PORT_LABEL_FONT_SIZE * CAP_HEIGHT_RATIO);
 const CLEARANCE = 1;
+/** From the center of a junction dot, which grows relative to the artwork at a reduced print scale. */
+const JUNCTION_CLEARANCE = 7;
 
-/** Gaps between a label and the center line of its stub. The smallest clears a junction dot. */
-const STUB_GAPS = range(3, 9);
+/** Gaps between a label and the center line of its stub. */
+const STUB_GAPS = range(4, 9);
 /** Distances from a port, along its stub, to the center of its label. A negative inset is outside the bounds. */
 const INSETS = range(-8, 17);
 const PREFERRED_INSET = 11;
@@ -101,7 +103,10 @@ function getConnectionBox(port: PortDefinition): Box {
 /** Returns a function that places one label per call, clear of the labels of earlier calls. */
 function createLabelPlacer(shape: LabeledShape, orientation: TextOrientation): (port: PortDefinition) => Box {
   const overlapsArtwork = createOverlapTest(shape.artwork, orientation);
-  const occupiedBoxes = shape.ports.map(getConnectionBox);
+  const junctionBoxes = shape.artwork.junctions.map((center) =>
+    expandBox(getBoxFromCorners(center, center), JUNCTION_CLEARANCE - CLEARANCE),
+  );
+  const occupiedBoxes = [...junctionBoxes, ...shape.ports.map(getConnectionBox)];
   const isClear = (box: Box) => !occupiedBoxes.some((other) => hasOverlap(box, other)) && !overlapsArtwork(box);
 
   return (port) => {

@@ -4,7 +4,7 @@ import type { ArtworkLetter, ArtworkStyle } from "@/symbols/types";
 /** A point in symbol coordinates: x grows to the right and y grows downward. */
 export type Coordinates = readonly [x: number, y: number];
 
-export interface PathElement {
+interface PathElement {
   readonly kind: "path";
   readonly style: ArtworkStyle;
   /** SVG path data. */
@@ -19,7 +19,7 @@ interface JunctionElement extends Point {
   readonly kind: "junction";
 }
 
-export type DrawingElement = PathElement | LetterElement | JunctionElement;
+type DrawingElement = PathElement | LetterElement | JunctionElement;
 
 /** Drawings compose by nesting in arrays. An empty array draws nothing. */
 export type Drawing = DrawingElement | readonly Drawing[];

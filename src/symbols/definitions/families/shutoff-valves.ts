@@ -1,9 +1,8 @@
 import { createBranchPaths } from "../behaviors";
 import { definePort, defineSymbol } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
-import { drawCircle, drawPath } from "../drawing/shapes";
-import { rotateDrawing } from "../drawing/transforms";
-import { CLOSED_SHUTOFF_ELEMENT, OPEN_SHUTOFF_ELEMENT } from "../primitives/shutoff";
+import { drawPath } from "../drawing/shapes";
+import { CLOSED_SHUTOFF_ELEMENT, drawThreeWayBallValve, OPEN_SHUTOFF_ELEMENT } from "../primitives/shutoff";
 
 const SHUTOFF_PORTS = [
   definePort("P", ["P", "IN"], [0, 20], [0, 40]),
@@ -44,10 +43,6 @@ export const SHUTOFF_VALVES = [
       definePort("B", ["A2", "OUT2"], [27, 0], [50, 0]),
     ],
     behavior: { paths: { partial: createBranchPaths("P", ["A", "B"]) } },
-    drawing: [
-      [-90, 0, 90].map((angle) => rotateDrawing(drawPath("M0 7 L10 27 H-10 Z"), angle)),
-      drawCircle([0, 0], 7),
-      drawPath("M0 7 V0 H-7", "working"),
-    ],
+    drawing: drawThreeWayBallValve(),
   }),
 ];

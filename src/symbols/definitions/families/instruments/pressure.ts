@@ -62,7 +62,7 @@ export const TEST_POINT = defineSymbol({
   aliases: ["test port", "gauge port", "diagnostic coupler", "minimess"],
   ports: [defineGaugePort(5, 30)],
   behavior: PASSIVE_BEHAVIOR,
-  drawing: [flipDrawing(CHECK_ELEMENT.drawing), drawPath("M0 -8 V-18 M-8 -18 H8", "working")],
+  drawing: [flipDrawing(CHECK_ELEMENT.drawing), drawPath("M0 -8 V-18", "working"), drawPath("M-8 -18 H8")],
 });
 
 export const SWITCH_PRESSURE = defineSymbol({
