@@ -13,13 +13,17 @@ const MIN_OUTLINE_WIDTH = 1;
 /** Wider strokes would fill in springs and arrowheads. */
 const MAX_STROKE_FACTOR = 2;
 /** Keeps a plug from looking as large as a pump. */
-const MAX_ZOOM = 1;
+const DEFAULT_MAX_ZOOM = 1;
 
 /** Fits a symbol's artwork, without port labels, to a view of `size` screen points. */
-export function buildSymbolPreview(defKey: string, size: Size): { viewBox: Box; displayList: DisplayList } {
+export function buildSymbolPreview(
+  defKey: string,
+  size: Size,
+  maxZoom = DEFAULT_MAX_ZOOM,
+): { viewBox: Box; displayList: DisplayList } {
   const { bounds } = getSymbolDefinition(defKey);
   const zoom = Math.min(
-    MAX_ZOOM,
+    maxZoom,
     (size.width - 2 * PADDING) / bounds.width,
     (size.height - 2 * PADDING) / bounds.height,
   );

@@ -9,10 +9,18 @@ interface SymbolPreviewProps {
   width: number;
   height: number;
   color: string;
+  /** Limit of screen points per sheet unit. The default is 1. */
+  maxZoom?: number;
 }
 
-export const SymbolPreview = memo(function SymbolPreview({ defKey, width, height, color }: SymbolPreviewProps) {
-  const { viewBox, displayList } = buildSymbolPreview(defKey, { width, height });
+export const SymbolPreview = memo(function SymbolPreview({
+  defKey,
+  width,
+  height,
+  color,
+  maxZoom,
+}: SymbolPreviewProps) {
+  const { viewBox, displayList } = buildSymbolPreview(defKey, { width, height }, maxZoom);
   return (
     <Svg width={width} height={height} viewBox={formatViewBox(viewBox)} pointerEvents="none">
       <DisplayListView displayList={displayList} color={color} />
