@@ -1,14 +1,10 @@
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "@testing-library/react-native";
 import { STORE_TIMEOUT } from "@/entitlement/entitlement-monitor";
+import { pressButton } from "@test/editor-driver";
 import { buildEntitlement, createServicesWithCache } from "@test/entitlement-builders";
 import { createFakeBillingServices } from "@test/fakes/billing-services";
 import { advanceTime, renderApp } from "@test/render-app";
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 function renderPaywall(services) {
   return renderApp({ initialUrl: "/paywall", services });
@@ -136,7 +132,7 @@ test("a subscriber without a cache leaves the Paywall when the first check succe
 
 test("a store that does not answer is shown as loading, then as unavailable", async () => {
   await renderPaywall(createFakeBillingServices({ subscription: "none", responseDelay: 10 * STORE_TIMEOUT }));
-  expect(screen.getByRole("button", { name: /^Contacting/ })).toBeBusy();
+  expect(screen.getByRole("button", { name: "Checking the store…" })).toBeBusy();
 
   await advanceTime(STORE_TIMEOUT);
 

@@ -19,7 +19,7 @@ const MIN_FULL_SUMMARY_HEIGHT = 780;
 const MIN_SYMBOL_HEIGHT = 660;
 
 const LAYOUT_CLASSES = {
-  phone: { container: "max-w-form grow gap-4", summary: "grow justify-center", purchase: "" },
+  phone: { container: "max-w-form grow justify-between gap-4", summary: "", purchase: "" },
   tablet: { container: "max-w-[480px] gap-10", summary: "", purchase: "" },
   // The margin keeps the purchase column clear of the Close button.
   landscape: {

@@ -8,7 +8,7 @@ import { Typography } from "@/components/Typography";
 import { colors } from "@/theme/tokens";
 
 const SYMBOL_KEY = "valve-4-3-tandem-solenoid-centered";
-const SYMBOL_SIZE = { width: 280, height: 104 };
+const SYMBOL_SIZE = { width: 260, height: 116 };
 
 const FEATURES = [
   { Icon: Shapes, title: "ISO 1219 and ANSI/JIC symbols", detail: "Switch convention with one tap" },
@@ -23,16 +23,17 @@ interface ProductSummaryProps {
 }
 
 export function ProductSummary({ isSymbolVisible, isCompact }: ProductSummaryProps) {
+  const headingVariant = isCompact ? "title" : "display";
   return (
     <View className={isCompact ? "gap-3" : "gap-4"}>
       {isSymbolVisible && (
-        <View aria-hidden className="items-center">
+        <View aria-hidden className="items-center pt-3">
           <SymbolPreview defKey={SYMBOL_KEY} {...SYMBOL_SIZE} color={colors.accentForeground} />
         </View>
       )}
       {/* Without the symbol, the heading shares its row with the Close button. */}
       <Typography
-        variant={isCompact ? "title" : "display"}
+        variant={isSymbolVisible ? headingVariant : "heading"}
         role="heading"
         className={isSymbolVisible ? "pr-0" : "pr-12"}
       >

@@ -18,7 +18,7 @@ interface PurchasePanelProps {
 }
 
 function getPurchaseLabel(offer: Offer, isPurchasing: boolean): string {
-  if (isPurchasing) return `Waiting for ${STORE_NAME}…`;
+  if (isPurchasing) return "Waiting for the store…";
   return offer.trialPeriod ? "Start trial" : "Subscribe";
 }
 
@@ -43,7 +43,7 @@ export function PurchasePanel({ paywallState, onClose }: PurchasePanelProps) {
       <PlanCard paywallState={paywallState} />
       <View className="gap-1">
         {paywallState.kind === "loading" && (
-          <ActionButton label={`Contacting ${STORE_NAME}…`} variant="secondary" isBusy onPress={noop} />
+          <ActionButton label="Checking the store…" variant="secondary" isBusy onPress={noop} />
         )}
         {paywallState.kind === "unavailable" && (
           <ActionButton label="Try again" onPress={() => void retryConnection()} />

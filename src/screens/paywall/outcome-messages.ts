@@ -11,7 +11,7 @@ export const PURCHASE_MESSAGES: Record<BillingOutcome, Toast> = {
   cancelled: { tone: "info", message: "Purchase cancelled. You weren't charged." },
   pending: {
     tone: "warning",
-    message: "Your purchase is waiting for approval or payment. Portline unlocks when it goes through.",
+    message: "Your payment is waiting for approval. Portline unlocks once it clears.",
   },
   offline: { tone: "warning", message: "Couldn't connect. Check that you're online and try again." },
   storeUnavailable: { tone: "error", message: `Couldn't reach ${STORE_NAME}. Try again in a moment.` },

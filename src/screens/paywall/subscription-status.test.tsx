@@ -1,14 +1,10 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "@testing-library/react-native";
 import { buildProject } from "@test/builders";
+import { pressButton } from "@test/editor-driver";
 import { buildEntitlement, createServicesWithCache } from "@test/entitlement-builders";
 import { createFakeBillingServices } from "@test/fakes/billing-services";
-import { advanceTime, createFakeServices, renderApp } from "@test/render-app";
+import { createFakeServices, renderApp } from "@test/render-app";
 import { saveProjects } from "@test/saved-projects";
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 function renderProjectList(billingServices) {
   return renderApp({ services: saveProjects({ ...createFakeServices(), ...billingServices }, [buildProject()]) });
