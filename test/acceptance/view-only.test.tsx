@@ -79,7 +79,7 @@ describe("in the Editor, the Paywall opens from", () => {
   });
 
   test("linking an off-sheet connector", async () => {
-    const connector = buildSymbol({ defKey: "off-sheet-connector-outgoing", designator: "T1" });
+    const connector = buildSymbol({ defKey: "off-sheet-connector-outgoing", designator: "MF1" });
     const app = await openLapsedEditor(buildProject({ sheets: [buildSheet({ symbols: [connector] })] }));
     await longPressSymbol(connector);
 

@@ -8,7 +8,7 @@ import { Typography } from "@/components/Typography";
 import { colors } from "@/theme/tokens";
 
 const SYMBOL_KEY = "valve-4-3-tandem-solenoid-centered";
-const SYMBOL_SIZE = { width: 260, height: 116 };
+const SYMBOL_SIZE = { width: 260, height: 116, maxZoom: 1.4 };
 
 const FEATURES = [
   { Icon: Shapes, title: "ISO 1219 and ANSI/JIC symbols", detail: "Switch convention with one tap" },
