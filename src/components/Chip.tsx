@@ -33,7 +33,11 @@ export function Chip(props: ChipProps) {
             {label}
           </Typography>
         )}
-        {Icon && <Icon size={16} color={colors[color]} />}
+        {Icon && (
+          <View>
+            <Icon size={16} color={colors[color]} />
+          </View>
+        )}
       </View>
     </Pressable>
   );

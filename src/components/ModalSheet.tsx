@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import { useEntranceProgress } from "@/hooks/use-entrance-progress";
 import { useIsKeyboardVisible } from "@/hooks/use-is-keyboard-visible";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { formMaxWidth, motionDuration } from "@/theme/tokens";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { ModalLayer } from "./ModalLayer";
 import { Typography } from "./Typography";
@@ -71,13 +72,7 @@ export function ModalSheet({ title, onDismiss, footer, isFullHeight = false, chi
             </GestureDetector>
           )}
           <View className={`${heightClass} ${isSingleRow ? "flex-row" : "flex-col"}`}>
-            {isFullHeight ? (
-              <View className="flex-1">{children}</View>
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-4 pt-2">
-                {children}
-              </ScrollView>
-            )}
+            {isFullHeight ? <View className="flex-1">{children}</View> : <FormScrollView>{children}</FormScrollView>}
             {footer !== undefined && <View className="justify-end gap-2 px-5 pb-4 pt-2">{footer}</View>}
           </View>
         </View>
