@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { layOutCanvas } from "./canvas-driver";
+import type { SymbolPlacement } from "@/project/symbol-geometry";
+import { layOutCanvas, longPressSymbol } from "./canvas-driver";
 import { buildPumpCircuit } from "./pump-circuit";
 import { advanceTime, createFakeServices, PHONE_SIZE, renderApp } from "./render-app";
 import { readSavedProjects, saveProjects } from "./saved-projects";
@@ -30,4 +31,14 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export function pressButton(name: string | RegExp) {
   return pressControl("button", name);
+}
+
+export async function chooseMenuItem(symbol: SymbolPlacement, name: string) {
+  await longPressSymbol(symbol);
+  await pressControl("menuitem", name);
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
 }

@@ -10,7 +10,7 @@ export interface OperatorGroup {
 }
 
 /** Commonest first. A spool has at most one operator of each group. */
-export const OPERATOR_GROUPS: readonly OperatorGroup[] = [
+const OPERATOR_GROUPS: readonly OperatorGroup[] = [
   { title: "Lever", operatorKeys: ["lever-spring", "lever-centered", "lever-float-detent"] },
   { title: "Solenoid", operatorKeys: ["solenoid-spring", "solenoid-centered"] },
   { title: "Lever, detent", operatorKeys: ["lever-detent", "lever-detent-3"] },

@@ -1,6 +1,5 @@
-import { memo, useCallback, useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
-import type { Box } from "@/geometry/box";
 import { FloatingControls } from "./bars/FloatingControls";
 import { getModeBarKind } from "./bars/mode-bar-kind";
 import { ModeBar } from "./bars/ModeBar";
@@ -25,17 +24,12 @@ export const CanvasArea = memo(function CanvasArea() {
   const drawerHeight = useCollapsedDrawerHeight(drawerPanel);
   const bottomInset = modeBarKind ? modeBarHeight : drawerHeight;
 
-  const openContextMenu = useCallback(
-    (symbolId: string, anchorBox: Box) => openOverlay({ kind: "contextMenu", symbolId, anchorBox }),
-    [openOverlay],
-  );
-
   return (
     <View className="flex-1 overflow-hidden bg-panelBackground">
       <EditorCanvas
         ref={canvasRef}
         bottomInset={bottomInset}
-        onOpenContextMenu={openContextMenu}
+        onOpenContextMenu={(symbolId, anchorBox) => openOverlay({ kind: "contextMenu", symbolId, anchorBox })}
         onOpenTitleBlock={() => openOverlay({ kind: "titleBlock" })}
         onOpenLegend={() => showPanel("legend")}
       />

@@ -3,21 +3,23 @@ import { type LayoutRectangle, ScrollView } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { Chip } from "@/components/Chip";
 
-export interface ChipItem extends Omit<ComponentProps<typeof Chip>, "onLayout"> {
-  readonly id: string;
-}
+export type ChipItem = Omit<ComponentProps<typeof Chip>, "onLayout">;
 
 interface ChipRowProps {
   readonly label: string;
+  /** Each has a unique label. */
   readonly items: readonly ChipItem[];
+  readonly contentClassName?: string;
 }
 
 /** Scrolling tabs. The selected tab is centered, which also brings both of its neighbors within reach. */
-export function ChipRow({ label, items }: ChipRowProps) {
+export function ChipRow({ label, items, contentClassName = "" }: ChipRowProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const [rowWidth, setRowWidth] = useState(0);
-  const [selectedLayout, setSelectedLayout] = useState<LayoutRectangle>();
+  const [layoutsByLabel, setLayoutsByLabel] = useState<Record<string, LayoutRectangle>>({});
+  const selectedItem = items.find((item) => item.isSelected);
+  const selectedLayout = selectedItem && layoutsByLabel[selectedItem.label];
 
   useEffect(() => {
     if (!selectedLayout) return;
@@ -35,14 +37,15 @@ export function ChipRow({ label, items }: ChipRowProps) {
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
       className="shrink grow-0"
-      contentContainerClassName="items-center gap-1.5"
+      contentContainerClassName={`items-center gap-1.5 ${contentClassName}`}
     >
-      {items.map(({ id, ...chipProps }, index) => (
+      {items.map((item) => (
         <Chip
-          // The key remounts a chip that becomes selected or moves, so that it reports its layout.
-          key={chipProps.isSelected ? `${id}-${index}` : id}
-          {...chipProps}
-          onLayout={chipProps.isSelected ? (event) => setSelectedLayout(event.nativeEvent.layout) : undefined}
+          key={item.label}
+          {...item}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setLayoutsByLabel((layouts) => ({ ...layouts, [item.label]: layout }))
+          }
         />
       ))}
     </ScrollView>

@@ -53,7 +53,7 @@ export function TitleBlockForm({ onClose }: { readonly onClose: () => void }) {
           label="Job number"
           autoCapitalize="characters"
           autoCorrect={false}
-          className="flex-[2]"
+          className="flex-[1.5]"
           {...getNextKeyProps("revision")}
         />
         <FormTextField

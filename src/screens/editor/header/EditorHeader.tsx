@@ -14,14 +14,10 @@ import { SheetTabs } from "../sheets/SheetTabs";
 import { ConventionToggle } from "./ConventionToggle";
 import { SaveButton, SaveStatus } from "./SaveControls";
 
-/** Below this width the convention toggle moves to the second row, to leave room for the project's name. */
-const MIN_REGULAR_WIDTH = 360;
-
 export const EditorHeader = memo(function EditorHeader() {
-  const { width, isTablet, isLandscape } = useScreenLayout();
+  const { isNarrow, isTablet, isLandscape } = useScreenLayout();
   const projectName = useEditorStore((state) => state.project.name);
   const navigateBack = useNavigateBack();
-  const isNarrow = width < MIN_REGULAR_WIDTH;
 
   return (
     <View className="border-b border-outline">
@@ -41,6 +37,7 @@ export const EditorHeader = memo(function EditorHeader() {
       {!isLandscape && (
         <View className={`flex-row items-center pb-1 ${isNarrow ? "pr-2" : "pr-0"}`}>
           <SheetTabs />
+          {/* In the first row it would leave no room for the project's name. */}
           {isNarrow && <ConventionToggle />}
         </View>
       )}

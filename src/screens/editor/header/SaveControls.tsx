@@ -41,7 +41,9 @@ export function SaveButton() {
   function saveProject() {
     projects.getState().flushSaves();
     const isSaved = projects.getState().saveStatuses[projectId] === undefined;
-    if (isSaved) notifications.getState().showToast({ message: "Saved on this device", tone: "success" });
+    const { showToast } = notifications.getState();
+    if (isSaved) showToast({ message: "Saved on this device", tone: "success" });
+    else showToast({ message: STATUS_STYLES.failed.text, tone: "error" });
   }
 
   return <IconButton icon={Save} label="Save" onPress={saveProject} />;

@@ -5,7 +5,10 @@ export function useOpenContextMenu(): (symbolId: string) => void {
   const canvasRef = useCanvasRef();
   const openOverlay = useWorkspaceStore((state) => state.openOverlay);
   return (symbolId) => {
-    const anchorBox = canvasRef.current?.getSymbolWindowBox(symbolId);
+    const canvas = canvasRef.current;
+    if (!canvas) return;
+    if (!canvas.getSymbolWindowBox(symbolId)) canvas.revealSymbol(symbolId);
+    const anchorBox = canvas.getSymbolWindowBox(symbolId);
     if (anchorBox) openOverlay({ kind: "contextMenu", symbolId, anchorBox });
   };
 }

@@ -15,16 +15,17 @@ interface OperatorRowProps {
 export function OperatorRow({ groups, value, onChange }: OperatorRowProps) {
   if (groups.length === 0) return null;
 
-  const items = [undefined, ...groups].map((group) => {
-    const label = group?.title ?? "Any";
-    return { id: label, label, isSelected: group === value, onPress: () => onChange(group) };
-  });
+  const items = [undefined, ...groups].map((group) => ({
+    label: group?.title ?? "Any",
+    isSelected: group === value,
+    onPress: () => onChange(group),
+  }));
   return (
-    <View className="flex-row items-center gap-2 px-3" style={{ height: OPERATOR_ROW_HEIGHT }}>
+    <View className="flex-row items-center gap-2 pl-3" style={{ height: OPERATOR_ROW_HEIGHT }}>
       <Typography variant="caption" color="foregroundTertiary">
         Operator
       </Typography>
-      <ChipRow label="Operator" items={items} />
+      <ChipRow label="Operator" items={items} contentClassName="pr-3" />
     </View>
   );
 }

@@ -25,7 +25,7 @@ function usePaletteControls() {
     query: filter.query,
     setQuery: (query: string) => setFilter({ tab: filter.tab, query }),
     recentTab: { ...getTabProps("recent", "Recent"), role: "button", icon: History, isLabelHidden: true } as const,
-    categoryTabs: SYMBOL_CATEGORIES.map((id) => ({ id, ...getTabProps(id, CATEGORY_DETAILS[id].title) })),
+    categoryTabs: SYMBOL_CATEGORIES.map((category) => getTabProps(category, CATEGORY_DETAILS[category].title)),
   };
 }
 
@@ -50,10 +50,10 @@ export function CompactPaletteHeader({ onSearchFocus }: { readonly onSearchFocus
     );
   }
   return (
-    <View className="flex-row items-center gap-1.5 px-3" style={{ height: COMPACT_HEADER_HEIGHT }}>
+    <View className="flex-row items-center gap-1.5 pl-3" style={{ height: COMPACT_HEADER_HEIGHT }}>
       <Chip role="button" icon={Search} label={SEARCH_LABEL} isLabelHidden onPress={() => setQuery("")} />
       <Chip {...recentTab} />
-      <ChipRow label={TABS_LABEL} items={categoryTabs} />
+      <ChipRow label={TABS_LABEL} items={categoryTabs} contentClassName="pr-3" />
     </View>
   );
 }
@@ -70,8 +70,8 @@ export function FullPaletteHeader() {
       {/* Results take the tabs' space, which keeps them above the keyboard. */}
       {!hasQuery({ query }) && (
         <View role="tablist" aria-label={TABS_LABEL} className="flex-row flex-wrap gap-x-1.5">
-          {categoryTabs.map(({ id, ...chipProps }) => (
-            <Chip key={id} {...chipProps} />
+          {categoryTabs.map((tab) => (
+            <Chip key={tab.label} {...tab} />
           ))}
         </View>
       )}

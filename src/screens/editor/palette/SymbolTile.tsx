@@ -5,6 +5,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { SymbolPreview } from "@/components/scene/SymbolPreview";
 import { MAX_FONT_SCALE, Typography } from "@/components/Typography";
 import type { Size } from "@/geometry/box";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
 import type { SymbolDefinition } from "@/symbols/types";
 import { colors } from "@/theme/tokens";
 import { createTileGesture, type ScrollAxis, type TileHandlers } from "./tile-gesture";
@@ -13,21 +14,27 @@ import { getTileLabel } from "./tile-label";
 /** Half of the gap between two tiles. */
 export const TILE_MARGIN = 4;
 const MIN_TILE_WIDTH = 112;
-const PREVIEW_HEIGHT = 56;
+const PREVIEW_HEIGHTS = { regular: 64, short: 48 };
 const PREVIEW_MARGIN = 6;
 const LABEL_LINE_COUNT = 3;
 const LABEL_LINE_HEIGHT = 16;
 
+interface TileSize extends Size {
+  readonly previewHeight: number;
+}
+
 /** Returns the smallest tile that holds the longest name at the system's text size. */
-export function useMinTileSize(): Size {
+export function useMinTileSize(): TileSize {
+  const previewHeight = PREVIEW_HEIGHTS[useScreenLayout().isShort ? "short" : "regular"];
   const textScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   return {
     width: Math.ceil(MIN_TILE_WIDTH * textScale),
-    height: PREVIEW_HEIGHT + 2 * PREVIEW_MARGIN + Math.ceil(LABEL_LINE_COUNT * LABEL_LINE_HEIGHT * textScale),
+    previewHeight,
+    height: previewHeight + 2 * PREVIEW_MARGIN + Math.ceil(LABEL_LINE_COUNT * LABEL_LINE_HEIGHT * textScale),
   };
 }
 
-interface SymbolTileProps extends Size {
+interface SymbolTileProps extends TileSize {
   readonly definition: SymbolDefinition;
   readonly scrollAxis: ScrollAxis;
   readonly handlers: TileHandlers;
@@ -35,9 +42,9 @@ interface SymbolTileProps extends Size {
 }
 
 export const SymbolTile = memo(function SymbolTile(props: SymbolTileProps) {
-  const { definition, width, height, scrollAxis, handlers, isSelected } = props;
+  const { definition, width, height, previewHeight, scrollAxis, handlers, isSelected } = props;
   const { key: defKey } = definition;
-  const { title, qualifiers } = getTileLabel(definition);
+  const { title, qualifiers } = getTileLabel(definition.name);
   const gesture = useMemo(() => createTileGesture(defKey, scrollAxis, handlers), [defKey, scrollAxis, handlers]);
   const selectionClass = isSelected ? "border-accentForeground bg-accent/25" : "border-outline bg-cardBackground";
 
@@ -56,7 +63,7 @@ export const SymbolTile = memo(function SymbolTile(props: SymbolTileProps) {
           <SymbolPreview
             defKey={defKey}
             width={width - 2 * PREVIEW_MARGIN}
-            height={PREVIEW_HEIGHT}
+            height={previewHeight}
             color={colors.foreground}
           />
           <View className="flex-1 justify-center">

@@ -49,8 +49,8 @@ export function TileList({ definitions, filter, layout, width, handlers, selecte
         renderItem={({ item }) => (
           <SymbolTile
             definition={item}
+            {...minTileSize}
             width={tileWidth}
-            height={minTileSize.height}
             scrollAxis={isRow ? "horizontal" : "vertical"}
             handlers={handlers}
             isSelected={item.key === selectedKey}

@@ -28,7 +28,7 @@ export function SheetTabs() {
   }
 
   const tabs = sheetIds.map((id, index): ChipItem => {
-    const tab = { id, label: sheetNames[index] ?? "", onLongPress: () => openSheetActions(id) };
+    const tab = { label: sheetNames[index] ?? "", onLongPress: () => openSheetActions(id) };
     if (id !== activeSheetId) return { ...tab, onPress: () => selectSheet(id) };
     const accessibilityHint = "Rename, move or delete this sheet";
     return { ...tab, isSelected: true, icon: ChevronDown, accessibilityHint, onPress: tab.onLongPress };
