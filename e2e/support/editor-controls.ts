@@ -1,11 +1,9 @@
-import type { Page } from "@playwright/test";
-import type { Project } from "@/project/types";
-import { seedProjects } from "./saved-projects";
+import type { Locator, Page } from "@playwright/test";
+import type { TouchScreen } from "./touch";
 
-export async function openEditorPage(page: Page, project: Project) {
-  await seedProjects(page, [project]);
-  await page.goto(`/project/${project.id}`);
-  await page.getByTestId("editor-canvas").locator("svg").first().waitFor();
+export interface TouchPage {
+  page: Page;
+  touch: TouchScreen;
 }
 
 /** Finds a button, tab, radio button or menu item by its whole accessible name. */
@@ -14,13 +12,29 @@ export function getControl(page: Page, name: string) {
   return roles.map((role) => page.getByRole(role, { name, exact: true })).reduce((union, locator) => union.or(locator));
 }
 
-/** Scrolls each control into view and taps it. Use `touch` where gestures are counted. */
-export async function tapControls(page: Page, ...names: string[]) {
-  for (const name of names) await getControl(page, name).tap();
+/** Playwright's own scrolling also moves views that only clip their content, such as the drawer's container. */
+function centerInScrollView(control: Locator) {
+  return control.evaluate((element) => {
+    let parent = element.parentElement;
+    while (parent && !getComputedStyle(parent).overflow.includes("auto")) parent = parent.parentElement;
+    if (!parent) return;
+    const box = element.getBoundingClientRect();
+    const parentBox = parent.getBoundingClientRect();
+    parent.scrollLeft += box.x + box.width / 2 - parentBox.x - parentBox.width / 2;
+    parent.scrollTop += box.y + box.height / 2 - parentBox.y - parentBox.height / 2;
+  });
 }
 
-export async function searchPalette(page: Page, query: string) {
-  const searchField = page.getByRole("searchbox");
-  if (!(await searchField.isVisible())) await tapControls(page, "Search symbols");
-  await searchField.fill(query);
+/** Scrolls to each control and taps it. The scrolling is not counted as a gesture. */
+export async function tapControls({ page, touch }: TouchPage, ...names: string[]) {
+  for (const name of names) {
+    await centerInScrollView(getControl(page, name));
+    await touch.tapTarget(getControl(page, name));
+  }
+}
+
+/** One tap and the typed query. The palette must be open. */
+export async function searchPalette({ page, touch }: TouchPage, query: string) {
+  await touch.tapTarget(page.getByLabel("Search symbols"));
+  await page.keyboard.insertText(query);
 }
