@@ -79,6 +79,13 @@ export async function tapCanvas(point: Point) {
   await finger.releaseFinger();
 }
 
+export async function doubleTapCanvas(point: Point) {
+  const finger = await pressCanvas(point);
+  await emitStateChanges("canvas-tap", ["BEGAN", "ACTIVE", "END"], getScreenPoint(point));
+  await emitStateChanges("canvas-drag", ["UNDETERMINED", "BEGAN"], getScreenPoint(point));
+  await finger.releaseFinger();
+}
+
 export function tapSymbol(symbol: SymbolPlacement) {
   return tapCanvas(getSymbolCenter(symbol));
 }

@@ -2,7 +2,7 @@ import { clamp, isEqual } from "es-toolkit";
 import { type Box, expandBox, getBoxCenter } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
 import type { Scene } from "@/scene/types";
-import { type Camera, type CameraLimits, toScreenBox, toScreenPoint, toSheetPoint } from "./camera";
+import { type Camera, type CameraLimits, MAX_ZOOM, toScreenBox, toScreenPoint, toSheetPoint } from "./camera";
 import { getVisibleArea, type Viewport } from "./viewport";
 
 export type SceneBounds = Pick<Scene, "page" | "drawingBounds">;
@@ -70,6 +70,12 @@ export function getWorkingCamera(camera: Camera, bounds: Box, viewport: Viewport
   const center = getBoxCenter(bounds);
   const zoom = Math.max(camera.zoom, getWorkingZoom(viewport));
   return getRevealCamera(alignCamera(center, toScreenPoint(camera, center), zoom), bounds, viewport);
+}
+
+/** Zooms in one step around `sheetPoint`, and at least to working zoom. */
+export function getZoomedInCamera(camera: Camera, sheetPoint: Point, viewport: Viewport): Camera {
+  const zoom = clamp(2 * camera.zoom, getWorkingZoom(viewport), MAX_ZOOM);
+  return alignCamera(sheetPoint, toScreenPoint(camera, sheetPoint), zoom);
 }
 
 /** Centers `bounds`, at working zoom or closer if it fits. */

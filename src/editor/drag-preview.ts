@@ -11,7 +11,8 @@ import type { Scene, SceneItem } from "@/scene/types";
 import { createGuideFinder } from "./alignment-guides";
 import { getDraftRoute } from "./draft-route";
 import { type BendTarget, type Drag, getDraggedBends, getMarqueeBox } from "./drag-state";
-import { getConnectionPolyline } from "./hit-test";
+import { findOverlappedSymbols, getConnectionPolyline } from "./hit-test";
+import { getLabeledBounds } from "./selection-geometry";
 
 interface PreviewSource {
   readonly sheet: Sheet;
@@ -22,7 +23,7 @@ interface PreviewSource {
 /** The part of a preview that depends on the drag's offset. */
 export interface DragFrame {
   readonly lineItems: readonly SceneItem[];
-  /** Bounds of each dragged symbol or label. */
+  /** Bounds of each dragged symbol or label, or of each symbol that the marquee overlaps. */
   readonly highlights: readonly Box[];
   readonly guides: readonly Segment[];
   readonly bends: readonly Point[];
@@ -51,13 +52,17 @@ function omitConnections({ sheet, scene }: PreviewSource, items: readonly SceneI
   return [...otherItems, ...remainingLines.map((line) => buildPolylineItem(line, scene.scale))];
 }
 
-function createSymbolFrames(movedSymbols: readonly SymbolPlacement[], fixedSymbols: readonly SymbolPlacement[]) {
-  const findGuides = createGuideFinder(fixedSymbols.flatMap((symbol) => getSymbolGeometry(symbol).ports));
-  const geometries = movedSymbols.map(getSymbolGeometry);
-  const movedPorts = geometries.flatMap(({ ports }) => ports);
+function createSymbolFrames(
+  movedSymbols: readonly SymbolPlacement[],
+  fixedSymbols: readonly SymbolPlacement[],
+  highlights: readonly Box[],
+) {
+  const getPorts = (symbol: SymbolPlacement) => getSymbolGeometry(symbol).ports;
+  const findGuides = createGuideFinder(fixedSymbols.flatMap(getPorts));
+  const movedPorts = movedSymbols.flatMap(getPorts);
   return (offset: Point): DragFrame => ({
     ...EMPTY_FRAME,
-    highlights: geometries.map(({ bounds }) => translateBox(bounds, offset)),
+    highlights: highlights.map((bounds) => translateBox(bounds, offset)),
     guides: findGuides(movedPorts.map((port) => addPoints(port, offset))),
   });
 }
@@ -66,7 +71,8 @@ function createSymbolsPreview(source: PreviewSource, symbolIds: readonly string[
   const { sheet, scene } = source;
   const movedIds = new Set(symbolIds);
   const [movedItems, otherItems] = partition(scene.items, ({ symbolId }) => !!symbolId && movedIds.has(symbolId));
-  const getSymbolFrame = createSymbolFrames(...partition(sheet.symbols, ({ id }) => movedIds.has(id)));
+  const [movedSymbols, fixedSymbols] = partition(sheet.symbols, ({ id }) => movedIds.has(id));
+  const getSymbolFrame = createSymbolFrames(movedSymbols, fixedSymbols, getLabeledBounds(scene, movedSymbols));
   const getRoutes = createRoutePreview(sheet, symbolIds);
   const movedConnectionIds = new Set(getRoutes({ x: 0, y: 0 }).map(({ connectionId }) => connectionId));
   return {
@@ -86,7 +92,7 @@ function createNewSymbolPreview({ sheet, scene, convention }: PreviewSource, def
   return {
     staticItems: scene.items,
     movedItems: [buildSymbolItem(placement, convention, scene.scale)],
-    getFrame: createSymbolFrames([placement], sheet.symbols),
+    getFrame: createSymbolFrames([placement], sheet.symbols, [getSymbolGeometry(placement).bounds]),
   };
 }
 
@@ -118,6 +124,17 @@ function createBendPreview(source: PreviewSource, target: BendTarget): DragPrevi
   };
 }
 
+function createMarqueePreview({ sheet, scene }: PreviewSource, startPoint: Point): DragPreview {
+  return {
+    staticItems: scene.items,
+    movedItems: [],
+    getFrame: (offset) => {
+      const marquee = getMarqueeBox(startPoint, offset);
+      return { ...EMPTY_FRAME, marquee, highlights: getLabeledBounds(scene, findOverlappedSymbols(sheet, marquee)) };
+    },
+  };
+}
+
 /** Does the work that is common to every frame of a drag. */
 export function createDragPreview(source: PreviewSource, { target, startPoint }: Drag): DragPreview {
   switch (target.kind) {
@@ -130,10 +147,6 @@ export function createDragPreview(source: PreviewSource, { target, startPoint }:
     case "bend":
       return createBendPreview(source, target);
     case "marquee":
-      return {
-        staticItems: source.scene.items,
-        movedItems: [],
-        getFrame: (offset) => ({ ...EMPTY_FRAME, marquee: getMarqueeBox(startPoint, offset) }),
-      };
+      return createMarqueePreview(source, startPoint);
   }
 }

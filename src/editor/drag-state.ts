@@ -1,8 +1,8 @@
 import { union } from "es-toolkit";
-import { type Box, getBoxFromCorners, hasOverlap } from "@/geometry/box";
+import { type Box, getBoxFromCorners } from "@/geometry/box";
 import { addPoints, isSamePoint, type Point, snapPoint, subtractPoints } from "@/geometry/point";
-import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection, Sheet, SymbolInstance } from "@/project/types";
+import { findOverlappedSymbols } from "./hit-test";
 
 export interface BendTarget {
   readonly kind: "bend";
@@ -64,8 +64,7 @@ export function getMarqueeBox(startPoint: Point, offset: Point): Box {
 
 /** Returns `symbolIds` and the id of each symbol that the marquee overlaps. */
 export function addMarqueeSymbols(sheet: Sheet, { startPoint, offset }: Drag, symbolIds: readonly string[]): string[] {
-  const marquee = getMarqueeBox(startPoint, offset);
-  const overlappedSymbols = sheet.symbols.filter((symbol) => hasOverlap(getSymbolGeometry(symbol).bounds, marquee));
+  const overlappedSymbols = findOverlappedSymbols(sheet, getMarqueeBox(startPoint, offset));
   return union(
     symbolIds,
     overlappedSymbols.map((symbol) => symbol.id),

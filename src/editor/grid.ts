@@ -6,7 +6,7 @@ import type { Stroke } from "@/symbols/strokes";
 
 /** In screen points. */
 const MIN_DOT_SPACING = 7;
-const DOT_SIZE = 1.2;
+const DOT_SIZE = 1.5;
 
 /**
  * Returns the grid dots inside `area` as one path with a dashed line per row, which is far shorter than a shape per

@@ -1,4 +1,4 @@
-import { getBoxCenter } from "@/geometry/box";
+import { type Box, getBoxCenter, hasOverlap } from "@/geometry/box";
 import { getDistanceToBox } from "@/geometry/box-operations";
 import { getDistance, type Point } from "@/geometry/point";
 import { findNearestPoint } from "@/geometry/polyline";
@@ -41,6 +41,10 @@ export function findNearestSymbol(sheet: Sheet, point: Point, radius: number): S
   return findNearest(containingSymbols.reverse(), Infinity, (symbol) =>
     getDistance(point, getBoxCenter(getSymbolGeometry(symbol).bounds)),
   );
+}
+
+export function findOverlappedSymbols(sheet: Sheet, box: Box): SymbolInstance[] {
+  return sheet.symbols.filter((symbol) => hasOverlap(getSymbolGeometry(symbol).bounds, box));
 }
 
 export function findNearestDesignator(labels: readonly SceneLabel[], point: Point, radius: number) {

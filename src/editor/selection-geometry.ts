@@ -1,30 +1,49 @@
-import { type Box, expandBox, getUnionBox } from "@/geometry/box";
+import { type Box, expandBox, getUnionBox, hasOverlap } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
 import { findPort } from "@/project/lookup";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
-import type { Sheet } from "@/project/types";
-import type { Interaction } from "./interaction";
+import type { Sheet, SymbolInstance } from "@/project/types";
+import type { Scene } from "@/scene/types";
+import type { Interaction, TouchContext } from "./interaction";
 import { getSelectedConnection, getSelectedSymbols } from "./selection";
 
 /** In screen points. */
 const SELECTION_PADDING = 8;
 /** Distance of the handle's center from the selection box's corner on each axis, in screen points. */
 const ROTATE_HANDLE_OFFSET = 7;
+/** In sheet units. */
+const MAX_ADJACENT_LABEL_GAP = 20;
 
-export function getSelectionBox(symbolBounds: Box, zoom: number): Box {
-  return expandBox(symbolBounds, SELECTION_PADDING / zoom);
+/** Returns the bounds of each symbol together with its designator label, unless the label has been moved away. */
+export function getLabeledBounds(scene: Scene, symbols: readonly SymbolInstance[]): Box[] {
+  const designators = scene.labels.filter((label) => label.kind === "designator");
+  const labelBoundsById = new Map(designators.map((label) => [label.symbolId, label.bounds]));
+  return symbols.map((symbol) => {
+    const { bounds } = getSymbolGeometry(symbol);
+    const labelBounds = labelBoundsById.get(symbol.id);
+    if (!labelBounds || !hasOverlap(labelBounds, expandBox(bounds, MAX_ADJACENT_LABEL_GAP))) return bounds;
+    return getUnionBox([bounds, labelBounds]) ?? bounds;
+  });
+}
+
+export function getSelectionBox(bounds: Box, zoom: number): Box {
+  return expandBox(bounds, SELECTION_PADDING / zoom);
 }
 
 /** The handle exists while the select tool has one symbol selected. */
-export function getRotateHandle(
-  sheet: Sheet,
-  { tool, isMultiSelect, selection }: Pick<Interaction, "tool" | "isMultiSelect" | "selection">,
-  zoom: number,
-): { symbolId: string; center: Point } | undefined {
-  const [symbol, secondSymbol] = getSelectedSymbols(sheet, selection);
-  if (tool !== "select" || isMultiSelect || !symbol || secondSymbol) return undefined;
-  const box = expandBox(getSelectionBox(getSymbolGeometry(symbol).bounds, zoom), ROTATE_HANDLE_OFFSET / zoom);
+export function getRotateHandle({
+  sheet,
+  scene,
+  interaction,
+  zoom,
+}: TouchContext): { symbolId: string; center: Point } | undefined {
+  const symbols = getSelectedSymbols(sheet, interaction.selection);
+  if (interaction.tool !== "select" || interaction.isMultiSelect || symbols.length > 1) return undefined;
+  const [symbol] = symbols;
+  const [bounds] = getLabeledBounds(scene, symbols);
+  if (!symbol || !bounds) return undefined;
+  const box = expandBox(getSelectionBox(bounds, zoom), ROTATE_HANDLE_OFFSET / zoom);
   return { symbolId: symbol.id, center: { x: box.x + box.width, y: box.y } };
 }
 

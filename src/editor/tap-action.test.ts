@@ -41,7 +41,7 @@ describe("select tool", () => {
 
   test.each([0.5, 2])("the rotate handle has a 44-point target at zoom %d", (zoom) => {
     const context = buildTouchContext({ selection: selectSymbols(["pump"]) }, zoom);
-    const { center } = getRotateHandle(context.sheet, context.interaction, zoom);
+    const { center } = getRotateHandle(context);
 
     expect(getTapAction(context, addPoints(center, { x: 22 / zoom, y: 0 }))).toEqual({
       kind: "rotate",

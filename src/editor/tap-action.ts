@@ -76,9 +76,8 @@ function getBackgroundAction({ scene }: TouchContext, point: Point): TapAction {
 }
 
 function getSelectToolAction(context: TouchContext, point: Point): TapAction {
-  const { sheet, interaction, zoom } = context;
-  const radii = getTouchRadii(zoom);
-  const handle = getRotateHandle(sheet, interaction, zoom);
+  const radii = getTouchRadii(context.zoom);
+  const handle = getRotateHandle(context);
   if (handle && getDistance(handle.center, point) <= radii.handle) return { kind: "rotate", symbolId: handle.symbolId };
 
   const selection =

@@ -6,6 +6,7 @@ import { readReferenceCircuit } from "@test/reference-circuits";
 import { getPortPoint, getSymbolCenter } from "@test/symbol-points";
 import { generateProject } from "../../../scripts/benchmark/generate-project";
 import { getPaletteTile, getWindowPoint, hoverPaletteSymbol, openProjectCanvas } from "../../support/canvas";
+import { tapControls } from "../../support/editor-controls";
 import type { ScreenState } from "../screen-state";
 
 type Context = Parameters<ScreenState["openState"]>[0];
@@ -47,19 +48,16 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState("line-selected", buildPumpCircuit, (context) => tapPoints(context, { x: 340, y: 160 })),
   defineState("symbol-drag", buildPumpCircuit, (context) => startDrag(context, CYLINDER, { x: 30, y: 10 })),
   defineState("palette-drag", buildPumpCircuit, async ({ page, touch }) => {
-    if (!(await getPaletteTile(page, "pump-fixed").isVisible())) {
-      await touch.tapTarget(page.getByRole("button", { name: "Symbols", exact: true }));
-    }
+    if (!(await getPaletteTile(page, "pump-fixed").isVisible())) await tapControls(page, "Symbols");
     await hoverPaletteSymbol(page, touch, "pump-fixed", { x: 420, y: 330 });
   }),
   defineState("line-in-progress", buildPumpCircuit, async (context) => {
-    await context.touch.tapTarget(context.page.getByLabel("Connect", { exact: true }));
-    await context.touch.tapTarget(context.page.getByRole("radio", { name: "Pilot" }));
+    await tapControls(context.page, "Connect", "Pilot");
     await tapPoints(context, getPortPoint(CYLINDER, "A"), { x: 170, y: 150 }, { x: 170, y: 340 });
   }),
   defineState("marquee", buildPumpCircuit, async (context) => {
     await tapPoints(context, getSymbolCenter(PUMP));
-    await context.touch.tapTarget(context.page.getByRole("button", { name: "Select several" }));
+    await tapControls(context.page, "Select several");
     await startDrag(context, { x: 180, y: 140 }, { x: 220, y: 170 });
   }),
 ];

@@ -13,7 +13,7 @@ interface CameraGestureOptions {
 export function createCameraGestures(cameraStore: CameraStore, options: CameraGestureOptions) {
   // A worklet copies each object that it captures, so it captures the members instead.
   const { testIdPrefix, minPanPointerCount, onPointerCount } = options;
-  const { focalPoint } = cameraStore.getState().values;
+  const { focalPoint, initialFocalPoint } = cameraStore.getState().values;
   const { requestRender, panLiveCamera, zoomLiveCamera } = createCameraWorklets(cameraStore);
 
   function trackTouches({ allTouches }: GestureTouchEvent) {
@@ -25,7 +25,10 @@ export function createCameraGestures(cameraStore: CameraStore, options: CameraGe
 
   const pinch = Gesture.Pinch()
     .withTestId(`${testIdPrefix}-pinch`)
-    .onTouchesDown(trackTouches)
+    .onTouchesDown((event) => {
+      trackTouches(event);
+      initialFocalPoint.set(focalPoint.get());
+    })
     .onTouchesMove(trackTouches)
     .onChange(({ numberOfPointers, focalX, focalY, scaleChange }) => {
       // Unlike focalX and focalY, touches are relative to the view on every platform. A trackpad has no touches.
@@ -39,8 +42,12 @@ export function createCameraGestures(cameraStore: CameraStore, options: CameraGe
     .minPointers(minPanPointerCount)
     .averageTouches(true)
     .enableTrackpadTwoFingerGesture(true)
-    // Movement before activation is lost, which would let the sheet slip under the fingers.
     .minDistance(1)
+    .onStart(({ numberOfPointers, x, y, translationX, translationY }) => {
+      // The translation can omit the movement before activation, which would shift the sheet under the fingers.
+      const start = initialFocalPoint.get();
+      if (numberOfPointers === 2) panLiveCamera({ x: x - translationX - start.x, y: y - translationY - start.y });
+    })
     .onChange(({ numberOfPointers, changeX, changeY }) => {
       onPointerCount?.(numberOfPointers);
       panLiveCamera({ x: changeX, y: changeY });

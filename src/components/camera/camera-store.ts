@@ -24,6 +24,8 @@ interface CameraState {
   readonly animateCamera: (getTargetCamera: (view: RenderedView) => Camera) => void;
   /** Pans by `offset` screen points, and renders only on leaving the overscan. */
   readonly scrollCamera: (offset: Point) => void;
+  /** Renders the camera that `scrollCamera` has reached. */
+  readonly endScroll: () => void;
 }
 
 export type CameraStore = StoreApi<CameraState>;
@@ -36,6 +38,8 @@ interface CameraSubject {
 
 export function createCameraStore(values: CameraValues, { getScene, getFocusBounds }: CameraSubject): CameraStore {
   const { liveCamera, requestedCamera, constraints } = values;
+  // A shared value is set asynchronously, so reading liveCamera back during a scroll could return an earlier camera.
+  let scrolledCamera: Camera | undefined;
 
   return createStore<CameraState>()((set, get) => {
     function showCamera(targetCamera: Camera, viewport: Viewport, transition: Transition) {
@@ -52,7 +56,7 @@ export function createCameraStore(values: CameraValues, { getScene, getFocusBoun
 
     return {
       values,
-      getLiveCamera: () => liveCamera.get(),
+      getLiveCamera: () => scrolledCamera ?? liveCamera.get(),
 
       setViewport(viewport) {
         const { view } = get();
@@ -81,11 +85,17 @@ export function createCameraStore(values: CameraValues, { getScene, getFocusBoun
       },
 
       scrollCamera(offset) {
-        const { view } = get();
+        const { view, getLiveCamera } = get();
         if (!view) return;
-        const camera = panCamera(liveCamera.get(), offset, getCameraLimits(getScene(), view.viewport));
-        if (isWithinOverscan(camera, view.camera, view.viewport)) liveCamera.set(camera);
-        else showCamera(camera, view.viewport, "immediate");
+        scrolledCamera = panCamera(getLiveCamera(), offset, getCameraLimits(getScene(), view.viewport));
+        if (isWithinOverscan(scrolledCamera, view.camera, view.viewport)) liveCamera.set(scrolledCamera);
+        else showCamera(scrolledCamera, view.viewport, "immediate");
+      },
+
+      endScroll() {
+        const { view } = get();
+        if (view && scrolledCamera) showCamera(scrolledCamera, view.viewport, "immediate");
+        scrolledCamera = undefined;
       },
     };
   });

@@ -16,6 +16,8 @@ export function useCameraValues() {
     requestedCamera: useSharedValue(INITIAL_CAMERA),
     /** Undefined until the canvas has a layout. */
     constraints: useSharedValue<{ limits: CameraLimits; viewport: Viewport } | undefined>(undefined),
+    /** The point between two fingers when the second one landed. */
+    initialFocalPoint: useSharedValue<Point>({ x: 0, y: 0 }),
     /** The point between the fingers of a pinch. */
     focalPoint: useSharedValue<Point>({ x: 0, y: 0 }),
   };

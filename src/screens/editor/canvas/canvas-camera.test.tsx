@@ -6,6 +6,7 @@ import { addPoints, getDistance } from "@/geometry/point";
 import { buildProject } from "@test/builders";
 import {
   CANVAS_SIZE,
+  doubleTapCanvas,
   dragOnCanvas,
   dropPaletteSymbol,
   getRenderedCamera,
@@ -84,6 +85,16 @@ test("a pinch that starts on a symbol, with a late second finger, changes neithe
   expect((await readSavedSheet()).symbols).toContainEqual(PUMP);
   expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
   expect(screen.queryByTestId("canvas-drag-layer")).toBeNull();
+});
+
+test("a double tap zooms in around the finger", async () => {
+  await openEditor();
+  const camera = getRenderedCamera();
+
+  await doubleTapCanvas(EMPTY_POINT);
+
+  expect(getRenderedCamera().zoom).toBeCloseTo(2 * camera.zoom);
+  expect(getDistance(getShownPoint(EMPTY_POINT), toScreenPoint(camera, EMPTY_POINT))).toBeCloseTo(0);
 });
 
 describe("a view-only user", () => {

@@ -3,7 +3,7 @@ import { getCenteredCamera } from "@/editor/camera-framing";
 import { createDrag } from "@/editor/drag-state";
 import { findPositionInView, getPaletteGrabPoint } from "@/editor/new-symbol-position";
 import { selectSymbols } from "@/editor/selection";
-import { getSelectionBox } from "@/editor/selection-geometry";
+import { getLabeledBounds, getSelectionBox } from "@/editor/selection-geometry";
 import { getVisibleArea } from "@/editor/viewport";
 import { type Box, containsPoint, translateBox } from "@/geometry/box";
 import { getIntersectionBox } from "@/geometry/box-operations";
@@ -49,8 +49,9 @@ export function createCanvasController(model: CanvasModel, getWindowOrigin: () =
     getSymbolWindowBox(symbolId) {
       const { view } = cameraStore.getState();
       const symbol = findSymbol(getActiveSheet(editor.getState()), symbolId);
-      if (!view || !symbol) return undefined;
-      const selectionBox = getSelectionBox(getSymbolGeometry(symbol).bounds, view.camera.zoom);
+      const [bounds] = getLabeledBounds(getActiveScene(editor.getState()), symbol ? [symbol] : []);
+      if (!view || !bounds) return undefined;
+      const selectionBox = getSelectionBox(bounds, view.camera.zoom);
       const visibleBox = getIntersectionBox(toScreenBox(view.camera, selectionBox), getVisibleArea(view.viewport));
       return visibleBox && translateBox(visibleBox, getWindowOrigin());
     },

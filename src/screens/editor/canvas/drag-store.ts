@@ -35,7 +35,7 @@ export function createDragStore(
   cameraStore: CameraStore,
   edits: CanvasEdits,
 ): DragStore {
-  const { getLiveCamera, scrollCamera } = cameraStore.getState();
+  const { getLiveCamera, scrollCamera, endScroll } = cameraStore.getState();
   const playSnapHaptic = throttle(() => playHaptic("snap"), MIN_SNAP_HAPTIC_INTERVAL, { edges: ["leading"] });
 
   return createStore<DragState>()((set, get) => {
@@ -74,6 +74,7 @@ export function createDragStore(
 
       cancelDrag() {
         edgeScroller.setVelocity(undefined);
+        endScroll();
         set({ drag: undefined, preview: undefined });
       },
     };

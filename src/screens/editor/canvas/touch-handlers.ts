@@ -1,14 +1,20 @@
+import { getZoomedInCamera } from "@/editor/camera-framing";
 import { createDrag, type Drag } from "@/editor/drag-state";
 import { findDragTarget } from "@/editor/drag-target";
 import type { TouchContext } from "@/editor/interaction";
 import { selectSymbols } from "@/editor/selection";
 import { findLongPressSymbolId, findPressedSymbolId, getTapAction } from "@/editor/tap-action";
-import type { Point } from "@/geometry/point";
+import { getDistance, type Point } from "@/geometry/point";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
 import { getActiveSheet } from "@/store/editor-store";
 import { getActiveScene } from "./canvas-dependencies";
 import type { CanvasModel } from "./use-canvas-model";
+
+/** In milliseconds. */
+const DOUBLE_TAP_INTERVAL = 300;
+/** In screen points. */
+const DOUBLE_TAP_DISTANCE = 24;
 
 interface TouchCallbacks {
   readonly onOpenSymbolMenu: (symbolId: string) => void;
@@ -30,6 +36,7 @@ export function createTouchHandlers(model: CanvasModel) {
   const { startDrag, updateDrag, commitDrag, cancelDrag } = dragStore.getState();
   /** Undefined once a second finger or the context menu has taken over the touch. */
   let touch: { startPoint: Point; pendingDrag?: Drag } | undefined;
+  let previousTap: { point: Point; time: number } | undefined;
   let callbacks: TouchCallbacks | undefined;
 
   /** The callbacks change with each render, and the handlers must outlive a render that occurs during a touch. */
@@ -65,12 +72,25 @@ export function createTouchHandlers(model: CanvasModel) {
     if (touch) updateDrag(screenPoint);
   }
 
+  /** A recognizer for two taps would delay every single tap. */
+  function zoomOnDoubleTap(point: Point, { interaction: { tool, isMultiSelect }, zoom }: TouchContext) {
+    const isDoubleTap =
+      previousTap &&
+      Date.now() - previousTap.time <= DOUBLE_TAP_INTERVAL &&
+      getDistance(point, previousTap.point) * zoom <= DOUBLE_TAP_DISTANCE;
+    previousTap = isDoubleTap ? undefined : { point, time: Date.now() };
+    if (!isDoubleTap || tool !== "select" || isMultiSelect) return;
+    cameraStore.getState().animateCamera(({ camera, viewport }) => getZoomedInCamera(camera, point, viewport));
+  }
+
   function handleTap() {
     if (!touch) return;
-    const action = getTapAction(getTouchContext(), touch.startPoint);
+    const context = getTouchContext();
+    const action = getTapAction(context, touch.startPoint);
     switch (action.kind) {
       case "select":
         interaction.getState().setSelection(action.selection);
+        zoomOnDoubleTap(touch.startPoint, context);
         break;
       case "rotate":
         edits.applyRotation(action.symbolId);

@@ -58,6 +58,7 @@ function DragFrameView({ view, preview: { movedItems, getFrame }, offset }: Drag
     ...movedItems.map((item) => translateBox(item.bounds, offset)),
     ...lineItems.map((item) => item.bounds),
     ...guides.map(({ start, end }) => getBoxFromCorners(start, end)),
+    ...highlights,
     ...marquees,
   ];
   return (

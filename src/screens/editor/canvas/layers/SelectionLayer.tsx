@@ -4,15 +4,15 @@ import { SheetSvg } from "@/components/camera/SheetSvg";
 import { toScreenPoint } from "@/editor/camera";
 import { getConnectionPolyline } from "@/editor/hit-test";
 import { getSelectedConnection, getSelectedSymbols } from "@/editor/selection";
-import { getRotateHandle } from "@/editor/selection-geometry";
+import { getLabeledBounds, getRotateHandle } from "@/editor/selection-geometry";
 import type { RenderedView } from "@/editor/viewport";
 import type { Point } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
-import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection } from "@/project/types";
 import { getActiveSheet } from "@/store/editor-store";
 import { useEditorStore } from "@/store/EditorStoreProvider";
 import { colors } from "@/theme/tokens";
+import { getActiveScene } from "../canvas-dependencies";
 import { useInteractionStore } from "../InteractionStoreProvider";
 import { BendMarkers, LineHighlight, SelectionBoxes } from "./Markers";
 
@@ -61,17 +61,19 @@ function SelectedConnection({ view, connection, bendIndex }: SelectedConnectionP
 
 export function SelectionLayer({ view }: { readonly view: RenderedView }) {
   const sheet = useEditorStore(getActiveSheet);
+  const scene = useEditorStore(getActiveScene);
   const interaction = useInteractionStore((state) => state);
   const { selection } = interaction;
   const { camera } = view;
 
+  if (selection.kind === "none") return null;
   if (selection.kind === "connection") {
     const connection = getSelectedConnection(sheet, selection);
     return connection && <SelectedConnection view={view} connection={connection} bendIndex={selection.bendIndex} />;
   }
 
-  const boxes = getSelectedSymbols(sheet, selection).map((symbol) => getSymbolGeometry(symbol).bounds);
-  const rotateHandle = getRotateHandle(sheet, interaction, camera.zoom);
+  const boxes = getLabeledBounds(scene, getSelectedSymbols(sheet, selection));
+  const rotateHandle = getRotateHandle({ sheet, scene, interaction, zoom: camera.zoom });
   return (
     <>
       <SheetSvg testID="canvas-selection-layer" view={view} contentBoxes={boxes}>
