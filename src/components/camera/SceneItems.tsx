@@ -7,9 +7,11 @@ interface SceneItemsProps {
   readonly items: readonly SceneItem[];
   readonly view: RenderedView;
   readonly color?: string;
+  /** Text below this size in screen points is omitted. */
+  readonly minFontSize?: number;
 }
 
-export function SceneItems({ items, view, color }: SceneItemsProps) {
-  const displayList = buildDisplayList(items, { viewport: getRenderBounds(view), zoom: view.camera.zoom });
+export function SceneItems({ items, view, color, minFontSize }: SceneItemsProps) {
+  const displayList = buildDisplayList(items, { viewport: getRenderBounds(view), zoom: view.camera.zoom, minFontSize });
   return <DisplayListView displayList={displayList} color={color} />;
 }

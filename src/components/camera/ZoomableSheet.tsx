@@ -43,7 +43,7 @@ export function ZoomableSheet({ scene, label }: ZoomableSheetProps) {
           <CameraLayer view={view} liveCamera={values.liveCamera}>
             <PageBackground page={scene.page} camera={view.camera} />
             <SheetSvg testID="zoomable-sheet" view={view} contentBoxes={[scene.frame]}>
-              <SceneItems items={scene.items} view={view} />
+              <SceneItems items={scene.items} view={view} minFontSize={0} />
             </SheetSvg>
           </CameraLayer>
         )}

@@ -65,6 +65,8 @@ export function createCanvasGesture({ cameraStore, touchValues }: CanvasModel, h
     .withTestId("canvas-tap")
     .maxDistance(TOUCH_SLOP)
     .maxDuration(MAX_TAP_DURATION)
+    // When two fingers land in one event, the drag's onBegin can reset isMultiTouch after the pinch has set it.
+    .onTouchesUp(({ allTouches }) => trackPointerCount(allTouches.length))
     .onStart(() => scheduleOnRN(handleTap));
 
   const longPress = Gesture.LongPress()
