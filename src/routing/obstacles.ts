@@ -4,6 +4,7 @@ import type { PortGeometry, SymbolGeometry } from "@/project/symbol-geometry";
 import type { PortPair } from "./connection-ports";
 import { EXIT_CROSSING_COST, EXIT_RESERVATION_COSTS } from "./costs";
 import { EXIT_DIRECTIONS } from "./directions";
+import { createGoal } from "./goal";
 import { type CellRange, getCell, getTrack, OBSTACLE, type RoutingGrid } from "./grid";
 
 /** Half the width of a working line. A line nearer than this to a symbol would touch it. */
@@ -29,26 +30,36 @@ function getExitTrack(grid: RoutingGrid, port: PortGeometry, stepCount: number):
   return getTrack(getCell(grid, port) + stepCount * grid.cellSteps[direction], direction);
 }
 
-/**
- * Fills the bounds of each symbol, except for the track of each connected port that no other symbol covers.
- * Port labels need no cells of their own: each ends short of the first grid line outside its symbol.
- */
-export function addSymbolObstacles(
-  grid: RoutingGrid,
-  symbols: readonly SymbolGeometry[],
-  netIdsByPort: ReadonlyMap<PortGeometry, number>,
-): void {
+/** Port labels need no cells of their own: each ends short of the first grid line outside its symbol. */
+export function addSymbolObstacle(grid: RoutingGrid, bounds: Box): void {
   const { owners, columnCount } = grid;
-  for (const { bounds, ports } of symbols) {
-    const openPorts = ports.filter((port) => netIdsByPort.has(port) && !isSymbolCell(grid, getCell(grid, port)));
-    const range = getCellRange(grid, expandBox(bounds, CONTACT_MARGIN));
-    const { firstColumn, lastColumn, firstRow, lastRow } = range;
-    grid.symbolRanges.push(range);
-    for (let row = firstRow; row <= lastRow; row++) {
-      owners.fill(OBSTACLE, 2 * (row * columnCount + firstColumn), 2 * (row * columnCount + lastColumn + 1));
-    }
-    for (const port of openPorts) owners[getExitTrack(grid, port, 0)] = netIdsByPort.get(port) ?? OBSTACLE;
+  const range = getCellRange(grid, expandBox(bounds, CONTACT_MARGIN));
+  const { firstColumn, lastColumn, firstRow, lastRow } = range;
+  grid.symbolRanges.push(range);
+  for (let row = firstRow; row <= lastRow; row++) {
+    owners.fill(OBSTACLE, 2 * (row * columnCount + firstColumn), 2 * (row * columnCount + lastColumn + 1));
   }
+}
+
+function isInsideOneSymbol({ symbolRanges }: RoutingGrid, inner: CellRange): boolean {
+  return symbolRanges.some(
+    ({ firstColumn, lastColumn, firstRow, lastRow }) =>
+      firstColumn <= inner.firstColumn &&
+      inner.lastColumn <= lastColumn &&
+      firstRow <= inner.firstRow &&
+      inner.lastRow <= lastRow,
+  );
+}
+
+/** Gives the track of the port's stub to its net, unless the first step from the port lies in another symbol. */
+export function openPort(grid: RoutingGrid, port: PortGeometry, netId: number): void {
+  const direction = EXIT_DIRECTIONS[port.side];
+  const cell = getCell(grid, port);
+  const exitCell = cell + grid.cellSteps[direction];
+  const isStepCovered = isSymbolCell(grid, exitCell) && isInsideOneSymbol(grid, createGoal(grid, cell, exitCell));
+  const track = getTrack(cell, direction);
+  const isUnclaimed = grid.owners[track] === OBSTACLE && grid.owners[track ^ 1] === OBSTACLE;
+  if (isUnclaimed && !isStepCovered) grid.owners[track] = netId;
 }
 
 /** Returns whether a symbol covers the port or the grid point in front of it. */

@@ -11,18 +11,19 @@ import type { SearchContext } from "./search";
 
 const BLOCKED_CONNECTION_COST = 100_000;
 const LENGTH_COST_PER_UNIT = 0.2;
+const BASE_VERTEX_COST = 30;
 const VERTEX_COST_PER_UNIT = 0.15;
 const MAX_TRUNK_COUNT = 15;
 const ROUND_COUNT = 2;
 
 /**
- * Returns the cost of the way from port to port, on top of the cost of the links. On a working line, each turn costs in
- * proportion to the distance between the ports, also at a junction. That keeps main lines straight.
+ * Returns the cost of the way from port to port, on top of the cost of the links. Each turn counts, also at a junction.
+ * On a working line it costs more the farther apart the ports are, which keeps main lines straight.
  */
 function getRouteCost({ from, to, connection }: RouteTask, route: readonly Point[] | undefined): number {
   if (!route) return BLOCKED_CONNECTION_COST;
-  const vertexCost = connection.lineType === "working" ? getDistance(from, to) * VERTEX_COST_PER_UNIT : 0;
-  return getPolylineLength(route) * LENGTH_COST_PER_UNIT + route.length * vertexCost;
+  const mainLineCost = connection.lineType === "working" ? getDistance(from, to) * VERTEX_COST_PER_UNIT : 0;
+  return getPolylineLength(route) * LENGTH_COST_PER_UNIT + route.length * (BASE_VERTEX_COST + mainLineCost);
 }
 
 /** Removes the links of `nets` from the grid and returns what they cost there. */

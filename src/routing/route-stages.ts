@@ -2,10 +2,10 @@ import { groupBy, partition, sortBy, sumBy } from "es-toolkit";
 import { expandBox, getUnionBox } from "@/geometry/box";
 import { getDistance, isSamePoint } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
-import type { PortGeometry, SymbolGeometry } from "@/project/symbol-geometry";
+import type { SymbolGeometry } from "@/project/symbol-geometry";
 import { createEmptyGrid, type RoutingGrid } from "./grid";
 import { linkNet, type PendingNet } from "./link-net";
-import { addSymbolObstacles, isPortCovered, isSymbolCell, releaseExits, reserveExits } from "./obstacles";
+import { addSymbolObstacle, isPortCovered, isSymbolCell, openPort, releaseExits, reserveExits } from "./obstacles";
 import { optimizeNets } from "./optimize-nets";
 import { getBendCells, routeThroughBends } from "./route-bends";
 import type { RouteMap, RouteTask } from "./route-task";
@@ -29,15 +29,17 @@ const GRID_MARGIN = 200;
 
 function createGrid(symbols: readonly SymbolGeometry[], tasks: readonly RouteTask[]): RoutingGrid | undefined {
   const boxes = symbols.map(({ bounds }) => bounds);
-  const netIdsByPort = new Map<PortGeometry, number>();
-  for (const { netId, from, to, connection, storedRoute = connection.bends } of tasks) {
-    netIdsByPort.set(from, netId).set(to, netId);
+  for (const { connection, storedRoute = connection.bends } of tasks) {
     if (storedRoute.length > 0) boxes.push(getPolylineBounds(storedRoute));
   }
   const bounds = getUnionBox(boxes);
   if (!bounds) return undefined;
   const grid = createEmptyGrid(expandBox(bounds, GRID_MARGIN));
-  addSymbolObstacles(grid, symbols, netIdsByPort);
+  for (const symbol of symbols) addSymbolObstacle(grid, symbol.bounds);
+  for (const { netId, from, to } of tasks) {
+    openPort(grid, from, netId);
+    openPort(grid, to, netId);
+  }
   return grid;
 }
 
