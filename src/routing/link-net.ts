@@ -13,6 +13,8 @@ import { createJoinTarget } from "./search-ends";
 export interface PendingNet {
   readonly netId: number;
   readonly tasks: readonly RouteTask[];
+  /** Two ports to join first, so that the other lines tee into theirs. */
+  readonly trunk?: PortPair;
 }
 
 /** A link is a path between two components of a net that touches the net only at its ends, so it closes no loop. */
@@ -74,10 +76,10 @@ function linkPorts(
 }
 
 /**
- * Adds to the grid the links that join the ports of each task. The first link joins the ports of `trunk`, if given.
+ * Adds to the grid the links that join the ports of each task.
  * Heavier line types come first, so that a pilot line tees off a working line and not the reverse.
  */
-export function linkNet(context: SearchContext, { netId, tasks }: PendingNet, trunk?: PortPair): LinkedNet {
+export function linkNet(context: SearchContext, { netId, tasks, trunk }: PendingNet): LinkedNet {
   const { grid } = context;
   const components = trackNetComponents(grid, netId);
   const links = trunk ? linkPorts(context, netId, components, trunk) : [];
@@ -90,5 +92,5 @@ export function linkNet(context: SearchContext, { netId, tasks }: PendingNet, tr
       if (task) links.push(...linkPorts(context, netId, components, task));
     }
   }
-  return { netId, tasks, links, routes: extractRoutes(grid, { netId, tasks }) };
+  return { netId, tasks, trunk, links, routes: extractRoutes(grid, { netId, tasks }) };
 }

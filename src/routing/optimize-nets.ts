@@ -1,9 +1,10 @@
 import { sumBy, uniq } from "es-toolkit";
 import { getDistance, type Point } from "@/geometry/point";
-import { getPolylineLength } from "@/geometry/polyline";
+import { getPolylineLength, getSegments } from "@/geometry/polyline";
 import type { PortPair } from "./connection-ports";
 import { entersAnyBox, getContactBoxes } from "./contact";
 import { getPathCost } from "./costs";
+import { getDirection } from "./directions";
 import { occupyPath, releasePath, type RoutingGrid } from "./grid";
 import { type LinkedNet, linkNet } from "./link-net";
 import type { RouteTask } from "./route-task";
@@ -14,7 +15,9 @@ const LENGTH_COST_PER_UNIT = 0.2;
 const BASE_VERTEX_COST = 30;
 const VERTEX_COST_PER_UNIT = 0.15;
 const MAX_TRUNK_COUNT = 15;
-const ROUND_COUNT = 2;
+/** For a branch that leaves its port and turns back beside its own symbol. */
+const NARROW_U_TURN_COST = 150;
+const MAX_NARROW_U_TURN_WIDTH = 60;
 
 /**
  * Returns the cost of the way from port to port, on top of the cost of the links. Each turn counts, also at a junction.
@@ -26,6 +29,17 @@ function getRouteCost({ from, to, connection }: RouteTask, route: readonly Point
   return getPolylineLength(route) * LENGTH_COST_PER_UNIT + route.length * (BASE_VERTEX_COST + mainLineCost);
 }
 
+function countNarrowUTurns(link: readonly Point[]): number {
+  const segments = getSegments(link);
+  const directions = segments.map(({ start, end }) => getDirection(start, end));
+  return segments
+    .slice(1, -1)
+    .filter(
+      ({ start, end }, index) =>
+        directions[index] !== directions[index + 2] && getDistance(start, end) <= MAX_NARROW_U_TURN_WIDTH,
+    ).length;
+}
+
 /** Removes the links of `nets` from the grid and returns what they cost there. */
 function releaseNets(grid: RoutingGrid, nets: readonly LinkedNet[]): number {
   let cost = 0;
@@ -33,17 +47,17 @@ function releaseNets(grid: RoutingGrid, nets: readonly LinkedNet[]): number {
     cost += sumBy(tasks, (task) => getRouteCost(task, routes.get(task.connection)));
     for (const link of links.toReversed()) {
       releasePath(grid, link);
-      cost += getPathCost(grid, netId, link);
+      cost += getPathCost(grid, netId, link) + countNarrowUTurns(link) * NARROW_U_TURN_COST;
     }
   }
   return cost;
 }
 
-/** Links `nets` again in their order, and keeps the cheaper of the old and new results on the grid. */
+/** Links `nets` again in their order, the first with `trunk`, and keeps the cheaper of the old and new results. */
 function relinkNets(context: SearchContext, nets: readonly LinkedNet[], trunk?: PortPair): readonly LinkedNet[] {
   const { grid } = context;
   const currentCost = releaseNets(grid, nets);
-  const candidates = nets.map((net) => linkNet(context, net, trunk));
+  const candidates = nets.map((net, index) => linkNet(context, index === 0 && trunk ? { ...net, trunk } : net));
   const bestNets = releaseNets(grid, candidates) < currentCost ? candidates : nets;
   for (const { netId, links } of bestNets) {
     for (const link of links) occupyPath(grid, netId, link);
@@ -53,6 +67,7 @@ function relinkNets(context: SearchContext, nets: readonly LinkedNet[], trunk?: 
 
 /** Returns the pairs of ports whose line could be the one that the others tee into, longest first. */
 function listTrunks({ tasks }: LinkedNet): PortPair[] {
+  if (tasks.length === 1) return [];
   const workingTasks = tasks.filter(({ connection }) => connection.lineType === "working");
   const ports = uniq((workingTasks.length > 0 ? workingTasks : tasks).flatMap(({ from, to }) => [from, to]));
   return ports
@@ -67,29 +82,36 @@ function hasCrossing(first: LinkedNet, second: LinkedNet): boolean {
 }
 
 /**
- * A net that is linked early cannot know what the later nets need. Until the budget is spent, this tries each net with
- * other trunks, and each pair of crossing nets in both orders.
+ * A link that is added early cannot know what later links need. Until the budget is spent, this tries each net with
+ * other trunks, and then ahead of each net that it crosses.
  */
-export function optimizeNets(context: SearchContext, linkedNets: readonly LinkedNet[]): LinkedNet[] {
+export function optimizeNets(context: SearchContext, linkedNets: readonly LinkedNet[]): readonly LinkedNet[] {
   const hasBudget = () => context.budget.expansionCount < context.budget.optimizationLimit;
+  if (!hasBudget()) return linkedNets;
   const netsById = new Map(linkedNets.map((net) => [net.netId, net]));
   const getCurrentNet = (net: LinkedNet) => netsById.get(net.netId) ?? net;
 
-  function* listAttempts(): Generator<{ nets: LinkedNet[]; trunk?: PortPair }> {
-    for (const net of linkedNets) {
+  function* listCrossingPairs(): Generator<[LinkedNet, LinkedNet]> {
+    for (const net of linkedNets.toReversed()) {
       for (const otherNet of linkedNets) {
-        if (otherNet !== net && hasCrossing(getCurrentNet(net), getCurrentNet(otherNet)))
-          yield { nets: [otherNet, net] };
+        if (otherNet !== net && hasCrossing(getCurrentNet(net), getCurrentNet(otherNet))) yield [net, otherNet];
       }
-    }
-    for (const net of linkedNets.filter(({ tasks }) => tasks.length > 1)) {
-      for (const trunk of listTrunks(net)) yield { nets: [net], trunk };
     }
   }
 
-  for (let round = 0; round < ROUND_COUNT && hasBudget(); round++) {
+  /** Each attempt is generated after the previous one has changed the nets. */
+  function* listAttempts(): Generator<{ nets: LinkedNet[]; trunk?: PortPair }> {
+    for (const net of linkedNets) yield* listTrunks(net).map((trunk) => ({ nets: [net], trunk }));
+    for (const nets of listCrossingPairs()) yield { nets };
+  }
+
+  for (let hasImproved = true; hasImproved && hasBudget();) {
+    hasImproved = false;
     for (const { nets, trunk } of listAttempts()) {
-      for (const net of relinkNets(context, nets.map(getCurrentNet), trunk)) netsById.set(net.netId, net);
+      for (const net of relinkNets(context, nets.map(getCurrentNet), trunk)) {
+        hasImproved ||= net !== getCurrentNet(net);
+        netsById.set(net.netId, net);
+      }
       if (!hasBudget()) break;
     }
   }

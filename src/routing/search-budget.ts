@@ -14,7 +14,7 @@ interface Workload {
   readonly newRouteCount: number;
 }
 
-const BASE_SEARCH_LIMIT = 60_000;
+const BASE_SEARCH_LIMIT = 75_000;
 const SEARCH_LIMIT_PER_ROUTE = 1000;
 const MAX_SEARCH_LIMIT = 600_000;
 
@@ -22,7 +22,7 @@ const MAX_SEARCH_LIMIT = 600_000;
 const EDIT_OPTIMIZATION_LIMIT = 1600;
 const VALIDATION_COST_PER_CONNECTION = 20;
 
-const LOAD_OPTIMIZATION_LIMIT = 80_000;
+const LOAD_OPTIMIZATION_LIMIT = 100_000;
 /** With more new routes than this, optimization would reach too few of them to be worth its time. */
 const MAX_OPTIMIZED_ROUTE_COUNT = 100;
 

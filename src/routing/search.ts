@@ -1,7 +1,9 @@
+import { sumBy } from "es-toolkit";
 import type { Point } from "@/geometry/point";
 import { type AStarProblem, runAStar } from "./a-star";
 import { centerJogs } from "./center-jogs";
 import { hasSelfContact } from "./contact";
+import { STEP_COST } from "./costs";
 import { findRangeAtCell } from "./goal";
 import type { RoutingGrid } from "./grid";
 import { createHeuristic } from "./heuristic";
@@ -36,7 +38,14 @@ const FAST_LEVELS = [
   { maxLength: 120, spacing: 4, stepEstimate: 17, maxExpansionCount: 120 },
   { maxLength: Infinity, spacing: 8, stepEstimate: 35, maxExpansionCount: 3000 },
 ];
-const EXHAUSTIVE_LEVEL = { maxLength: Infinity, spacing: 1, stepEstimate: 35, maxExpansionCount: 20_000 };
+/** The first finds a long way around a row of large symbols, and the second a way through a narrow gap. */
+const FALLBACK_LEVELS = [
+  { maxLength: Infinity, spacing: 16, stepEstimate: 35, maxExpansionCount: 30_000 },
+  { maxLength: Infinity, spacing: 1, stepEstimate: 35, maxExpansionCount: 15_000 },
+];
+const FALLBACK_EXPANSION_COUNT = sumBy(FALLBACK_LEVELS, (level) => level.maxExpansionCount);
+/** The rest of the budget is reserved for the fast levels, so that a few impossible lines cannot block the others. */
+const FALLBACK_BUDGET_SHARE = 0.7;
 const ENCLOSURE_TEST_EXPANSION_COUNT = 400;
 
 /** The work around one search takes about as long as this many expansions. */
@@ -46,8 +55,7 @@ function getSearchLevels({ expansionCount, optimizationLimit, searchLimit }: Sea
   const levels = [...FAST_LEVELS];
   const maxExpansionCount = Math.min(optimizationLimit - expansionCount, THOROUGH_LEVEL.maxExpansionCount);
   if (maxExpansionCount > SETUP_EXPANSION_COUNT) levels.unshift({ ...THOROUGH_LEVEL, maxExpansionCount });
-  // Half of the budget is reserved for the fast levels, so that a few impossible lines cannot block the others.
-  if (expansionCount + EXHAUSTIVE_LEVEL.maxExpansionCount <= searchLimit / 2) levels.push(EXHAUSTIVE_LEVEL);
+  if (expansionCount + FALLBACK_EXPANSION_COUNT <= searchLimit * FALLBACK_BUDGET_SHARE) levels.push(...FALLBACK_LEVELS);
   return levels;
 }
 
@@ -58,13 +66,13 @@ function isTargetEnclosed(
   plan: SearchPlan,
 ): boolean {
   if (target.bendCell === undefined && plan.goals[0]?.entryDirection === undefined) return false;
-  const turnLines = createTurnLines(grid, plan, EXHAUSTIVE_LEVEL.spacing);
+  const turnLines = createTurnLines(grid, plan, 1);
   const { path, expansionCount } = runAStar(grid, {
     netId,
     starts: getBranchStarts(grid, netId, plan.goals, turnLines),
     target: { goals: plan.origins, getEndCost: (cell) => (findRangeAtCell(grid, plan.goals, cell) ? undefined : 0) },
     canOverlapNet: false,
-    estimateCosts: createHeuristic([plan.origins[0]], [], EXHAUSTIVE_LEVEL.stepEstimate),
+    estimateCosts: createHeuristic([plan.origins[0]], [], STEP_COST),
     turnLines,
     maxExpansionCount: ENCLOSURE_TEST_EXPANSION_COUNT,
   });
@@ -87,7 +95,7 @@ export function findPath(context: SearchContext, request: SearchRequest): readon
   if (!plan) return undefined;
   for (const level of getSearchLevels(budget)) {
     if (plan.estimatedLength > level.maxLength) continue;
-    if (level === EXHAUSTIVE_LEVEL && isTargetEnclosed(context, request, plan)) break;
+    if (level === FALLBACK_LEVELS[0] && isTargetEnclosed(context, request, plan)) break;
     const turnLines = createTurnLines(grid, plan, level.spacing);
     const { path, expansionCount } = runAStar(grid, {
       netId,
