@@ -7,7 +7,7 @@ import type { LabelText } from "./label-text";
 const SIDES = ["right", "left", "top", "bottom"] as const;
 const SIDE_COSTS: Record<Side, number> = { right: 0, left: 6, top: 8, bottom: 14 };
 const PORT_SIDE_COST = 35;
-const NARROW_TEXT_COST = 20;
+const TEXT_COSTS: Record<LabelText["variant"], number> = { wide: 0, narrow: 20, abbreviated: 220 };
 /** Cost per sheet unit from the symbol's origin, which is the center of its main body, to the side. */
 const ORIGIN_DISTANCE_COST = 0.3;
 
@@ -39,7 +39,7 @@ export function listLabelCandidates(symbol: SymbolInstance, texts: readonly Labe
   for (const side of SIDES) {
     const portCost = portSides.includes(side) ? PORT_SIDE_COST : 0;
     const sideCost = SIDE_COSTS[side] + originDistances[side] * ORIGIN_DISTANCE_COST + portCost;
-    texts.forEach((text, index) => candidates.push({ side, text, cost: sideCost + index * NARROW_TEXT_COST }));
+    for (const text of texts) candidates.push({ side, text, cost: sideCost + TEXT_COSTS[text.variant] });
   }
   return candidates.sort((first, second) => first.cost - second.cost);
 }

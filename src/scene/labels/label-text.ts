@@ -16,6 +16,7 @@ const NARROW_NOTE_WIDTH = 85;
 
 /** A designator above the lines of its note. */
 export interface LabelText extends Size {
+  readonly variant: "wide" | "narrow" | "abbreviated";
   readonly designator: MeasuredText;
   readonly noteLines: readonly MeasuredText[];
 }
@@ -26,18 +27,40 @@ export interface PlacedLabel {
   readonly bounds: Box;
 }
 
-function createLabelText(designator: MeasuredText, noteLines: readonly MeasuredText[]): LabelText {
+function createLabelText(
+  variant: LabelText["variant"],
+  designator: MeasuredText,
+  noteLines: readonly MeasuredText[],
+): LabelText {
   const width = Math.ceil(noteLines.reduce((maxWidth, line) => Math.max(maxWidth, line.width), designator.width));
-  return { designator, noteLines, width, height: DESIGNATOR_BASELINE + noteLines.length * NOTE_LINE_HEIGHT + DESCENT };
+  return {
+    variant,
+    designator,
+    noteLines,
+    width,
+    height: DESIGNATOR_BASELINE + noteLines.length * NOTE_LINE_HEIGHT + DESCENT,
+  };
 }
 
-/** Returns the preferred layout of a label and, for a wide note, a narrower one for a crowded area. */
+/**
+ * Returns the layouts of a label in order of preference: wide, narrow and abbreviated.
+ * The last is for a note that would otherwise cover the drawing; the legend always has the whole note.
+ */
 export function layOutLabelTexts(designatorText: string, note: string): LabelText[] {
   const designator = createMeasuredText(designatorText, DESIGNATOR_STYLE);
   const paragraphs = measureParagraphs(note, NOTE_STYLE);
-  const wideText = createLabelText(designator, wrapParagraphs(paragraphs, NOTE_STYLE, WIDE_NOTE_WIDTH));
-  if (wideText.width <= NARROW_NOTE_WIDTH) return [wideText];
-  return [wideText, createLabelText(designator, wrapParagraphs(paragraphs, NOTE_STYLE, NARROW_NOTE_WIDTH))];
+  const wideText = createLabelText("wide", designator, wrapParagraphs(paragraphs, NOTE_STYLE, WIDE_NOTE_WIDTH));
+  const texts = [wideText];
+
+  const narrowLines = wrapParagraphs(paragraphs, NOTE_STYLE, NARROW_NOTE_WIDTH);
+  if (wideText.width > NARROW_NOTE_WIDTH) texts.push(createLabelText("narrow", designator, narrowLines));
+
+  const [firstLine, secondLine, thirdLine] = narrowLines;
+  if (firstLine && secondLine && thirdLine) {
+    const abbreviatedLines = [firstLine, createMeasuredText(`${secondLine.text} …`, NOTE_STYLE)];
+    texts.push(createLabelText("abbreviated", designator, abbreviatedLines));
+  }
+  return texts;
 }
 
 /** Returns 1 for right-aligned lines left of the symbol, 0.5 for lines centered on it, and otherwise 0. */

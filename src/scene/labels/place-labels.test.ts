@@ -76,6 +76,22 @@ test("a distant symbol that makes the page grow moves no label", () => {
   expect(getLabelBounds(buildSheetScene({ symbols: [distantPump, pump] }))).toEqual(expectedBounds);
 });
 
+test("a note that fits nowhere near its symbol is abbreviated there and whole in the legend", () => {
+  const symbols = buildPumpGrid(49).map((symbol, index) => ({
+    ...symbol,
+    x: (index % 7) * 160,
+    y: Math.floor(index / 7) * 170,
+    note: index === 24 ? LONG_NOTE : "",
+  }));
+  const sheet = buildSheet({ symbols });
+
+  const scene = buildSheetScene(sheet);
+
+  expect(findLabelCollisions(sheet, scene)).toEqual([]);
+  expect(readTexts(scene, "note").join(" ")).toMatch(/^Set to 2500 PSI .* …$/);
+  expect(readTexts(scene, "legend").join(" ")).toContain(LONG_NOTE);
+});
+
 test("every symbol has a label when no position is free", () => {
   const symbols = buildPumpGrid(60, { x: 300, y: 300, note: LONG_NOTE });
 

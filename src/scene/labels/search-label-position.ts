@@ -1,4 +1,4 @@
-import { minBy, sumBy, uniqBy } from "es-toolkit";
+import { minBy, sumBy } from "es-toolkit";
 import { type Box, expandBox, hasOverlap } from "@/geometry/box";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
@@ -90,10 +90,13 @@ function getOverlapArea(first: Box, second: Box): number {
 
 function findLeastCoveredLabel({ symbol, candidates, findObstacles }: LabelSearch): PlacedLabel | undefined {
   const symbolBounds = getSymbolGeometry(symbol).bounds;
-  const labels = uniqBy(candidates, ({ side }) => side).map(({ side, text }) => {
-    const range = createPositionRange(symbolBounds, symbol, text, { side, gap: MIN_GAP, anchorBox: symbolBounds });
-    return { symbol, text, bounds: range.preferredBounds };
-  });
+  const smallestText = minBy(candidates, ({ text }) => text.width * text.height)?.text;
+  const labels = candidates
+    .filter(({ text }) => text === smallestText)
+    .map(({ side, text }) => {
+      const range = createPositionRange(symbolBounds, symbol, text, { side, gap: MIN_GAP, anchorBox: symbolBounds });
+      return { symbol, text, bounds: range.preferredBounds };
+    });
   return minBy(labels, ({ bounds }) => sumBy(findObstacles(bounds), (obstacle) => getOverlapArea(obstacle, bounds)));
 }
 

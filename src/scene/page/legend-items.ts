@@ -38,13 +38,14 @@ function buildBorderItem(columnCount: number, bounds: Box, scale: number): Scene
   };
 }
 
-function buildRowItem(cell: LegendCell, transform: LocalTransform, scale: number): SceneItem {
+function buildRowItem(cell: LegendCell, transform: LocalTransform): SceneItem {
   const bounds = mapBoxToSheet(cell.bounds, transform);
   const padding = (cell.bounds.height - cell.lines.length * LEGEND_LINE_HEIGHT) / 2;
   const lineTransform = { x: bounds.x, y: bounds.y + padding * transform.factor, factor: transform.factor };
   return {
     bounds,
-    paths: [createPagePath("table-row", formatBottomEdge(bounds), scale)],
+    // The rule thins with the font.
+    paths: [createPagePath("table-row", formatBottomEdge(bounds), 1 / transform.factor)],
     texts: cell.lines.map((line) => mapTextToSheet(line, lineTransform)),
   };
 }
@@ -53,6 +54,6 @@ function buildRowItem(cell: LegendCell, transform: LocalTransform, scale: number
 export function buildLegendItems(layout: LegendLayout, x: number, y: number, scale: number): SceneItem[] {
   const bounds = { x, y, width: layout.width / scale, height: layout.height / scale };
   const transform = { x, y: y + LEGEND_HEADER_HEIGHT / scale, factor: layout.fontScale / scale };
-  const rowItems = layout.cells.map((cell) => buildRowItem(cell, transform, scale));
+  const rowItems = layout.cells.map((cell) => buildRowItem(cell, transform));
   return [buildBorderItem(layout.columnCount, bounds, scale), ...rowItems];
 }

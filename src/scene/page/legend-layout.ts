@@ -1,4 +1,4 @@
-import { memoize, sum } from "es-toolkit";
+import { memoize, sumBy } from "es-toolkit";
 import type { Box, Size } from "@/geometry/box";
 import type { SceneText } from "../types";
 import { LEGEND_LINE_HEIGHT, type WrapLegendRow } from "./legend-row-text";
@@ -38,62 +38,61 @@ interface LegendFormat {
   readonly rowPadding: number;
 }
 
+interface WrappedRows {
+  readonly rows: readonly (readonly SceneText[])[];
+  readonly lineCount: number;
+}
+
+interface LegendContents {
+  readonly rowCount: number;
+  readonly wrapRows: (wrapWidth: number) => WrappedRows;
+}
+
 /** Yields formats in order of preference: one column, then more columns, then ever smaller fonts. */
 function* generateFormats(maxWidth: number): Generator<LegendFormat, never> {
-  const getMaxColumnCount = (fontScale: number) => Math.floor(maxWidth / fontScale / MIN_COLUMN_WIDTH);
-  for (let columnCount = 1; columnCount <= getMaxColumnCount(1); columnCount++) {
+  for (let columnCount = 1; columnCount * MIN_COLUMN_WIDTH <= maxWidth; columnCount++) {
     yield { fontScale: 1, columnCount, rowPadding: REGULAR_ROW_PADDING };
     yield { fontScale: 1, columnCount, rowPadding: COMPACT_ROW_PADDING };
   }
   for (let fontScale = FONT_SCALE_STEP_RATIO; ; fontScale *= FONT_SCALE_STEP_RATIO) {
-    const maxColumnCount = getMaxColumnCount(fontScale);
-    if (maxColumnCount > 1) yield { fontScale, columnCount: maxColumnCount - 1, rowPadding: COMPACT_ROW_PADDING };
-    yield { fontScale, columnCount: maxColumnCount, rowPadding: COMPACT_ROW_PADDING };
+    for (const wrapWidth of WRAP_WIDTHS) {
+      const columnCount = Math.floor(maxWidth / fontScale / wrapWidth);
+      if (columnCount > 0) yield { fontScale, columnCount, rowPadding: COMPACT_ROW_PADDING };
+    }
   }
 }
 
 /** Fills columns from top to bottom. Returns undefined when the rows need more than `maxSize`. */
-function layOutColumns(
-  getRows: (wrapWidth: number) => WrappedRows,
-  { fontScale, columnCount, rowPadding }: LegendFormat,
-  maxSize: Size,
-): LegendLayout | undefined {
+function layOutColumns(contents: LegendContents, format: LegendFormat, maxSize: Size): LegendLayout | undefined {
+  const { fontScale, columnCount, rowPadding } = format;
   const width = Math.min(maxSize.width, columnCount * MAX_COLUMN_WIDTH);
   const columnWidth = width / fontScale / columnCount;
   const maxColumnHeight = (maxSize.height - LEGEND_HEADER_HEIGHT) / fontScale;
-  const { rows, lineCount, maxLineCount } = getRows(
-    WRAP_WIDTHS.find((value) => value <= columnWidth) ?? MIN_COLUMN_WIDTH,
-  );
+  const getHeight = (lineCount: number, rowCount: number) => lineCount * LEGEND_LINE_HEIGHT + rowCount * 2 * rowPadding;
+  // Each row has at least one line, which rejects most formats before any text is wrapped.
+  if (getHeight(contents.rowCount, contents.rowCount) / columnCount > maxColumnHeight) return undefined;
 
-  const meanColumnHeight = (lineCount * LEGEND_LINE_HEIGHT + rows.length * 2 * rowPadding) / columnCount;
-  const maxRowHeight = maxLineCount * LEGEND_LINE_HEIGHT + 2 * rowPadding;
-  if (Math.max(meanColumnHeight, maxRowHeight) > maxColumnHeight) return undefined;
+  const { rows, lineCount } = contents.wrapRows(WRAP_WIDTHS.find((value) => value <= columnWidth) ?? MIN_COLUMN_WIDTH);
+  const meanColumnHeight = getHeight(lineCount, rows.length) / columnCount;
+  if (meanColumnHeight > maxColumnHeight) return undefined;
 
   const cells: LegendCell[] = [];
   let columnIndex = 0;
   let y = 0;
   let bottom = 0;
   for (const lines of rows) {
-    const height = lines.length * LEGEND_LINE_HEIGHT + 2 * rowPadding;
+    const height = getHeight(lines.length, 1);
     // Ending a column at the mean height balances the columns.
     if (y >= meanColumnHeight || y + height > maxColumnHeight) {
       columnIndex++;
       y = 0;
     }
-    if (columnIndex === columnCount) return undefined;
+    if (columnIndex === columnCount || height > maxColumnHeight) return undefined;
     cells.push({ bounds: { x: columnIndex * columnWidth, y, width: columnWidth, height }, lines });
     y += height;
     bottom = Math.max(bottom, y);
   }
   return { width, height: LEGEND_HEADER_HEIGHT + bottom * fontScale, fontScale, columnCount, cells };
-}
-
-type WrappedRows = ReturnType<typeof wrapRows>;
-
-function wrapRows(rowWrappers: readonly WrapLegendRow[], wrapWidth: number) {
-  const rows = rowWrappers.map((wrapRow) => wrapRow(wrapWidth));
-  const lineCounts = rows.map((lines) => lines.length);
-  return { rows, lineCount: sum(lineCounts), maxLineCount: Math.max(0, ...lineCounts) };
 }
 
 /** Fits every row above the title block of a frame of `frameWidth` by `frameHeight` paper units. */
@@ -103,9 +102,12 @@ export function layOutLegend(
   frameHeight: number,
 ): LegendLayout {
   const maxSize = { width: frameWidth * MAX_FRAME_WIDTH_FRACTION, height: frameHeight - TITLE_BLOCK_SIZE.height };
-  const getRows = memoize((wrapWidth: number) => wrapRows(rowWrappers, wrapWidth));
+  const wrapRows = memoize((wrapWidth: number) => {
+    const rows = rowWrappers.map((wrapRow) => wrapRow(wrapWidth));
+    return { rows, lineCount: sumBy(rows, (lines) => lines.length) };
+  });
   const formats = generateFormats(maxSize.width);
   let layout: LegendLayout | undefined;
-  while (!layout) layout = layOutColumns(getRows, formats.next().value, maxSize);
+  while (!layout) layout = layOutColumns({ rowCount: rowWrappers.length, wrapRows }, formats.next().value, maxSize);
   return layout;
 }
