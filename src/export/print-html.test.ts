@@ -1,5 +1,6 @@
 import { AbortError, range } from "es-toolkit";
-import { buildProject, buildSheet, buildSymbol } from "@test/builders";
+import { buildConnection, buildProject, buildSheet, buildSymbol } from "@test/builders";
+import { routeProject } from "@test/scene-builders";
 import { buildPrintHtml } from "./print-html";
 
 const fonts = { regular: "UkVHVUxBUg==", bold: "Qk9MRA==" };
@@ -18,6 +19,19 @@ test("the only resources are the two embedded fonts", async () => {
     `url(data:font/ttf;base64,${fonts.regular})`,
     `url(data:font/ttf;base64,${fonts.bold})`,
   ]);
+});
+
+test.each([
+  ["working", 'stroke-width="2" stroke-dasharray="none"'],
+  ["pilot", 'stroke-width="1.4" stroke-dasharray="16 5"'],
+  ["drain", 'stroke-width="1.4" stroke-dasharray="4 4"'],
+])("a %s line has the attributes %s", async (lineType, expectedAttributes) => {
+  const connections = [buildConnection("symbol-1.P", "symbol-1.S", { lineType })];
+  const project = routeProject(buildProject({ sheets: [buildSheet({ symbols: [buildSymbol()], connections })] }));
+
+  const [connectionPath] = (await buildPrintHtml(project, { fonts })).match(/<path .*?>/);
+
+  expect(connectionPath).toContain(expectedAttributes);
 });
 
 test("markup and control characters in any field stay text", async () => {
