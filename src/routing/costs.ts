@@ -15,6 +15,8 @@ import {
 export const STEP_COST = 10;
 export const BEND_COST = 75;
 const CROSSING_COST = 100;
+/** For a crossing one grid step away from a port, corner, junction or other crossing of the crossed line. */
+const CROWDED_CROSSING_COST = 160;
 /** For each step one grid step away from a symbol or a parallel line. */
 const ADJACENCY_COST = 7;
 /** For a corner, junction or crossing one grid step outside a port. */
@@ -37,10 +39,11 @@ export const MAX_PORT_OFFSET_COST = 60;
 export function getTrackCost({ owners, penalties, columnCount }: RoutingGrid, netId: number, track: number): number {
   const sideStep = track & 1 ? 2 : 2 * columnCount;
   const crossingOwner = owners[track ^ 1];
-  let cost = penalties[track] ?? 0;
-  if (owners[track - sideStep] !== FREE || owners[track + sideStep] !== FREE) cost += ADJACENCY_COST;
-  if (crossingOwner !== FREE && crossingOwner !== netId && crossingOwner !== OBSTACLE) cost += CROSSING_COST;
-  return cost;
+  const penalty = penalties[track] ?? 0;
+  const hasNeighbor = owners[track - sideStep] !== FREE || owners[track + sideStep] !== FREE;
+  const isCrossing = crossingOwner !== FREE && crossingOwner !== netId && crossingOwner !== OBSTACLE;
+  if (isCrossing) return penalty + (hasNeighbor ? CROWDED_CROSSING_COST : CROSSING_COST);
+  return hasNeighbor ? penalty + ADJACENCY_COST : penalty;
 }
 
 /** Returns the cost of adding a branch to the net at `cell`. It is 0 at a port that has no line. */

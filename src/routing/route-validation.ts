@@ -50,14 +50,16 @@ function passesBendsInOrder(route: readonly Point[], start: Point, bends: readon
   return true;
 }
 
+/** The bends that each route is known to pass. Routes are immutable, and every edit validates all of them. */
+const checkedBendsByRoute = new WeakMap<readonly Point[], readonly Point[]>();
+
 /** Checks the rules that do not depend on other symbols and lines. `route` may come from an untrusted file. */
 export function isWellFormedRoute(route: readonly Point[], ports: PortPair, bends: readonly Point[]): boolean {
-  return (
-    route.length >= 2 &&
-    endsOnPorts(route, ports) &&
-    isGridPolyline(route, ports.from) &&
-    passesBendsInOrder(route, ports.from, bends)
-  );
+  if (route.length < 2 || !endsOnPorts(route, ports)) return false;
+  if (checkedBendsByRoute.get(route) === bends) return true;
+  const isWellFormed = isGridPolyline(route, ports.from) && passesBendsInOrder(route, ports.from, bends);
+  if (isWellFormed) checkedBendsByRoute.set(route, bends);
+  return isWellFormed;
 }
 
 function isSegmentAvailable({ owners, cellSteps }: RoutingGrid, netId: number, segment: CellSegment): boolean {
@@ -76,26 +78,25 @@ function isSegmentAvailable({ owners, cellSteps }: RoutingGrid, netId: number, s
  */
 export function createRouteLoader(grid: RoutingGrid): (netId: number, route: readonly Point[]) => boolean {
   // The routes of a large net share most of their segments, and each needs to be checked and added only once.
-  const loadedSpans = new Map<number, number>();
-  const getKey = ({ startCell, direction }: CellSegment) => 4 * startCell + direction;
-  const getSpan = ({ startCell, endCell }: CellSegment) => Math.abs(endCell - startCell);
+  const loadedEndCells = new Map<number, number>();
 
   return (netId, route) => {
     const newSegments: CellSegment[] = [];
     let previousDirection: Direction | undefined;
     for (const segment of getCellSegments(grid, route)) {
-      const { startCell, direction } = segment;
+      const { startCell, endCell, direction } = segment;
       if (previousDirection === OPPOSITE_DIRECTIONS[direction]) return false;
       previousDirection = direction;
-      const isLoaded =
-        grid.owners[getTrack(startCell, direction)] === netId &&
-        (loadedSpans.get(getKey(segment)) ?? 0) >= getSpan(segment);
-      if (isLoaded) continue;
+      if (
+        loadedEndCells.get(4 * startCell + direction) === endCell &&
+        grid.owners[getTrack(startCell, direction)] === netId
+      )
+        continue;
       if (!isSegmentAvailable(grid, netId, segment)) return false;
       newSegments.push(segment);
     }
     occupySegments(grid, netId, newSegments);
-    for (const segment of newSegments) loadedSpans.set(getKey(segment), getSpan(segment));
+    for (const { startCell, endCell, direction } of newSegments) loadedEndCells.set(4 * startCell + direction, endCell);
     return true;
   };
 }
