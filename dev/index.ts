@@ -7,6 +7,7 @@ import { createStorageServices } from "@/services/storage-services";
 import { registerApp } from "../register-app";
 import { createDevBillingServices } from "./billing/billing-services";
 import { BillingControlPanel } from "./billing/BillingControlPanel";
+import { suppressClicksAfterCanvasTouches } from "./browser/canvas-clicks";
 import { createBrowserDeviceServices } from "./browser/device-services";
 import { createBrowserExportServices } from "./browser/export-services";
 import { createBrowserStorageServices } from "./browser/storage-services";
@@ -16,5 +17,7 @@ const platformServices =
   Platform.OS === "web"
     ? { ...createBrowserStorageServices(), ...createBrowserExportServices(), ...createBrowserDeviceServices() }
     : { ...createStorageServices(), ...createExportServices(), ...createDeviceServices() };
+
+if (Platform.OS === "web") suppressClicksAfterCanvasTouches();
 
 registerApp({ ...platformServices, ...createDevBillingServices() }, createElement(BillingControlPanel));
