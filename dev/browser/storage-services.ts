@@ -14,8 +14,8 @@ function createLocalStorageFileStore(directoryName: string): FileStore {
     return text;
   }
 
-  function writeFile(fileName: string, text: string): void {
-    localStorage.setItem(keyPrefix + fileName, text);
+  function writeFile(fileName: string, ...chunks: string[]): void {
+    localStorage.setItem(keyPrefix + fileName, chunks.join(""));
     localStorage.setItem(getTimeKey(fileName), String(Date.now()));
   }
 

@@ -35,3 +35,12 @@ export async function readBrowserProjects(page: Page): Promise<Project[]> {
   }
   return readSavedProjects({ projectFiles });
 }
+
+/** Taps "Import project" and picks a file that holds `text`. */
+export async function importFile(page: Page, text: string) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    page.getByRole("button", { name: "Import project" }).tap(),
+  ]);
+  await fileChooser.setFiles({ name: "project.json", mimeType: "application/json", buffer: Buffer.from(text) });
+}

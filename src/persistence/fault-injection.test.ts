@@ -38,7 +38,7 @@ function injectFault({ keyValueStore, projectFiles, thumbnailFiles }, fault) {
     return (...parameters) => {
       if (isKilled) throw new Error("The process was killed.");
       if (++stepCount !== fault?.stepNumber) return method(...parameters);
-      if (methodName === "writeFile") method(parameters[0], fault.getRemainder(parameters[1]));
+      if (methodName === "writeFile") method(parameters[0], fault.getRemainder(parameters.slice(1).join("")));
       isKilled = fault.isKill;
       throw new Error(`Injected fault in ${methodName}.`);
     };

@@ -1,6 +1,6 @@
-import type { Project, Sheet } from "@/project/types";
+import type { Sheet } from "@/project/types";
 import { repairRoutes } from "@/routing/repair-routes";
-import { parseProjectFile, type ProjectFileFailure, rejectFile } from "./project-file";
+import { parseProjectFile, type ProjectFileFailure, type ProjectFileResult, rejectFile } from "./project-file";
 import { processInTimeSlices } from "./time-slices";
 
 const MAX_IMPORT_MEGABYTES = 50;
@@ -8,15 +8,13 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** Far below the largest designator that the schema accepts, so that later edits cannot produce an invalid file. */
 const MAX_IMPORTED_DESIGNATOR_NUMBER = 999_999;
 
-export type ImportResult = { readonly ok: true; readonly project: Project } | ProjectFileFailure;
-
 export function findImportSizeFailure(byteCount: number): ProjectFileFailure | undefined {
   if (byteCount <= MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE) return undefined;
   return rejectFile(`The file is larger than the ${MAX_IMPORT_MEGABYTES} MB limit.`);
 }
 
 /** Validates a file from outside the app and repairs its routes. The caller must replace `project.id` before saving. */
-export async function parseImportedProject(text: string): Promise<ImportResult> {
+export async function parseImportedProject(text: string): Promise<ProjectFileResult> {
   const result = findImportSizeFailure(text.length) ?? parseProjectFile(text);
   if (!result.ok) return result;
   const { project } = result;

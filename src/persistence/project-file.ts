@@ -4,7 +4,7 @@ import type { Project, Sheet } from "@/project/types";
 import { parseJson } from "./parse-json";
 import { findIntegrityViolation } from "./project-integrity";
 import { projectSchema } from "./project-schema";
-import { formatIssue, getDefaultIssueMessage } from "./schema-messages";
+import { formatFirstIssue, getDefaultIssueMessage } from "./schema-messages";
 
 const SCHEMA_VERSION = 1;
 
@@ -15,10 +15,13 @@ export interface ProjectFileFailure {
   readonly reason: string;
 }
 
-export interface ProjectFileContents {
+export type ProjectFileResult = { readonly ok: true; readonly project: Project } | ProjectFileFailure;
+
+interface Envelope {
   readonly ok: true;
-  readonly project: Project;
   readonly sequenceNumber: number;
+  /** Not yet validated. */
+  readonly project: unknown;
 }
 
 const newerVersionSchema = z.object({ schemaVersion: z.int().gt(SCHEMA_VERSION) });
@@ -44,8 +47,8 @@ function raiseDesignatorCounters(project: Project): Project {
   return { ...project, designatorCounters };
 }
 
-/** Parses and validates the text of a project file. It neither checks stored routes nor adds missing ones. */
-export function parseProjectFile(text: string): ProjectFileContents | ProjectFileFailure {
+/** Succeeds when the file is complete JSON with a supported `schemaVersion`. */
+export function parseEnvelope(text: string): Envelope | ProjectFileFailure {
   // trim() also removes a byte-order mark, which JSON.parse rejects.
   const document = parseJson(text.trim());
   if (document === undefined && text.includes('"schemaVersion"'))
@@ -56,13 +59,20 @@ export function parseProjectFile(text: string): ProjectFileContents | ProjectFil
   }
 
   const envelope = envelopeSchema.safeParse(document);
-  if (!envelope.success) return rejectFile("The file isn't a Portline project.");
-  const result = projectSchema.safeParse(envelope.data.project, { error: getDefaultIssueMessage });
-  if (!result.success) return rejectFile(result.error.issues.slice(0, 1).map(formatIssue).join());
-  const violation = findIntegrityViolation(result.data);
-  if (violation) return rejectFile(violation);
+  return envelope.success ? { ok: true, ...envelope.data } : rejectFile("The file isn't a Portline project.");
+}
 
-  return { ok: true, project: raiseDesignatorCounters(result.data), sequenceNumber: envelope.data.sequenceNumber };
+/** Neither checks that stored routes obey the routing rules nor adds missing ones. */
+export function validateProject(envelope: Envelope): ProjectFileResult {
+  const result = projectSchema.safeParse(envelope.project, { error: getDefaultIssueMessage });
+  if (!result.success) return rejectFile(formatFirstIssue(result.error));
+  const violation = findIntegrityViolation(result.data);
+  return violation ? rejectFile(violation) : { ok: true, project: raiseDesignatorCounters(result.data) };
+}
+
+export function parseProjectFile(text: string): ProjectFileResult {
+  const envelope = parseEnvelope(text);
+  return envelope.ok ? validateProject(envelope) : envelope;
 }
 
 /**
@@ -84,9 +94,18 @@ function serializeSheet(sheet: Sheet): string {
   return text;
 }
 
-/** Returns ASCII JSON. Sheets are cached by identity, so a save serializes only those that changed. */
-export function serializeProjectFile({ sheets, ...properties }: Project, sequenceNumber?: number): string {
-  const envelope = { schemaVersion: SCHEMA_VERSION, sequenceNumber, project: properties };
-  const unclosedEnvelope = stringifyAsAscii(envelope).slice(0, -"}}".length);
-  return `${unclosedEnvelope},"sheets":[${sheets.map(serializeSheet).join(",")}]}}`;
+/**
+ * Returns consecutive chunks of ASCII JSON. Each sheet is one chunk, cached by identity, so a save serializes only the
+ * sheets that changed and never allocates the whole file, which can reach 10 MB.
+ */
+export function serializeProjectChunks({ sheets, ...properties }: Project, sequenceNumber?: number): string[] {
+  const envelope = { schemaVersion: SCHEMA_VERSION, sequenceNumber, project: { ...properties, sheets: [] } };
+  const closingChunk = "]}}";
+  const openingChunk = stringifyAsAscii(envelope).slice(0, -closingChunk.length);
+  const sheetChunks = sheets.flatMap((sheet) => [",", serializeSheet(sheet)]).slice(1);
+  return [openingChunk, ...sheetChunks, closingChunk];
+}
+
+export function serializeProjectFile(project: Project, sequenceNumber?: number): string {
+  return serializeProjectChunks(project, sequenceNumber).join("");
 }

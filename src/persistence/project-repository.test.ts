@@ -1,14 +1,10 @@
 import { buildProject } from "@test/builders";
-import { createFakeFileStore } from "@test/fakes/storage-services";
+import { createFakeFileStore, throwIoError } from "@test/fakes/storage-services";
 import { buildPumpCircuit } from "@test/pump-circuit";
 import { serializeProjectFile } from "./project-file";
 import { createProjectRepository } from "./project-repository";
 
 const buildVersion = (versionNumber) => buildProject({ id: "press", name: `Version ${versionNumber} – 2½″` });
-
-function throwIoError() {
-  throw new Error("Injected I/O error.");
-}
 
 /** Slot a holds version 1 and slot b version 2. */
 function createRepositoryWithTwoSaves() {
@@ -48,10 +44,20 @@ test.each([
   }
 });
 
+test("a complete save that fails validation loads the older save as recovered", () => {
+  const { files, loadAfterRestart } = createRepositoryWithTwoSaves();
+
+  files.writeFile("press.b.json", files.readFile("press.b.json").replace('"A4"', '"A5"'));
+
+  expect(loadAfterRestart()).toEqual({ status: "loaded", project: buildVersion(1), isRecovered: true });
+});
+
 test("repeated short writes are detected and leave the last good save", () => {
   const { files, repository, loadAfterRestart } = createRepositoryWithTwoSaves();
   const { writeFile } = files;
-  jest.spyOn(files, "writeFile").mockImplementation((fileName, text) => writeFile(fileName, text.slice(0, 100)));
+  jest
+    .spyOn(files, "writeFile")
+    .mockImplementation((fileName, firstChunk) => writeFile(fileName, firstChunk.slice(0, 100)));
 
   expect(() => repository.saveProject(buildVersion(3))).toThrow("has 100 bytes");
   expect(() => repository.saveProject(buildVersion(4))).toThrow("has 100 bytes");

@@ -1,7 +1,7 @@
-import { attempt, maxBy, uniq } from "es-toolkit";
+import { attempt, orderBy, sumBy, uniq } from "es-toolkit";
 import type { Project, Sheet } from "@/project/types";
 import { repairRoutes } from "@/routing/repair-routes";
-import { parseProjectFile, serializeProjectFile } from "./project-file";
+import { parseEnvelope, serializeProjectChunks, validateProject } from "./project-file";
 import type { FileStore } from "./storage-types";
 
 const SLOTS = ["a", "b"] as const;
@@ -14,7 +14,7 @@ const TOMBSTONE_PATTERN = /^([\w-]{1,100})\.deleted$/;
 
 export type LoadFailure =
   | { readonly status: "notFound" | "unreadable" | "newerVersion" }
-  /** An I/O error, which may be transient. `hasReadableSave` is true when the other slot is valid. */
+  /** An I/O error, which may be transient. `hasReadableSave` is true when the other slot is complete. */
   | { readonly status: "readFailed"; readonly hasReadableSave: boolean };
 
 export type LoadResult =
@@ -58,13 +58,17 @@ export function createProjectRepository(files: FileStore) {
     });
   }
 
-  function readSlot(projectId: string, slot: Slot) {
-    const fileName = getSlotFileName(projectId, slot);
-    const [readError, text] = attempt(() => files.getFileInfo(fileName) && files.readFile(fileName));
+  function readSlots(projectId: string) {
+    const slots = SLOTS.map((slot) => {
+      const fileName = getSlotFileName(projectId, slot);
+      const [readError, text] = attempt(() => files.getFileInfo(fileName) && files.readFile(fileName));
+      return { slot, readError, envelope: typeof text === "string" ? parseEnvelope(text) : undefined };
+    });
+    const saves = slots.flatMap(({ slot, envelope }) => (envelope?.ok ? { slot, ...envelope } : []));
     return {
-      slot,
-      hasReadError: readError !== null,
-      file: typeof text === "string" ? parseProjectFile(text) : undefined,
+      savesNewestFirst: orderBy(saves, ["sequenceNumber"], ["desc"]),
+      errorCodes: slots.flatMap(({ envelope }) => (envelope && !envelope.ok ? envelope.errorCode : [])),
+      hasReadError: slots.some(({ readError }) => readError !== null),
     };
   }
 
@@ -75,21 +79,24 @@ export function createProjectRepository(files: FileStore) {
     const [, tombstone] = attempt(() => files.getFileInfo(getTombstoneFileName(projectId)));
     if (tombstone) return { status: "notFound" };
 
-    const slots = SLOTS.map((slot) => readSlot(projectId, slot));
-    const saves = slots.flatMap(({ slot, file }) => (file?.ok ? { slot, ...file } : []));
-    const errorCodes = slots.flatMap(({ file }) => (file && !file.ok ? file.errorCode : []));
-    const hasReadError = slots.some((slot) => slot.hasReadError);
-    const latestSave = maxBy(saves, (save) => save.sequenceNumber);
-    const hasDamagedSlot = hasReadError || errorCodes.length > 0;
-
+    const { savesNewestFirst, errorCodes, hasReadError } = readSlots(projectId);
     if (errorCodes.includes("newerVersion")) return { status: "newerVersion" };
-    if (hasReadError && !ignoreReadErrors) return { status: "readFailed", hasReadableSave: latestSave !== undefined };
-    if (!latestSave) return { status: hasDamagedSlot ? "unreadable" : "notFound" };
+    if (hasReadError && !ignoreReadErrors)
+      return { status: "readFailed", hasReadableSave: savesNewestFirst.length > 0 };
 
-    nextWrites.set(projectId, { slot: OTHER_SLOTS[latestSave.slot], sequenceNumber: latestSave.sequenceNumber + 1 });
-    // The id in the file name replaces the id in the contents, which therefore never becomes a path.
-    const project = { ...latestSave.project, id: projectId, sheets: latestSave.project.sheets.map(addMissingRoutes) };
-    return { status: "loaded", project, isRecovered: hasDamagedSlot };
+    let hasDamagedSlot = hasReadError || errorCodes.length > 0;
+    for (const save of savesNewestFirst) {
+      const result = validateProject(save);
+      if (!result.ok) {
+        hasDamagedSlot = true;
+        continue;
+      }
+      nextWrites.set(projectId, { slot: OTHER_SLOTS[save.slot], sequenceNumber: save.sequenceNumber + 1 });
+      // The id in the file name replaces the id in the contents, which therefore never becomes a path.
+      const project = { ...result.project, id: projectId, sheets: result.project.sheets.map(addMissingRoutes) };
+      return { status: "loaded", project, isRecovered: hasDamagedSlot };
+    }
+    return { status: hasDamagedSlot ? "unreadable" : "notFound" };
   }
 
   function getNextWrite(projectId: string): NextWrite {
@@ -105,11 +112,12 @@ export function createProjectRepository(files: FileStore) {
   function saveProject(project: Project): void {
     const { slot, sequenceNumber } = getNextWrite(project.id);
     const fileName = getSlotFileName(project.id, slot);
-    const text = serializeProjectFile(project, sequenceNumber);
-    files.writeFile(fileName, text);
+    const chunks = serializeProjectChunks(project, sequenceNumber);
+    files.writeFile(fileName, ...chunks);
     // After an undetected short write, the next save would overwrite the only valid slot.
     const size = files.getFileInfo(fileName)?.size ?? 0;
-    if (size !== text.length) throw new Error(`"${fileName}" has ${size} bytes; expected ${text.length}.`);
+    const expectedSize = sumBy(chunks, (chunk) => chunk.length);
+    if (size !== expectedSize) throw new Error(`"${fileName}" has ${size} bytes; expected ${expectedSize}.`);
     nextWrites.set(project.id, { slot: OTHER_SLOTS[slot], sequenceNumber: sequenceNumber + 1 });
   }
 

@@ -108,18 +108,24 @@ const sheetSchema = z.object({
   ),
 });
 
-/** Validates each value. `findIntegrityViolation` validates the references between them. */
-export const projectSchema: z.ZodType<Project> = z.object({
-  id: idSchema,
-  name: projectNameSchema,
-  convention: conventionSchema,
-  ...paperSchema.shape,
-  titleBlock: titleBlockSchema,
-  designatorCounters: z.record(z.string().regex(/^[A-Z]{1,4}$/), z.int().nonnegative()),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-  sheets: createListSchema(sheetSchema, MAX_SHEET_COUNT, `A project can have up to ${MAX_SHEET_COUNT} sheets.`).refine(
-    (sheets) => sheets.length > 0,
-    "A project needs at least 1 sheet.",
-  ),
-});
+/**
+ * Validates each value. `findIntegrityViolation` validates the references between them.
+ * Without `compile`, validation takes most of the time needed to open a large project.
+ */
+export const projectSchema: z.ZodType<Project> = z.compile(
+  z.object({
+    id: idSchema,
+    name: projectNameSchema,
+    convention: conventionSchema,
+    ...paperSchema.shape,
+    titleBlock: titleBlockSchema,
+    designatorCounters: z.record(z.string().regex(/^[A-Z]{1,4}$/), z.int().nonnegative()),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    sheets: createListSchema(
+      sheetSchema,
+      MAX_SHEET_COUNT,
+      `A project can have up to ${MAX_SHEET_COUNT} sheets.`,
+    ).refine((sheets) => sheets.length > 0, "A project needs at least 1 sheet."),
+  }),
+);

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 import { buildProject } from "@test/builders";
-import { createFakeStorageServices } from "@test/fakes/storage-services";
+import { createFakeStorageServices, throwIoError } from "@test/fakes/storage-services";
 import { buildPumpCircuit } from "@test/pump-circuit";
 import { readSavedProjects, saveProjects } from "@test/saved-projects";
 import { PROJECT_INDEX_KEY } from "./project-index";
@@ -8,10 +8,6 @@ import { createProjectStorage } from "./project-storage";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
-
-function throwIoError() {
-  throw new Error("Injected I/O error.");
-}
 
 async function startStorage(
   services = saveProjects(createFakeStorageServices(), [{ ...buildPumpCircuit(), id: "press" }]),

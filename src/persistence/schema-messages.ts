@@ -23,7 +23,9 @@ export function getDefaultIssueMessage(issue: z.core.$ZodRawIssue): string {
 }
 
 /** Prefixes the message with its location: the path sheets.0.symbols.2.note reads "Sheet 1, symbol 3, note". */
-export function formatIssue({ path, message }: z.core.$ZodIssue): string {
+export function formatFirstIssue({ issues: [issue] }: z.ZodError): string {
+  if (!issue) throw new Error("The ZodError has no issues.");
+  const { path, message } = issue;
   const locations = path.flatMap((key, index) => {
     if (typeof key !== "string") return [];
     const nextKey = path[index + 1];

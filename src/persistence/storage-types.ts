@@ -14,8 +14,8 @@ export interface FileStore {
   /** Returns undefined when the file does not exist. */
   readonly getFileInfo: (fileName: string) => FileInfo | undefined;
   readonly readFile: (fileName: string) => string;
-  /** Not atomic: an interrupted write leaves a partial file. */
-  readonly writeFile: (fileName: string, text: string) => void;
+  /** Replaces the contents with the concatenation of `chunks`. Not atomic: an interrupted write leaves a partial file. */
+  readonly writeFile: (fileName: string, ...chunks: string[]) => void;
   /** Atomic. `newFileName` must not exist. */
   readonly renameFile: (fileName: string, newFileName: string) => void;
   /** Does nothing when the file does not exist. */

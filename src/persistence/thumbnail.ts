@@ -11,9 +11,9 @@ import type { FileStore } from "./storage-types";
 
 /** In screen points. */
 export const THUMBNAIL_SIZE = { width: 96, height: 84 };
-const MIN_STROKE_WIDTH = 0.55;
+const MIN_STROKE_WIDTH = 0.5;
 /** A drawing that would need a smaller zoom is cropped, which keeps its symbols recognizable and the file small. */
-const MIN_ZOOM = 0.09;
+const MIN_ZOOM = 0.06;
 const MAX_ZOOM = 0.5;
 const DRAWING_MARGIN = 30;
 

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import type { StorageBackends } from "@/persistence/project-storage";
 import type { FileStore } from "@/persistence/storage-types";
 
@@ -15,6 +15,18 @@ export interface StorageServices extends StorageBackends {
   readonly pickFile: () => Promise<PickedFile | undefined>;
 }
 
+/** Uses a handle because on iOS, `write` with `append` raises an Objective-C exception when the disk is full. */
+function writeChunks(file: File, chunks: readonly string[]): void {
+  if (!file.exists) file.create({ intermediates: true });
+  const encoder = new TextEncoder();
+  const handle = file.open(FileMode.Truncate);
+  try {
+    for (const chunk of chunks) handle.writeBytes(encoder.encode(chunk));
+  } finally {
+    handle.close();
+  }
+}
+
 function createFileStore(directoryName: string): FileStore {
   const directory = new Directory(Paths.document, directoryName);
   const getFile = (fileName: string) => new File(directory, fileName);
@@ -26,10 +38,7 @@ function createFileStore(directoryName: string): FileStore {
       return file.exists ? { size: file.size, modifiedAt: file.lastModified ?? 0 } : undefined;
     },
     readFile: (fileName) => getFile(fileName).textSync(),
-    writeFile(fileName, text) {
-      if (!directory.exists) directory.create();
-      getFile(fileName).write(text);
-    },
+    writeFile: (fileName, ...chunks) => writeChunks(getFile(fileName), chunks),
     renameFile: (fileName, newFileName) => getFile(fileName).rename(newFileName),
     deleteFile(fileName) {
       const file = getFile(fileName);

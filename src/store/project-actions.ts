@@ -1,7 +1,7 @@
 import { attempt, attemptAsync } from "es-toolkit";
 import { getExportFileName } from "@/export/file-name";
-import { findImportSizeFailure, type ImportResult, parseImportedProject } from "@/persistence/import-project";
-import { rejectFile, serializeProjectFile } from "@/persistence/project-file";
+import { findImportSizeFailure, parseImportedProject } from "@/persistence/import-project";
+import { type ProjectFileResult, rejectFile, serializeProjectFile } from "@/persistence/project-file";
 import { copyProject, renameProject } from "@/persistence/project-naming";
 import type { LoadResult } from "@/persistence/project-repository";
 import type { CreationContext } from "@/project/create-project";
@@ -9,7 +9,7 @@ import type { Project } from "@/project/types";
 import type { Services } from "@/services/services";
 import type { EntitlementStore } from "./entitlement-store";
 import type { NotificationStore } from "./notification-store";
-import { LOAD_FAILURE_MESSAGES } from "./project-load-messages";
+import { LOAD_FAILURE_MESSAGES } from "./storage-messages";
 import { runWithAccess } from "./run-with-access";
 
 /** Without access, each action opens the Paywall and runs after a completed purchase. Each reports its own failures. */
@@ -71,11 +71,12 @@ export function createProjectActions(
   }
 
   /** Resolves to undefined when the user cancels. */
-  async function readPickedProject(): Promise<ImportResult | undefined> {
+  async function readPickedProject(): Promise<ProjectFileResult | undefined> {
+    // This also disables the button, as a second picker request would reject.
+    collection.setImporting(true);
     try {
       const file = await services.pickFile();
       if (!file) return undefined;
-      collection.setImporting(true);
       return findImportSizeFailure(file.size) ?? (await parseImportedProject(await file.readText()));
     } catch {
       return rejectFile("The file couldn't be read. Check that it's a Portline project and is saved on this device.");

@@ -7,7 +7,7 @@ import type { ProjectSummary } from "@/persistence/project-summary";
 import type { Thumbnail } from "@/persistence/thumbnail";
 import type { Project } from "@/project/types";
 import { createProjectActions, type ProjectActionDependencies, type ProjectActions } from "./project-actions";
-import { createRecoveryDialog } from "./project-load-messages";
+import { createRecoveryDialog, SAVE_FAILURE_MESSAGE } from "./storage-messages";
 
 type SaveStatus = "pending" | "failed";
 
@@ -52,7 +52,7 @@ export function createProjectsStore(
         setSaveStatus(projectId, undefined);
       },
       onSaveFailed(projectId, isRetry) {
-        if (!isRetry) showToast({ message: "Couldn't save — retrying", tone: "error" });
+        if (!isRetry) showToast({ message: SAVE_FAILURE_MESSAGE, tone: "error" });
         setSaveStatus(projectId, "failed");
       },
     });

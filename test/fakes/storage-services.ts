@@ -1,6 +1,10 @@
 import type { FileStore, KeyValueStore } from "@/persistence/storage-types";
 import type { StorageServices } from "@/services/storage-services";
 
+export function throwIoError(): never {
+  throw new Error("Injected I/O error.");
+}
+
 export function createFakeFileStore(): FileStore {
   const files = new Map<string, { text: string; modifiedAt: number }>();
   let writeCount = 0;
@@ -18,7 +22,7 @@ export function createFakeFileStore(): FileStore {
       return file && { size: Buffer.byteLength(file.text), modifiedAt: file.modifiedAt };
     },
     readFile: (fileName) => getFile(fileName).text,
-    writeFile: (fileName, text) => void files.set(fileName, { text, modifiedAt: ++writeCount }),
+    writeFile: (fileName, ...chunks) => void files.set(fileName, { text: chunks.join(""), modifiedAt: ++writeCount }),
     renameFile(fileName, newFileName) {
       if (files.has(newFileName)) throw new Error(`The file "${newFileName}" already exists.`);
       files.set(newFileName, getFile(fileName));

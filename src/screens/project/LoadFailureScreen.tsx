@@ -3,7 +3,7 @@ import { MessageView } from "@/components/MessageView";
 import { ScreenFrame } from "@/components/ScreenFrame";
 import { useNavigateBack } from "@/hooks/use-navigate-back";
 import type { LoadFailure, LoadOptions } from "@/persistence/project-repository";
-import { LOAD_FAILURE_MESSAGES } from "@/store/project-load-messages";
+import { LOAD_FAILURE_MESSAGES } from "@/store/storage-messages";
 import { LOAD_FAILURE_STYLES } from "./load-failure-styles";
 
 interface LoadFailureScreenProps {

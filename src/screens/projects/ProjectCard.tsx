@@ -6,6 +6,8 @@ import { IconButton } from "@/components/IconButton";
 import { Surface } from "@/components/Surface";
 import { Typography } from "@/components/Typography";
 import type { ProjectSummary } from "@/persistence/project-summary";
+import { useProjectsStore } from "@/store/AppStoresProvider";
+import { SAVE_FAILURE_MESSAGE } from "@/store/storage-messages";
 import { formatLastEdit } from "./format-last-edit";
 import { getProjectDescription, getProjectName } from "./project-labels";
 import { ProjectThumbnail } from "./ProjectThumbnail";
@@ -27,12 +29,14 @@ export const ProjectCard = memo(function ProjectCard({ summary, currentTime, onO
   const name = getProjectName(summary);
   const description = getProjectDescription(summary);
   const lastEdit = summary.details && formatLastEdit(summary.details.updatedAt, currentTime);
+  const hasSaveFailed = useProjectsStore((state) => state.saveStatuses[summary.id] === "failed");
+  const saveText = hasSaveFailed ? SAVE_FAILURE_MESSAGE : lastEdit;
   return (
     <Surface testID="project-card" className="grow flex-row overflow-hidden">
       <Pressable
         role="button"
         aria-label={`Open ${name}`}
-        aria-valuetext={compact([description, lastEdit]).join(", ")}
+        aria-valuetext={compact([description, saveText]).join(", ")}
         onPress={() => onOpen(summary.id)}
         onLongPress={() => onOpenMenu(summary)}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3 pr-11 active:bg-inputBackground"
@@ -45,9 +49,13 @@ export const ProjectCard = memo(function ProjectCard({ summary, currentTime, onO
           <Typography variant="detail" color={DESCRIPTION_COLORS[summary.status]}>
             {description}
           </Typography>
-          {lastEdit !== undefined && (
-            <Typography variant="caption" color="foregroundTertiary" className="mt-0.5">
-              {lastEdit}
+          {saveText !== undefined && (
+            <Typography
+              variant="caption"
+              color={hasSaveFailed ? "statusError" : "foregroundTertiary"}
+              className="mt-0.5"
+            >
+              {saveText}
             </Typography>
           )}
         </View>

@@ -6,6 +6,7 @@ import { MessageView } from "@/components/MessageView";
 import { SearchField } from "@/components/SearchField";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import type { ProjectSummary } from "@/persistence/project-summary";
+import { ViewOnlyBanner } from "@/screens/paywall/ViewOnlyBanner";
 import { useProjectsStore } from "@/store/AppStoresProvider";
 import { ImportButton } from "./ImportButton";
 import { ProjectCard } from "./ProjectCard";
@@ -54,6 +55,7 @@ export function ProjectList({ onOpen, onOpenMenu }: ProjectListProps) {
           <ProjectsHeading>
             <ImportButton />
           </ProjectsHeading>
+          <ViewOnlyBanner className="rounded-field" />
           <SearchField label="Search name, job or customer" value={query} onChangeText={setQuery} />
         </View>
       }

@@ -1,19 +1,15 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { Typography } from "@/components/Typography";
-import { ViewOnlyBanner } from "@/screens/paywall/ViewOnlyBanner";
 
 /** `children` are actions beside the title. */
 export function ProjectsHeading({ children }: PropsWithChildren) {
   return (
-    <View className="gap-2">
-      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between">
-        <Typography variant="display" role="heading">
-          Projects
-        </Typography>
-        <View className="-mr-3">{children}</View>
-      </View>
-      <ViewOnlyBanner className="rounded-field" />
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between">
+      <Typography variant="display" role="heading">
+        Projects
+      </Typography>
+      <View className="-mr-3">{children}</View>
     </View>
   );
 }

@@ -1,21 +1,25 @@
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import Svg, { Circle, Path } from "react-native-svg";
 import { ActionButton } from "@/components/ActionButton";
 import { MessageView } from "@/components/MessageView";
-import { SymbolPreview } from "@/components/scene/SymbolPreview";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { useProjectsStore } from "@/store/AppStoresProvider";
 import { ImportButton } from "./ImportButton";
 import { ProjectListSkeleton } from "./ProjectListSkeleton";
 import { ProjectsHeading } from "./ProjectsHeading";
 
-/** The symbol's box includes its port stubs, so it needs more room than an icon. */
-const PUMP_ICON_SCALE = 1.7;
-
 function PumpIcon({ size, color }: { readonly size: number; readonly color: string }) {
-  const symbolSize = Math.round(size * PUMP_ICON_SCALE);
-  return <SymbolPreview defKey="pump-fixed" width={symbolSize} height={symbolSize} color={color} />;
+  // The circle has the nominal icon size, and the ports and shaft extend beyond it.
+  const outerSize = Math.round(size * 1.5);
+  return (
+    <Svg width={outerSize} height={outerSize} viewBox="0 0 36 36">
+      <Circle cx={18} cy={18} r={11} fill="none" stroke={color} strokeWidth={1.4} />
+      <Path d="M18 1V7M18 29V35M1 16.5H7M1 19.5H7" stroke={color} strokeWidth={1.4} />
+      <Path d="M18 7L22 14H14Z" fill={color} />
+    </Svg>
+  );
 }
 
 /** The loading, failed and empty states of the list. */

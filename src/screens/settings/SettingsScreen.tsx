@@ -1,7 +1,6 @@
 import { useRouter } from "expo-router";
 import Grid3x3 from "lucide-react-native/icons/grid-3x3";
 import Info from "lucide-react-native/icons/info";
-import { Pressable, Switch, View } from "react-native";
 import { FormField } from "@/components/FormField";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
@@ -12,17 +11,27 @@ import { Surface } from "@/components/Surface";
 import { Typography } from "@/components/Typography";
 import { SubscriptionRows } from "@/screens/paywall/SubscriptionRows";
 import { useSettingsStore } from "@/store/AppStoresProvider";
-import { colors } from "@/theme/tokens";
+import { SwitchRow } from "./SwitchRow";
 
 export function SettingsScreen() {
   const router = useRouter();
+  const isGridVisible = useSettingsStore((state) => state.isGridVisible);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
   return (
     <ScrollScreen title="Settings">
       <FormField label="New projects">
         <ProjectDefaults />
       </FormField>
       <FormField label="Editor">
-        <GridSwitch />
+        <ListGroup>
+          <SwitchRow
+            icon={Grid3x3}
+            label="Grid"
+            description="Symbols snap either way"
+            isOn={isGridVisible}
+            onChange={(isOn) => updateSettings({ isGridVisible: isOn })}
+          />
+        </ListGroup>
       </FormField>
       <FormField label="Subscription">
         <ListGroup>
@@ -60,34 +69,5 @@ function ProjectDefaults() {
         onChange={(value) => updateSettings({ defaultPaperSize: value })}
       />
     </Surface>
-  );
-}
-
-/** The whole row is the control, because the native switch is smaller than 44 points. */
-function GridSwitch() {
-  const isGridVisible = useSettingsStore((state) => state.isGridVisible);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const switchIndicator = (
-    <View aria-hidden pointerEvents="none">
-      <Switch
-        value={isGridVisible}
-        thumbColor={colors.foreground}
-        trackColor={{ false: colors.outlineStrong, true: colors.accent }}
-        ios_backgroundColor={colors.outlineStrong}
-      />
-    </View>
-  );
-  return (
-    <ListGroup>
-      <Pressable
-        role="switch"
-        aria-label="Grid"
-        aria-checked={isGridVisible}
-        onPress={() => updateSettings({ isGridVisible: !isGridVisible })}
-        className="active:bg-inputBackground"
-      >
-        <ListRow icon={Grid3x3} label="Grid" description="Symbols snap either way" accessory={switchIndicator} />
-      </Pressable>
-    </ListGroup>
   );
 }

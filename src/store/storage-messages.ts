@@ -3,6 +3,8 @@ import type { LoadFailure } from "@/persistence/project-repository";
 import type { Project } from "@/project/types";
 import type { DialogRequest } from "./notification-store";
 
+export const SAVE_FAILURE_MESSAGE = "Couldn't save — retrying";
+
 export const LOAD_FAILURE_MESSAGES: Record<LoadFailure["status"], { title: string; message: string }> = {
   notFound: { title: "Project not found", message: "It isn't on this device. It may have been deleted." },
   unreadable: {
