@@ -52,6 +52,26 @@ test("a drag that returns to the palette places nothing", async ({ page, touch }
   await expect(getControl(page, "Undo")).toBeDisabled();
 });
 
+test("a slow tap on a tile places one symbol", async ({ page, touch }) => {
+  await touch.addFinger(getPaletteTile(page, "pump-fixed"));
+  await page.waitForTimeout(200);
+  await touch.releaseFingers();
+
+  await expect.poll(() => readPlacedKeys(page)).toEqual(["pump-fixed"]);
+});
+
+test("a drag with a mouse places one symbol", async ({ page }) => {
+  await expect(getPaletteTile(page, "pump-fixed")).toBeInViewport({ ratio: 1 });
+  const { x, y } = getBoxCenter(await getPaletteTile(page, "pump-fixed").boundingBox());
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(CANVAS_POINT.x, CANVAS_POINT.y, { steps: 20 });
+  await page.mouse.up();
+
+  await expect.poll(() => readPlacedKeys(page)).toEqual(["pump-fixed"]);
+});
+
 test("dragging the handle up shows a grid, which scrolls without placing", async ({ page, touch }) => {
   await touch.dragFinger(getControl(page, "Expand panel"), { x: 195, y: 160 });
   await page.getByTestId("palette-grid").waitFor();

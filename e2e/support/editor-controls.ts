@@ -36,5 +36,5 @@ export async function tapControls({ page, touch }: TouchPage, ...names: string[]
 /** One tap and the typed query. The palette must be open. */
 export async function searchPalette({ page, touch }: TouchPage, query: string) {
   await touch.tapTarget(page.getByLabel("Search symbols"));
-  await page.keyboard.insertText(query);
+  await page.keyboard.type(query);
 }

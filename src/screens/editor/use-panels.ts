@@ -15,12 +15,12 @@ export function useHasSidePanel(): boolean {
   return isTablet || isLandscape;
 }
 
-/** A drawer and a mode bar occupy the same space, so the drawer is hidden until the mode ends. */
+/** A phone has no room for both a panel and a mode bar, so it hides the panel until the mode ends. */
 export function useVisiblePanel(): Panel | undefined {
-  const hasSidePanel = useHasSidePanel();
+  const { isTablet } = useScreenLayout();
   const hasModeBar = useInteractionStore((state) => getModeBarKind(state) !== undefined);
   const panel = useWorkspaceStore((state) => state.panel);
-  return hasModeBar && !hasSidePanel ? undefined : panel;
+  return hasModeBar && !isTablet ? undefined : panel;
 }
 
 /** The returned function ends connect mode, multi-select and a line's selection. */

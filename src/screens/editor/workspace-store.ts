@@ -40,7 +40,10 @@ export function createWorkspaceStore(entitlement: EntitlementStore, initialPanel
     isDrawerExpanded: false,
     paletteFilter: { tab: "pump" },
 
-    openPanel: (panel) => set({ panel, isDrawerExpanded: false }),
+    openPanel(panel) {
+      get().closePaletteSearch();
+      set({ panel, isDrawerExpanded: false });
+    },
     closePanel: () => set({ panel: undefined, isDrawerExpanded: false }),
     setDrawerExpanded: (isDrawerExpanded) => set({ isDrawerExpanded }),
     openOverlay(overlay) {

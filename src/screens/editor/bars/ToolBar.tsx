@@ -8,7 +8,7 @@ import type { Tool } from "@/editor/interaction";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { useEntitlementStore } from "@/store/AppStoresProvider";
 import { useInteractionStore } from "../canvas/InteractionStoreProvider";
-import { useShowPanel, useVisiblePanel } from "../use-panels";
+import { useEndMode, useShowPanel, useVisiblePanel } from "../use-panels";
 import type { Panel } from "../workspace-store";
 import { useWorkspaceStore } from "../WorkspaceProvider";
 import { ToolButton } from "./ToolButton";
@@ -21,6 +21,7 @@ export function ToolBar({ isVertical }: { readonly isVertical: boolean }) {
   const openOverlay = useWorkspaceStore((state) => state.openOverlay);
   const requireAccess = useEntitlementStore((state) => state.requireAccess);
   const visiblePanel = useVisiblePanel();
+  const endMode = useEndMode();
   const showPanel = useShowPanel();
 
   // A phone has room for a panel or a tool, and a tablet for both.
@@ -28,7 +29,8 @@ export function ToolBar({ isVertical }: { readonly isVertical: boolean }) {
 
   function activateTool(nextTool: Tool) {
     if (nextTool === "connect" && !requireAccess(() => activateTool(nextTool))) return;
-    setTool(nextTool);
+    if (nextTool === "select") endMode();
+    else setTool(nextTool);
     if (!isTablet) closePanel();
   }
 

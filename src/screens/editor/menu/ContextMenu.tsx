@@ -1,3 +1,4 @@
+import { chunk } from "es-toolkit";
 import { useEffect } from "react";
 import { Dimensions, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -39,6 +40,9 @@ export function ContextMenu({ symbol, anchorBox, onClose }: ContextMenuProps) {
   const safeArea = getBoxFromCorners({ x: left, y: top }, { x: width - right, y: height - bottom });
   const { layout, box } = getMenuPlacement(items.length, anchorBox, expandBox(safeArea, -SCREEN_MARGIN));
   const title = `${symbol.designator} · ${getSymbolDefinition(symbol.defKey).name}`;
+  const buttons = items.map((item) => (
+    <ContextMenuItem key={item.label} item={item} layout={layout} onClose={onClose} />
+  ));
 
   return (
     <Animated.View aria-modal onAccessibilityEscape={onClose} style={[StyleSheet.absoluteFill, fadeStyle]}>
@@ -62,11 +66,17 @@ export function ContextMenu({ symbol, anchorBox, onClose }: ContextMenuProps) {
             </Typography>
           </View>
         )}
-        <ScrollView horizontal={layout === "row"} bounces={false} contentContainerClassName="grow">
-          {items.map((item) => (
-            <ContextMenuItem key={item.label} item={item} layout={layout} onClose={onClose} />
-          ))}
-        </ScrollView>
+        {layout === "grid" ? (
+          chunk(buttons, Math.ceil(buttons.length / 2)).map((rowButtons, rowIndex) => (
+            <View key={rowIndex} className="flex-row">
+              {rowButtons}
+            </View>
+          ))
+        ) : (
+          <ScrollView horizontal={layout === "row"} bounces={false} contentContainerClassName="grow">
+            {buttons}
+          </ScrollView>
+        )}
       </View>
     </Animated.View>
   );

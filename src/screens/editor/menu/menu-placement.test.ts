@@ -43,6 +43,6 @@ test("the menu is a list below the symbol when there is room", () => {
   expect(box.y).toBeGreaterThan(280);
 });
 
-test("the menu is a row when a list fits on no side of the symbol", () => {
-  expect(getMenuPlacement(6, createBox(110, 260, 210, 340), SCREENS[1].area).layout).toBe("row");
+test("the menu is a grid when a list fits on no side of the symbol", () => {
+  expect(getMenuPlacement(6, createBox(110, 260, 210, 340), SCREENS[1].area).layout).toBe("grid");
 });

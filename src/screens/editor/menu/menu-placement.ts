@@ -1,8 +1,8 @@
 import { clamp } from "es-toolkit";
 import { type Box, containsBox, getBoxCenter, type Size } from "@/geometry/box";
 
-/** `list` has a row per action. `row` and `column` have an icon above each label, and scroll when they must. */
-export type MenuLayout = "list" | "row" | "column";
+/** `list` has a row per action. The others have an icon above each label: in two rows, one row or one column. */
+export type MenuLayout = "list" | "grid" | "row" | "column";
 
 export interface MenuPlacement {
   readonly layout: MenuLayout;
@@ -12,6 +12,7 @@ export interface MenuPlacement {
 export const MENU_TITLE_HEIGHT = 32;
 export const LIST_ITEM_HEIGHT = 44;
 const LIST_WIDTH = 256;
+const GRID_WIDTH = 304;
 const ICON_ITEM_SIZE = { width: 66, height: 52 };
 const BORDER_WIDTH = 1;
 const ANCHOR_GAPS = [12, 2];
@@ -22,6 +23,7 @@ function getMenuSizes(itemCount: number, area: Box): [MenuLayout, Size][] {
   const columnHeight = Math.min(itemCount * ICON_ITEM_SIZE.height + 2 * BORDER_WIDTH, area.height);
   return [
     ["list", { width: LIST_WIDTH, height: frameHeight + itemCount * LIST_ITEM_HEIGHT }],
+    ["grid", { width: Math.min(GRID_WIDTH, area.width), height: frameHeight + 2 * ICON_ITEM_SIZE.height }],
     ["row", { width: rowWidth, height: frameHeight + ICON_ITEM_SIZE.height }],
     ["column", { width: ICON_ITEM_SIZE.width, height: columnHeight }],
   ];

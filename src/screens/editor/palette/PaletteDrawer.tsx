@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { useEffect, useState } from "react";
+import { Keyboard, useWindowDimensions } from "react-native";
 import { Drawer } from "../panels/Drawer";
 import { useWorkspaceStore } from "../WorkspaceProvider";
 import { OPERATOR_ROW_HEIGHT, OperatorRow } from "./OperatorRow";
@@ -34,6 +34,9 @@ export function PaletteDrawer({ collapsedHeight }: { readonly collapsedHeight: n
   const [isGrid, setIsGrid] = useState(isExpanded);
   if (!isDragging && isGrid !== isExpanded) setIsGrid(isExpanded);
 
+  // The keyboard would cover the search field of a collapsed drawer.
+  useEffect(() => (isExpanded ? () => Keyboard.dismiss() : undefined), [isExpanded]);
+
   return (
     <Drawer collapsedHeight={collapsedHeight} isContentExpanded={isGrid}>
       <CompactPaletteHeader onSearchFocus={() => setExpanded(true)} />
@@ -46,7 +49,7 @@ export function PaletteDrawer({ collapsedHeight }: { readonly collapsedHeight: n
       )}
       <TileList
         definitions={definitions}
-        filter={filter}
+        query={filter.query}
         layout={isGrid ? "grid" : "row"}
         width={width}
         handlers={handlers}

@@ -3,9 +3,10 @@ import Search from "lucide-react-native/icons/search";
 import { View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { Chip } from "@/components/Chip";
+import { IconButton } from "@/components/IconButton";
 import { SearchField } from "@/components/SearchField";
 import { CATEGORY_DETAILS, SYMBOL_CATEGORIES } from "@/symbols/categories";
-import { ChipRow } from "../ChipRow";
+import { type ChipItem, ChipRow } from "../ChipRow";
 import { useWorkspaceStore } from "../WorkspaceProvider";
 import { hasQuery, type PaletteFilter } from "./palette-contents";
 
@@ -24,9 +25,21 @@ function usePaletteControls() {
   return {
     query: filter.query,
     setQuery: (query: string) => setFilter({ tab: filter.tab, query }),
-    recentTab: { ...getTabProps("recent", "Recent"), role: "button", icon: History, isLabelHidden: true } as const,
+    recentTab: getTabProps("recent", "Recent"),
     categoryTabs: SYMBOL_CATEGORIES.map((category) => getTabProps(category, CATEGORY_DETAILS[category].title)),
   };
+}
+
+function RecentButton({ label, isSelected, onPress }: ChipItem) {
+  return (
+    <IconButton
+      icon={History}
+      label={label}
+      variant={isSelected ? "filled" : "plain"}
+      color={isSelected ? "accentForeground" : "foreground"}
+      onPress={onPress}
+    />
+  );
 }
 
 /** One row for a phone: scrolling tabs, which the search field replaces while it is open. */
@@ -50,9 +63,9 @@ export function CompactPaletteHeader({ onSearchFocus }: { readonly onSearchFocus
     );
   }
   return (
-    <View className="flex-row items-center gap-1.5 pl-3" style={{ height: COMPACT_HEADER_HEIGHT }}>
-      <Chip role="button" icon={Search} label={SEARCH_LABEL} isLabelHidden onPress={() => setQuery("")} />
-      <Chip {...recentTab} />
+    <View className="flex-row items-center pl-1" style={{ height: COMPACT_HEADER_HEIGHT }}>
+      <IconButton icon={Search} label={SEARCH_LABEL} onPress={() => setQuery("")} />
+      <RecentButton {...recentTab} />
       <ChipRow label={TABS_LABEL} items={categoryTabs} contentClassName="pr-3" />
     </View>
   );
@@ -65,7 +78,7 @@ export function FullPaletteHeader() {
     <View className="gap-1.5 px-3 pb-1">
       <View className="flex-row items-center gap-2">
         <SearchField label={SEARCH_LABEL} value={query} onChangeText={setQuery} className="flex-1" />
-        <Chip {...recentTab} />
+        <RecentButton {...recentTab} />
       </View>
       {/* Results take the tabs' space, which keeps them above the keyboard. */}
       {!hasQuery({ query }) && (

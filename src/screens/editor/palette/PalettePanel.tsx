@@ -17,7 +17,7 @@ export function PalettePanel({ width }: { readonly width: number }) {
         value={filter.operatorGroup}
         onChange={(operatorGroup) => setFilter({ ...filter, operatorGroup })}
       />
-      <TileList definitions={definitions} filter={filter} layout="grid" width={width} handlers={handlers} />
+      <TileList definitions={definitions} query={filter.query} layout="grid" width={width} handlers={handlers} />
     </>
   );
 }

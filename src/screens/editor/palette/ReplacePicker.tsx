@@ -55,7 +55,7 @@ export function ReplacePicker({ symbol, onClose }: ReplacePickerProps) {
       />
       <TileList
         definitions={definitions}
-        filter={filter}
+        query={filter.query}
         layout="grid"
         width={Math.min(width, formMaxWidth)}
         handlers={{ onPress: applyReplacement }}

@@ -44,7 +44,7 @@ interface SymbolTileProps extends TileSize {
 export const SymbolTile = memo(function SymbolTile(props: SymbolTileProps) {
   const { definition, width, height, previewHeight, scrollAxis, handlers, isSelected } = props;
   const { key: defKey } = definition;
-  const { title, qualifiers } = getTileLabel(definition.name);
+  const { title, suffix } = getTileLabel(definition.name);
   const gesture = useMemo(() => createTileGesture(defKey, scrollAxis, handlers), [defKey, scrollAxis, handlers]);
   const selectionClass = isSelected ? "border-accentForeground bg-accent/25" : "border-outline bg-cardBackground";
 
@@ -74,7 +74,7 @@ export const SymbolTile = memo(function SymbolTile(props: SymbolTileProps) {
               className="text-center"
             >
               <Typography variant="caption">{title}</Typography>
-              {qualifiers !== "" && `\n${qualifiers}`}
+              {suffix}
             </Typography>
           </View>
         </Pressable>

@@ -1,9 +1,7 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { FlashList } from "@shopify/flash-list";
 import { Keyboard, View } from "react-native";
 import type { SymbolDefinition } from "@/symbols/types";
 import { EmptyPaletteMessage } from "./EmptyPaletteMessage";
-import type { PaletteFilter } from "./palette-contents";
 import { SymbolTile, TILE_MARGIN, useMinTileSize } from "./SymbolTile";
 import type { TileHandlers } from "./tile-gesture";
 
@@ -11,23 +9,21 @@ const LIST_PADDING = 8;
 const CONTENT_STYLE = { paddingHorizontal: LIST_PADDING };
 const NO_POSITION_MAINTENANCE = { disabled: true };
 /** A row ends with this fraction of a tile, which shows that it scrolls. */
-const PARTIAL_TILE_FRACTION = 0.6;
+const PARTIAL_TILE_FRACTION = 0.5;
 
 interface TileListProps {
   readonly definitions: readonly SymbolDefinition[];
-  /** The list scrolls to its start when this changes. */
-  readonly filter: Omit<PaletteFilter, "tab">;
+  /** Selects the message that is shown when `definitions` is empty. */
+  readonly query: string | undefined;
   readonly layout: "row" | "grid";
   readonly width: number;
   readonly handlers: TileHandlers;
   readonly selectedKey?: string;
 }
 
-export function TileList({ definitions, filter, layout, width, handlers, selectedKey }: TileListProps) {
-  const listRef = useRef<FlashListRef<SymbolDefinition>>(null);
+export function TileList({ definitions, query, layout, width, handlers, selectedKey }: TileListProps) {
   const minTileSize = useMinTileSize();
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
-  if (definitions.length === 0) return <EmptyPaletteMessage query={filter.query} />;
+  if (definitions.length === 0) return <EmptyPaletteMessage query={query} />;
 
   const isRow = layout === "row";
   const contentWidth = width - 2 * LIST_PADDING;
@@ -38,9 +34,8 @@ export function TileList({ definitions, filter, layout, width, handlers, selecte
   return (
     <View className="flex-1">
       <FlashList
-        // FlashList cannot change its direction while mounted.
-        key={layout}
-        ref={listRef}
+        // A mounted FlashList cannot change its direction, and throws on a late layout event after `data` shrinks.
+        key={[layout, ...definitions.map((definition) => definition.key)].join()}
         testID={`palette-${layout}`}
         data={definitions}
         horizontal={isRow}

@@ -5,19 +5,23 @@ const MAX_LINE_LENGTH = 16;
 
 interface TileLabel {
   readonly title: string;
-  /** May be empty. */
-  readonly qualifiers: string;
+  /** The rest of the name, starting with its separator. May be empty. */
+  readonly suffix: string;
 }
 
-/** Splits a symbol's name at its first comma. A valve takes its type as the title, which tells it from the others. */
-export function getTileLabel(name: string): TileLabel {
-  const [noun = "", ...qualifiers] = name.split(", ");
-  if (noun !== "valve") return { title: upperFirst(noun), qualifiers: qualifiers.join(", ") };
-
-  const [valveType = "", ...valveQualifiers] = qualifiers;
+/** A valve starts with its type, because "valve" alone would be the title of most tiles. */
+function splitName(name: string): string[] {
+  const parts = name.split(", ");
+  const [noun, valveType = "", ...qualifiers] = parts;
+  if (noun !== "valve") return parts;
   const fullTitle = `${valveType} valve`;
-  return {
-    title: upperFirst(fullTitle.length <= MAX_LINE_LENGTH ? fullTitle : valveType),
-    qualifiers: valveQualifiers.join(", "),
-  };
+  return [fullTitle.length <= MAX_LINE_LENGTH ? fullTitle : valveType, ...qualifiers];
+}
+
+/** The title has a line of its own, unless the name is long enough to need the rest of that line. */
+export function getTileLabel(name: string): TileLabel {
+  const [title = "", ...qualifiers] = splitName(name);
+  const qualifierText = qualifiers.join(", ");
+  const separator = title.length + qualifierText.length > 2 * MAX_LINE_LENGTH ? ", " : "\n";
+  return { title: upperFirst(title), suffix: qualifierText === "" ? "" : separator + qualifierText };
 }

@@ -41,7 +41,6 @@ export function Drawer({ collapsedHeight, isContentExpanded = false, children }:
       index={isExpanded ? EXPANDED_INDEX : COLLAPSED_INDEX}
       snapPoints={snapPoints}
       topInset={-HANDLE_OVERHANG / 2}
-      animateOnMount={false}
       animationConfigs={ANIMATION_CONFIG}
       enableDynamicSizing={false}
       enablePanDownToClose

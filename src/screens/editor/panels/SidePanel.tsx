@@ -3,14 +3,14 @@ import { View } from "react-native";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { LegendPanel } from "../legend/LegendPanel";
 import { PalettePanel } from "../palette/PalettePanel";
-import { useWorkspaceStore } from "../WorkspaceProvider";
+import { useVisiblePanel } from "../use-panels";
 
-const PHONE_WIDTH = 276;
+const PHONE_WIDTH = 300;
 const TABLET_WIDTH = 336;
 
 export const SidePanel = memo(function SidePanel() {
   const { isTablet } = useScreenLayout();
-  const panel = useWorkspaceStore((state) => state.panel);
+  const panel = useVisiblePanel();
   if (!panel) return null;
 
   const width = isTablet ? TABLET_WIDTH : PHONE_WIDTH;

@@ -35,7 +35,7 @@ export function SheetTabs() {
   });
 
   return (
-    <View className="flex-1 flex-row items-center gap-1.5 px-3">
+    <View className="flex-1 flex-row items-center gap-1 pl-2 pr-1.5">
       <ChipRow label="Sheets" items={tabs} />
       <Chip
         role="button"
