@@ -79,7 +79,7 @@ function* checkRoute(connection: Connection, portPoints: Map<string, string>, sy
   }
 }
 
-/** Returns the line type of each grid step, the branches of each net at each grid point, and the nets that have a loop. */
+/** Returns the line type of each grid step, the branches of each net at each grid point, and the nets with a loop. */
 function traceLines(sheet: Sheet) {
   const nets = createDisjointSets();
   for (const connection of sheet.connections) nets.joinSets(...getPortKeys(connection));

@@ -7,7 +7,7 @@ export interface Segment {
   readonly end: Point;
 }
 
-export interface NearestPoint {
+interface NearestPoint {
   readonly point: Point;
   /** Distance from `point` to the target. */
   readonly distance: number;

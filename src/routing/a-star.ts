@@ -77,13 +77,16 @@ export function runAStar(grid: RoutingGrid, problem: AStarProblem): { path?: Poi
 
       if (owner === netId || owners[track ^ 1] === netId || track >> 1 === bendCell) {
         const endCost = getEndCost(track >> 1, direction);
-        if (endCost !== undefined)
+        if (endCost !== undefined) {
           queue.push({ cell: track >> 1, direction, cost, parent: node, isEnd: true }, cost + endCost);
-        if (endCost !== undefined || !canOverlapNet) return;
+          return;
+        }
+        if (!canOverlapNet) return;
         if (owner !== netId) cost += LOOP_COST;
       }
       lineIndex += lineStep;
-      if (turnFlags[lineIndex] === 1 || owner === netId || owners[track + trackStep] || owners[track + 2 * trackStep]) {
+      const isClearAhead = owners[track + trackStep] === FREE && owners[track + 2 * trackStep] === FREE;
+      if (turnFlags[lineIndex] === 1 || owner === netId || !isClearAhead) {
         enqueueSuccessors(node, track, cost);
         return;
       }

@@ -20,7 +20,7 @@ function findFirstCorner(grid: RoutingGrid, portCell: number, direction: Directi
   return getBranchDirections(getNetBranches(grid, netId, cell)).length === 2 ? getCellPoint(grid, cell) : undefined;
 }
 
-/** When `end` is a port, returns the first corner of the line from the nearest routed port on that edge of its symbol. */
+/** When `end` is a port, returns the first corner of the nearest other line from that edge of its symbol. */
 function findNeighborCorner(grid: RoutingGrid, end: Point, next: Point): Point | undefined {
   const direction = getDirection(end, next);
   const endCell = getCell(grid, end);

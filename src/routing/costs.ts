@@ -31,9 +31,8 @@ const CROWDED_JUNCTION_COST = 90;
 export const LOOP_COST = 400;
 /** For each grid step between a tee and the tapped point. A tee moves one step to avoid a jog. */
 export const TEE_OFFSET_COST = 100;
-/** For each grid step between any other junction and the port that the line leads to, up to the maximum. */
-export const PORT_OFFSET_COST = 3;
-export const MAX_PORT_OFFSET_COST = 60;
+/** For a junction that is not in line with the port at the far end. It keeps a main line off its own branches. */
+export const INDIRECT_JUNCTION_COST = 100;
 
 /** Returns the cost of a line on `track`, beyond STEP_COST. */
 export function getTrackCost({ owners, penalties, columnCount }: RoutingGrid, netId: number, track: number): number {
@@ -75,7 +74,7 @@ function getSegmentCost(
   return cost;
 }
 
-/** Returns the cost of adding `path` to the grid, or Infinity when it is obstructed or touches its net between its ends. */
+/** Returns the cost of adding `path`, or Infinity when it is obstructed or touches its net between its ends. */
 export function getPathCost(grid: RoutingGrid, netId: number, path: readonly Point[]): number {
   const endCells = [...path.slice(0, 1), ...path.slice(-1)].map((point) => getCell(grid, point));
   let cost = -BEND_COST;

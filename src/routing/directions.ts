@@ -10,8 +10,7 @@ export const DIRECTIONS = [RIGHT, DOWN, LEFT, UP] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
 export const HORIZONTAL = 0;
-export const VERTICAL = 1;
-export type Axis = typeof HORIZONTAL | typeof VERTICAL;
+const VERTICAL = 1;
 
 // These tables are indexed by Direction.
 export const AXES = [HORIZONTAL, VERTICAL, HORIZONTAL, VERTICAL] as const;

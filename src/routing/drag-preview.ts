@@ -10,7 +10,7 @@ import type { LineType } from "@/symbols/types";
 import { getConnectionPorts } from "./connection-ports";
 import { findPatternRoute, getExitPoint, type PatternEnd } from "./patterns";
 
-export interface PreviewRoute {
+interface PreviewRoute {
   readonly connectionId: string;
   readonly lineType: LineType;
   readonly route: readonly Point[];

@@ -15,7 +15,7 @@ export const OBSTACLE = 0xffff;
 
 /**
  * Occupancy of a sheet. A cell is the index of a grid point, in row-major order. Each cell has a horizontal and a
- * vertical track, at index `2 * cell + axis`, so `track ^ 1` is the perpendicular track of the same cell.
+ * vertical track, at index `2 * cell + axis`, so `track ^ 1` is the perpendicular track and `track >> 1` the cell.
  * A straight line occupies one track, and a corner or junction both. Two nets can therefore meet only as a crossing.
  */
 export interface RoutingGrid {
@@ -79,7 +79,7 @@ export function createEmptyGrid(bounds: Box): RoutingGrid {
 
 /** `point` must be a grid point inside the grid's area. */
 export function getCell({ area, columnCount }: RoutingGrid, point: Point): number {
-  // `| 0` gives the quotient an integer representation. An interpreter allocates each result of floating-point arithmetic.
+  // `| 0` stores the quotient as an integer, which an interpreter adds faster than a floating-point number.
   return (((point.y - area.y) * columnCount + point.x - area.x) / GRID_STEP) | 0;
 }
 

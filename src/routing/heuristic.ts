@@ -19,16 +19,16 @@ function getShapeCost(
   direction: Direction,
   entryDirection: Direction | undefined,
 ): number {
-  const isAhead = columnSign * X_STEPS[direction] + rowSign * Y_STEPS[direction] > 0;
+  const forwardSign = columnSign * X_STEPS[direction] + rowSign * Y_STEPS[direction];
   const isAligned = columnSign === X_STEPS[direction] && rowSign === Y_STEPS[direction];
   if (isAligned && (entryDirection ?? direction) === direction) return 0;
-  if (entryDirection === undefined) return (isAhead ? 1 : 2) * BEND_COST;
+  if (entryDirection === undefined) return (forwardSign >= 0 ? 1 : 2) * BEND_COST;
 
   const isInFrontOfPort = columnSign * X_STEPS[entryDirection] + rowSign * Y_STEPS[entryDirection] > 0;
   const overshootCost = isInFrontOfPort ? 0 : 2 * CLEARANCE_STEP_COUNT * STEP_COST;
   if (direction === entryDirection) return overshootCost + (isInFrontOfPort ? 2 : 4) * BEND_COST;
   if (direction === OPPOSITE_DIRECTIONS[entryDirection]) return overshootCost + 2 * BEND_COST;
-  return overshootCost + (isInFrontOfPort && isAhead ? 1 : 3) * BEND_COST;
+  return overshootCost + (isInFrontOfPort && forwardSign > 0 ? 1 : 3) * BEND_COST;
 }
 
 const SIGNS = [-1, 0, 1];
@@ -55,7 +55,7 @@ function createGoalHeuristic(goal: Goal, barriers: readonly CellRange[], stepCos
     const top = row > lastRow ? lastRow : row;
     const bottom = row < firstRow ? firstRow : row;
 
-    // A barrier that cuts across the whole rectangle between the cell and the goal forces a detour around its nearer end.
+    // A barrier that cuts across the rectangle between the cell and the goal forces a detour around its nearer end.
     let columnDetour = 0;
     let rowDetour = 0;
     for (let index = 0, barrier = barriers[0]; barrier; barrier = barriers[++index]) {

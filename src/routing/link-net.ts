@@ -32,8 +32,8 @@ function extractRoutes(grid: RoutingGrid, { netId, tasks }: PendingNet): RouteMa
     const fromCell = getCell(grid, from);
     const toCell = getCell(grid, to);
     if (!tree?.parents.has(fromCell) && !tree?.parents.has(toCell)) tree = traceNetTree(grid, netId, from);
-    if (tree.parents.has(fromCell) && tree.parents.has(toCell))
-      routes.set(connection, getTreePath(grid, tree, fromCell, toCell));
+    if (!tree.parents.has(fromCell) || !tree.parents.has(toCell)) continue;
+    routes.set(connection, getTreePath(grid, tree, fromCell, toCell));
   }
   return routes;
 }
@@ -82,7 +82,9 @@ function linkPorts(
 export function linkNet(context: SearchContext, { netId, tasks, trunk }: PendingNet): LinkedNet {
   const { grid } = context;
   const components = trackNetComponents(grid, netId);
-  const links = trunk ? linkPorts(context, netId, components, trunk) : [];
+  // After any other link, the two ends of a tee could already be joined elsewhere than at its teePoint.
+  const firstPair = tasks.find(({ teePoint }) => teePoint) ?? trunk;
+  const links = firstPair ? linkPorts(context, netId, components, firstPair) : [];
   for (const lineType of LINE_TYPES) {
     const queue = tasks.filter(({ connection }) => connection.lineType === lineType);
     while (queue.length > 0) {

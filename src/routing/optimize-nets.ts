@@ -87,7 +87,6 @@ function hasCrossing(first: LinkedNet, second: LinkedNet): boolean {
  */
 export function optimizeNets(context: SearchContext, linkedNets: readonly LinkedNet[]): readonly LinkedNet[] {
   const hasBudget = () => context.budget.expansionCount < context.budget.optimizationLimit;
-  if (!hasBudget()) return linkedNets;
   const netsById = new Map(linkedNets.map((net) => [net.netId, net]));
   const getCurrentNet = (net: LinkedNet) => netsById.get(net.netId) ?? net;
 
@@ -105,7 +104,8 @@ export function optimizeNets(context: SearchContext, linkedNets: readonly Linked
     for (const nets of listCrossingPairs()) yield { nets };
   }
 
-  for (let hasImproved = true; hasImproved && hasBudget();) {
+  let hasImproved = true;
+  while (hasImproved && hasBudget()) {
     hasImproved = false;
     for (const { nets, trunk } of listAttempts()) {
       for (const net of relinkNets(context, nets.map(getCurrentNet), trunk)) {

@@ -27,7 +27,7 @@ function findShortcut(grid: RoutingGrid, netId: number, path: readonly Point[], 
     );
 }
 
-/** A weighted search turns only when it meets an obstacle. This removes the corners that an earlier turn makes needless. */
+/** A weighted search turns only when it meets an obstacle. This removes the corners that an earlier turn avoids. */
 export function removeCorners(grid: RoutingGrid, netId: number, path: readonly Point[]): readonly Point[] {
   let vertices = path;
   let index = 0;

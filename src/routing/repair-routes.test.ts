@@ -82,6 +82,19 @@ describe("after an edit", () => {
     expect(editedSheet.connections[0].route).toEqual(directRoute);
   });
 
+  test("a re-routed main line stays straight instead of following its pilot branch", () => {
+    const plug = buildSymbolAt("plug", 200, 200);
+    const connections = [
+      buildConnection("pump.P", "plug2.P"),
+      buildConnection("plug.P", "pump.P", { lineType: "pilot" }),
+    ];
+    const before = buildRoutedSheet([symbols[0], plug, buildSymbolAt("plug2", 100, 0)], connections);
+
+    const after = editSheet(before, { symbols: [symbols[0], plug, buildSymbolAt("plug2", 100, -20)] });
+
+    expect(after.connections[0].route).toEqual(parsePoints("0,350 0,-20 80,-20"));
+  });
+
   test("a moved line gives way to the stationary line that it lands on", () => {
     const buildPlugs = (y) => [buildSymbolAt("plug1", -200, y, 180), buildSymbolAt("plug2", 400, y)];
     const before = buildRoutedSheet(

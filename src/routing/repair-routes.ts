@@ -11,7 +11,7 @@ import { createSearchBudget } from "./search-budget";
 import { getSheetChanges } from "./sheet-changes";
 
 /** Asks that the new route of a connection joins the lines of its `to` port at `point`. */
-export interface TeeRequest {
+interface TeeRequest {
   readonly connectionId: string;
   readonly point: Point;
 }

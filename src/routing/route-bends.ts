@@ -13,7 +13,7 @@ import { isWellFormedRoute } from "./route-validation";
 import { findPath, type SearchContext } from "./search";
 import { createJoinTarget, type SearchSource, type SearchStart, type SearchTarget } from "./search-ends";
 
-/** Returns the ways to leave a bend that was entered in `direction`. A turn is free, since the user expects one there. */
+/** Returns the ways to leave a bend that was entered in `direction`. A turn is free: the user expects one there. */
 function getBendStarts(grid: RoutingGrid, netId: number, cell: number, direction: Direction): SearchStart[] {
   return [direction, LEFT_TURNS[direction], RIGHT_TURNS[direction]]
     .filter((exit) =>
@@ -22,7 +22,7 @@ function getBendStarts(grid: RoutingGrid, netId: number, cell: number, direction
     .map((exit) => ({ cell, direction: exit, cost: 0 }));
 }
 
-/** The end cost prefers a direction from which the next leg can continue to `nextGoal` with few corners. */
+/** The end cost prefers a direction from which the next leg can continue to `nextGoals` with few corners. */
 function createBendTarget(
   grid: RoutingGrid,
   netId: number,
@@ -53,7 +53,7 @@ export function getBendCells(grid: RoutingGrid, { from, to, connection }: RouteT
     .filter((cell, index, cells) => cell !== cells[index - 1] && !portCells.includes(cell));
 }
 
-/** Returns the lines that the leg between `port` and `bendCell` can tee into. A leg to a bend on them follows them instead. */
+/** Returns the lines that the leg between `port` and `bendCell` can tee into, which is none if the bend lies on them. */
 function getEndTree(grid: RoutingGrid, netId: number, port: PortGeometry, bendCell: number | undefined): NetTree {
   const tree = traceNetTree(grid, netId, port);
   return bendCell === undefined || findRangeAtCell(grid, tree.edges, bendCell) ? createPortTree(grid, port) : tree;

@@ -1,8 +1,9 @@
 import type { Point } from "@/geometry/point";
-import { getJunctionCost, getTrackCost, MAX_PORT_OFFSET_COST, PORT_OFFSET_COST, TEE_OFFSET_COST } from "./costs";
+import type { PortGeometry } from "@/project/symbol-geometry";
+import { getJunctionCost, getTrackCost, INDIRECT_JUNCTION_COST, TEE_OFFSET_COST } from "./costs";
 import { ALL_BRANCHES, type Direction, getBranchDirections } from "./directions";
 import { createGoal, getRangeDistance, type Goal } from "./goal";
-import { getCell, getNetBranches, getTrack, isTrackAvailable, type RoutingGrid } from "./grid";
+import { getCell, getCellPoint, getNetBranches, getTrack, isTrackAvailable, type RoutingGrid } from "./grid";
 import type { TurnLines } from "./search-plan";
 
 /** A path may start at `cell` with a step in `direction`. */
@@ -62,7 +63,7 @@ interface JoinParameters {
   readonly goals: readonly Goal[];
   readonly isTargetCell: (cell: number) => boolean;
   /** The port that the line leads to. */
-  readonly port: Point;
+  readonly port: PortGeometry;
   readonly teePoint: Point | undefined;
 }
 
@@ -71,16 +72,16 @@ export function createJoinTarget(
   grid: RoutingGrid,
   { netId, goals, isTargetCell, port, teePoint }: JoinParameters,
 ): SearchTarget {
-  const anchor = createGoal(grid, getCell(grid, teePoint ?? port));
+  const teeGoal = teePoint && createGoal(grid, getCell(grid, teePoint));
+  const portAxis = port.side === "top" || port.side === "bottom" ? "x" : "y";
+
+  function getPositionCost(cell: number): number {
+    if (teeGoal) return getRangeDistance(teeGoal, createGoal(grid, cell)) * TEE_OFFSET_COST;
+    return getCellPoint(grid, cell)[portAxis] === port[portAxis] ? 0 : INDIRECT_JUNCTION_COST;
+  }
+
   return {
-    goals: teePoint ? [anchor] : goals,
-    getEndCost: (cell) => {
-      if (!isTargetCell(cell)) return undefined;
-      const offset = getRangeDistance(anchor, createGoal(grid, cell));
-      const offsetCost = teePoint
-        ? offset * TEE_OFFSET_COST
-        : Math.min(offset * PORT_OFFSET_COST, MAX_PORT_OFFSET_COST);
-      return getJunctionCost(grid, netId, cell) + offsetCost;
-    },
+    goals: teeGoal ? [teeGoal] : goals,
+    getEndCost: (cell) => (isTargetCell(cell) ? getJunctionCost(grid, netId, cell) + getPositionCost(cell) : undefined),
   };
 }

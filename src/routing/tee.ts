@@ -8,7 +8,7 @@ import type { Project } from "@/project/types";
 import { findNets } from "./nets";
 import { repairRoutes } from "./repair-routes";
 
-export interface ConnectToLineParameters extends Omit<AddConnectionParameters, "toPort"> {
+interface ConnectToLineParameters extends Omit<AddConnectionParameters, "toPort"> {
   readonly targetConnectionId: string;
   /** The tapped point, which need not lie on the line or on the grid. */
   readonly point: Point;
