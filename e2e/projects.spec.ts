@@ -7,12 +7,12 @@ import { getControl, tapControls } from "./support/editor-controls";
 import { test } from "./support/fixtures";
 import { importFile, readBrowserProjects, seedProjects } from "./support/saved-projects";
 
-test("an imported project is edited and reopens after a reload", async ({ page }) => {
+test("an imported project is edited and reopens after a reload", async ({ page, touch }) => {
   const text = readFileSync(getReferenceCircuitPath("log-splitter"), "utf8");
   await page.goto("/");
 
   await importFile(page, `\uFEFF${text.replaceAll("\n", "\r\n")}`);
-  await tapControls(page, "Open Log splitter", "ISO 1219");
+  await tapControls({ page, touch }, "Open Log splitter", "ISO 1219");
   await expect.poll(() => readBrowserProjects(page)).toMatchObject([{ convention: "ISO" }]);
   await page.reload();
 
@@ -36,7 +36,7 @@ test.describe("with 500 projects", () => {
     await page.getByLabel("Loading projects").waitFor({ state: "detached" });
   });
 
-  test("the list recycles its cards, and returns to the top to show a duplicate", async ({ page }) => {
+  test("the list recycles its cards, and returns to the top to show a duplicate", async ({ page, touch }) => {
     await page.getByTestId("project-card").first().hover();
     await expect(async () => {
       await page.mouse.wheel(0, 100_000);
@@ -44,7 +44,7 @@ test.describe("with 500 projects", () => {
     }).toPass();
     expect(await page.getByTestId("project-card").count()).toBeLessThan(30);
 
-    await tapControls(page, "Actions for Press 1", "Duplicate");
+    await tapControls({ page, touch }, "Actions for Press 1", "Duplicate");
 
     await expect(getControl(page, "Open Press 1 copy")).toBeInViewport();
   });

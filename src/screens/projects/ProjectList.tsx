@@ -28,7 +28,7 @@ interface ProjectListProps {
 export function ProjectList({ onOpen, onOpenMenu }: ProjectListProps) {
   const summaries = useProjectsStore((state) => state.summaries);
   const isLoading = useProjectsStore((state) => state.listStatus === "loading");
-  const { screenPadding } = useScreenLayout();
+  const { screenPadding, isNarrow, isShort, isLandscape } = useScreenLayout();
   const columnCount = useColumnCount();
   const currentTime = useCurrentTime();
   const [query, setQuery] = useState("");
@@ -39,41 +39,58 @@ export function ProjectList({ onOpen, onOpenMenu }: ProjectListProps) {
   const latestProjectId = isLoading ? undefined : summaries[0]?.id;
   useEffect(() => listRef.current?.scrollToTop(), [latestProjectId]);
 
+  const isSearchBesideTitle = isShort && isLandscape;
+  const searchField = (
+    <SearchField
+      label={isNarrow ? "Search projects" : "Search name, job or customer"}
+      value={query}
+      onChangeText={setQuery}
+      className={isSearchBesideTitle ? "ml-5 mr-2 flex-1" : ""}
+    />
+  );
+
   return (
-    <FlashList
-      ref={listRef}
-      data={matches}
-      numColumns={columnCount}
-      keyExtractor={(summary) => summary.id}
-      renderItem={({ item }) => (
-        <View className="grow" style={CELL_STYLE}>
-          <ProjectCard summary={item} currentTime={currentTime} onOpen={onOpen} onOpenMenu={onOpenMenu} />
-        </View>
-      )}
-      ListHeaderComponent={
-        <View className="gap-3" style={{ paddingHorizontal: CELL_PADDING, paddingBottom: CELL_PADDING }}>
-          <ProjectsHeading>
+    <>
+      <View className="gap-3" style={{ paddingHorizontal: screenPadding, paddingBottom: CELL_PADDING }}>
+        <ProjectsHeading>
+          {isSearchBesideTitle && searchField}
+          <View className="-mr-3">
             <ImportButton />
-          </ProjectsHeading>
-          <ViewOnlyBanner className="rounded-field" />
-          <SearchField label="Search name, job or customer" value={query} onChangeText={setQuery} />
-        </View>
-      }
-      ListEmptyComponent={
-        isLoading ? null : (
-          <MessageView
-            isCompact
-            icon={SearchX}
-            title="No matching projects"
-            message="Try another name, job number or customer."
-          />
-        )
-      }
-      ListFooterComponent={<View style={CELL_STYLE}>{isLoading && <ProjectListSkeleton rowCount={1} />}</View>}
-      contentContainerStyle={{ paddingHorizontal: screenPadding - CELL_PADDING }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+          </View>
+        </ProjectsHeading>
+        {!isSearchBesideTitle && searchField}
+      </View>
+      <FlashList
+        // A mounted FlashList throws when a layout event arrives for an index that a search has just removed.
+        key={query === "" ? "all" : matches.length}
+        ref={listRef}
+        data={matches}
+        numColumns={columnCount}
+        keyExtractor={(summary) => summary.id}
+        renderItem={({ item }) => (
+          <View className="grow" style={CELL_STYLE}>
+            <ProjectCard summary={item} currentTime={currentTime} onOpen={onOpen} onOpenMenu={onOpenMenu} />
+          </View>
+        )}
+        ListHeaderComponent={<ViewOnlyBanner className="m-1.5 rounded-field" />}
+        ListEmptyComponent={isLoading ? null : NoMatchesMessage}
+        ListFooterComponent={<View style={CELL_STYLE}>{isLoading && <ProjectListSkeleton rowCount={1} />}</View>}
+        contentContainerStyle={{ paddingHorizontal: screenPadding - CELL_PADDING }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </>
+  );
+}
+
+function NoMatchesMessage() {
+  return (
+    <MessageView
+      isCompact
+      icon={SearchX}
+      title="No matching projects"
+      message="Try another name, job number or customer."
     />
   );
 }

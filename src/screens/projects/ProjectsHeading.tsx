@@ -2,14 +2,14 @@ import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { Typography } from "@/components/Typography";
 
-/** `children` are actions beside the title. */
+/** `children` are controls beside the title. */
 export function ProjectsHeading({ children }: PropsWithChildren) {
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between">
       <Typography variant="display" role="heading">
         Projects
       </Typography>
-      <View className="-mr-3">{children}</View>
+      {children}
     </View>
   );
 }

@@ -26,10 +26,11 @@ function PumpIcon({ size, color }: { readonly size: number; readonly color: stri
 export function ProjectsPlaceholder({ newProjectButton }: { readonly newProjectButton: ReactNode }) {
   const listStatus = useProjectsStore((state) => state.listStatus);
   const loadList = useProjectsStore((state) => state.loadList);
-  const { screenPadding } = useScreenLayout();
+  const { screenPadding, isShort, isLandscape } = useScreenLayout();
   return (
     <View className="flex-1 gap-3 overflow-hidden" style={{ paddingHorizontal: screenPadding }}>
-      <ProjectsHeading />
+      {/* A phone in landscape has room for the title or for both buttons. */}
+      {!(isShort && isLandscape) && <ProjectsHeading />}
       {listStatus === "loading" && <ProjectListSkeleton rowCount={4} />}
       {listStatus === "failed" && (
         <MessageView
