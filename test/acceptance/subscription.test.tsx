@@ -40,6 +40,18 @@ test("subscribing places the symbol that opened the Paywall", async () => {
   expect((await readSavedSheet()).symbols.at(-1).designator).toBe("P2");
 });
 
+test("subscribing from Export replaces the Paywall with the Export screen", async () => {
+  const { getPathname } = await openEditor({ services: createFakeBillingServices({ subscription: "lapsed" }) });
+  const editorPathname = getPathname();
+  await pressButton("Export");
+
+  await pressButton("Subscribe");
+  expect(getPathname()).toBe(`${editorPathname}/export`);
+
+  await pressButton("Back");
+  expect(getPathname()).toBe(editorPathname);
+});
+
 test("acceptance 12: editing and export work in airplane mode during a trial", async () => {
   const { services, readSavedSheet } = await openEditor({
     services: createFakeBillingServices({ subscription: "trial" }),
