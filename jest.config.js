@@ -16,6 +16,8 @@ function createPlatformProject(platform) {
     roots,
     transformIgnorePatterns,
     testMatch: ["**/*.test.tsx"],
+    // Jest shares one snapshot resolver between projects, so the preset's would also rename the core snapshots.
+    snapshotResolver: null,
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     moduleNameMapper: {
       ...aliases,
