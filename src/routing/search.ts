@@ -34,9 +34,8 @@ interface SearchLevel {
 
 const THOROUGH_LEVEL = { maxLength: Infinity, spacing: 2, stepEstimate: 11, maxExpansionCount: 3000 };
 const FAST_LEVELS = [
-  { maxLength: 50, spacing: 2, stepEstimate: 13, maxExpansionCount: 60 },
-  { maxLength: 120, spacing: 4, stepEstimate: 17, maxExpansionCount: 120 },
-  { maxLength: Infinity, spacing: 8, stepEstimate: 35, maxExpansionCount: 3000 },
+  { maxLength: 60, spacing: 4, stepEstimate: 20, maxExpansionCount: 60 },
+  { maxLength: Infinity, spacing: 12, stepEstimate: 40, maxExpansionCount: 3000 },
 ];
 /** The first finds a long way around a row of large symbols, and the second a way through a narrow gap. */
 const FALLBACK_LEVELS = [
