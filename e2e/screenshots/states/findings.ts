@@ -1,0 +1,43 @@
+import type { Page } from "@playwright/test";
+import type { Project } from "@/project/types";
+import { buildProject, buildSymbol } from "@test/builders";
+import { readReferenceCircuit } from "@test/reference-circuits";
+import { openEditorPage } from "../../support/editor-controls";
+import type { ScreenState } from "../screen-state";
+
+/** The power unit with a fixed pump, no relief, only working lines and a stray connector. */
+function buildFaultyProject(): Project {
+  const project = readReferenceCircuit("power-unit");
+  const [sheet, ...otherSheets] = project.sheets;
+  const relief = sheet.symbols.find(({ defKey }) => defKey === "relief");
+  const connector = buildSymbol({ defKey: "off-sheet-connector-outgoing", designator: "MF16", x: relief.x, y: relief.y });
+  const symbols = sheet.symbols
+    .filter((symbol) => symbol !== relief)
+    .map((symbol) => (symbol.designator === "P1" ? { ...symbol, defKey: "pump-fixed-drain" } : symbol));
+  const connections = sheet.connections
+    .filter(({ fromSymbolId, toSymbolId }) => ![fromSymbolId, toSymbolId].includes(relief.id))
+    .map((connection) => ({ ...connection, lineType: "working" }));
+  return {
+    ...project,
+    designatorCounters: { ...project.designatorCounters, MF: 16 },
+    sheets: [{ ...sheet, symbols: [...symbols, connector], connections }, ...otherSheets],
+  };
+}
+
+function defineState(name: string, project: Project, showState?: (page: Page) => Promise<unknown>): ScreenState {
+  return {
+    name: `findings-${name}`,
+    async openState({ page }) {
+      await openEditorPage(page, project);
+      await page.getByRole("button", { name: /^Circuit check, .* finding/ }).tap();
+      await showState?.(page);
+    },
+  };
+}
+
+export const SCREEN_STATES: ScreenState[] = [
+  defineState("empty-project", buildProject()),
+  defineState("none", readReferenceCircuit("log-splitter")),
+  defineState("list", buildFaultyProject()),
+  defineState("revealed", buildFaultyProject(), (page) => page.getByText("P1 has no relief valve").tap()),
+];

@@ -1,0 +1,56 @@
+import Check from "lucide-react-native/icons/check";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import { ScrollView, View } from "react-native";
+import { IconTile } from "@/components/IconTile";
+import { Surface } from "@/components/Surface";
+import { Typography } from "@/components/Typography";
+import { useEditorStore } from "@/store/EditorStoreProvider";
+import { colors } from "@/theme/tokens";
+import { FINDING_DETAILS } from "./finding-text";
+
+const CHECKED_SUMMARY = {
+  icon: ClipboardCheck,
+  title: "No findings",
+  message: "Pressures, flows, part sizes and load holding are not checked. Have the design reviewed before you build.",
+};
+const EMPTY_PROJECT_SUMMARY = {
+  icon: ClipboardList,
+  title: "Nothing to check yet",
+  message: "As you draw, missing reliefs, backward valves and open ports are listed here.",
+};
+
+export function NoFindingsSummary() {
+  const hasSymbols = useEditorStore((state) => state.project.sheets.some((sheet) => sheet.symbols.length > 0));
+  const { icon, title, message } = hasSymbols ? CHECKED_SUMMARY : EMPTY_PROJECT_SUMMARY;
+  return (
+    <ScrollView contentContainerClassName="gap-3 p-3">
+      <View className="flex-row gap-3 px-1">
+        <IconTile icon={icon} />
+        <View className="flex-1">
+          <Typography variant="bodyStrong">{title}</Typography>
+          <Typography variant="caption" color="foregroundSecondary">
+            {message}
+          </Typography>
+        </View>
+      </View>
+      {hasSymbols && (
+        <Surface className="gap-1.5 p-3.5">
+          <Typography variant="label" role="heading">
+            What was checked
+          </Typography>
+          {Object.values(FINDING_DETAILS).map(({ checkName }) => (
+            <View key={checkName} className="flex-row gap-2">
+              <View className="pt-0.5">
+                <Check size={16} color={colors.accentForeground} />
+              </View>
+              <Typography variant="detail" color="foregroundSecondary" className="flex-1">
+                {checkName}
+              </Typography>
+            </View>
+          ))}
+        </Surface>
+      )}
+    </ScrollView>
+  );
+}
