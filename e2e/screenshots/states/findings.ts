@@ -10,7 +10,12 @@ function buildFaultyProject(): Project {
   const project = readReferenceCircuit("power-unit");
   const [sheet, ...otherSheets] = project.sheets;
   const relief = sheet.symbols.find(({ defKey }) => defKey === "relief");
-  const connector = buildSymbol({ defKey: "off-sheet-connector-outgoing", designator: "MF16", x: relief.x, y: relief.y });
+  const connector = buildSymbol({
+    defKey: "off-sheet-connector-outgoing",
+    designator: "MF16",
+    x: relief.x,
+    y: relief.y,
+  });
   const symbols = sheet.symbols
     .filter((symbol) => symbol !== relief)
     .map((symbol) => (symbol.designator === "P1" ? { ...symbol, defKey: "pump-fixed-drain" } : symbol));

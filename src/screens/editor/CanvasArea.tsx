@@ -5,6 +5,7 @@ import { getModeBarKind } from "./bars/mode-bar-kind";
 import { ModeBar } from "./bars/ModeBar";
 import { EditorCanvas } from "./canvas/EditorCanvas";
 import { useInteractionStore } from "./canvas/InteractionStoreProvider";
+import { FindingsButton } from "./findings/FindingsButton";
 import { PanelDrawer, useCollapsedDrawerHeight } from "./panels/PanelDrawer";
 import { useHasSidePanel, useShowPanel, useVisiblePanel } from "./use-panels";
 import { useCanvasRef, useWorkspaceStore } from "./WorkspaceProvider";
@@ -33,6 +34,7 @@ export const CanvasArea = memo(function CanvasArea() {
         onOpenTitleBlock={() => openOverlay({ kind: "titleBlock" })}
         onOpenLegend={() => showPanel("legend")}
       />
+      <FindingsButton />
       {modeBarKind && <ModeBar kind={modeBarKind} onHeightChange={setModeBarHeight} />}
       {drawerPanel && <PanelDrawer panel={drawerPanel} collapsedHeight={drawerHeight} />}
       {!(drawerPanel && isDrawerExpanded) && <FloatingControls bottomInset={bottomInset} />}

@@ -3,7 +3,7 @@ import type { Box } from "@/geometry/box";
 import type { EntitlementStore } from "@/store/entitlement-store";
 import type { PaletteFilter } from "./palette/palette-contents";
 
-export type Panel = "palette" | "legend";
+export type Panel = "palette" | "legend" | "findings";
 
 /** A menu or form above the Editor. Those without a symbol apply to the active sheet. */
 export type Overlay =

@@ -49,14 +49,17 @@ test("the count follows an edit and its undo", async () => {
   expect(screen.getByRole("button", { name: "Circuit check, 3 findings" })).toHaveTextContent("3");
 });
 
-test.each([PHONE_SIZE, TABLET_SIZE])("at width $width, a finding opens its sheet and selects its symbol", async (windowSize) => {
-  await openFindings({ project: LONE_PUMP_PROJECT, windowSize });
+test.each([PHONE_SIZE, TABLET_SIZE])(
+  "at width $width, a finding opens its sheet and selects its symbol",
+  async (windowSize) => {
+    await openFindings({ project: LONE_PUMP_PROJECT, windowSize });
 
-  await pressButton(/^P1 has no relief valve.*Sheet 2/);
+    await pressButton(/^P1 has no relief valve.*Sheet 2/);
 
-  expect(screen.getByRole("tab", { name: "Sheet 2" })).toBeSelected();
-  expect(screen.getByRole("button", { name: /^P1 has no relief valve/ })).toBeSelected();
-});
+    expect(screen.getByRole("tab", { name: "Sheet 2" })).toBeSelected();
+    expect(screen.getByRole("button", { name: /^P1 has no relief valve/ })).toBeSelected();
+  },
+);
 
 test.each([/^Circuit check/, "Close circuit check"])("the button %s closes the panel", async (name) => {
   await openFindings({ project: LONE_PUMP_PROJECT });

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from "react-native";
+import { FindingsPanel } from "../findings/FindingsPanel";
 import { LegendPanel } from "../legend/LegendPanel";
 import { PaletteDrawer, useCollapsedPaletteHeight } from "../palette/PaletteDrawer";
 import type { Panel } from "../workspace-store";
@@ -17,9 +18,5 @@ export function useCollapsedDrawerHeight(panel: Panel | undefined): number {
 
 export function PanelDrawer({ panel, collapsedHeight }: { readonly panel: Panel; readonly collapsedHeight: number }) {
   if (panel === "palette") return <PaletteDrawer collapsedHeight={collapsedHeight} />;
-  return (
-    <Drawer collapsedHeight={collapsedHeight}>
-      <LegendPanel />
-    </Drawer>
-  );
+  return <Drawer collapsedHeight={collapsedHeight}>{panel === "legend" ? <LegendPanel /> : <FindingsPanel />}</Drawer>;
 }

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
+import { FindingsPanel } from "../findings/FindingsPanel";
 import { LegendPanel } from "../legend/LegendPanel";
 import { PalettePanel } from "../palette/PalettePanel";
 import { useVisiblePanel } from "../use-panels";
@@ -16,7 +17,9 @@ export const SidePanel = memo(function SidePanel() {
   const width = isTablet ? TABLET_WIDTH : PHONE_WIDTH;
   return (
     <View className={`border-r border-outline ${isTablet ? "pt-3" : "pt-0.5"}`} style={{ width }}>
-      {panel === "palette" ? <PalettePanel width={width} /> : <LegendPanel />}
+      {panel === "palette" && <PalettePanel width={width} />}
+      {panel === "legend" && <LegendPanel />}
+      {panel === "findings" && <FindingsPanel />}
     </View>
   );
 });
