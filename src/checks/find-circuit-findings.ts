@@ -30,12 +30,13 @@ interface SheetAnalysis {
 /** The latest analysis of each sheet, by sheet id. Keyed by identity, it would retain a graph for each undo step. */
 export type CheckCache = Map<string, SheetAnalysis>;
 
-function analyzeSheet(sheet: Sheet, convention: Convention, cache: CheckCache): SheetAnalysis {
+function* analyzeSheet(sheet: Sheet, convention: Convention, cache: CheckCache): Generator<void, SheetAnalysis, void> {
   const cachedAnalysis = cache.get(sheet.id);
   if (cachedAnalysis?.context.sheet === sheet && cachedAnalysis.context.convention === convention)
     return cachedAnalysis;
 
   const context = { ...buildSheetGraph(sheet), convention };
+  yield;
   const analysis = { context, findings: SHEET_CHECKS.flatMap((runCheck) => runCheck(context)) };
   cache.set(sheet.id, analysis);
   return analysis;
@@ -46,7 +47,7 @@ export function* checkCircuitInSteps(project: Project, cache: CheckCache): Gener
   const analyses: SheetAnalysis[] = [];
   const connectorNodes = new Map<string, CircuitNode>();
   for (const sheet of project.sheets) {
-    const analysis = analyzeSheet(sheet, project.convention, cache);
+    const analysis = yield* analyzeSheet(sheet, project.convention, cache);
     analyses.push(analysis);
     for (const { symbol, node } of analysis.context.connectorPorts) connectorNodes.set(symbol.id, node);
     yield;

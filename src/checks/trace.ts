@@ -8,11 +8,11 @@ export const FREE_PATH_KINDS: readonly PathKind[] = ["open", "oneWay"];
 export const INLINE_PATH_KINDS: readonly PathKind[] = [...FREE_PATH_KINDS, "partial", "closable"];
 
 /** Bounds the work of one trace, so that a check is linear in the symbol count. */
-const MAX_TRACE_NODE_COUNT = 300;
+const MAX_TRACE_PORT_COUNT = 500;
 
 export interface Trace {
   readonly nodes: readonly CircuitNode[];
-  /** False when the oil may also go elsewhere: into a generic block, an unlinked connector, or past the node limit. */
+  /** False when the oil may also go elsewhere: into a generic block, an unlinked connector, or past the port limit. */
   readonly isComplete: boolean;
 }
 
@@ -26,9 +26,11 @@ export function traceOil(
   const isDownstream = direction === "downstream";
   const nodes = new Set([start]);
   let isComplete = true;
+  let portCount = 0;
   // Iteration of a Set includes the elements that are added during it.
   for (const node of nodes) {
-    if (nodes.size > MAX_TRACE_NODE_COUNT) return { nodes: Array.from(nodes), isComplete: false };
+    portCount += node.ports.length;
+    if (portCount > MAX_TRACE_PORT_COUNT) return { nodes: Array.from(nodes), isComplete: false };
     if (node.roles.includes("opaque")) isComplete = false;
     for (const edge of isDownstream ? node.outgoingEdges : node.incomingEdges) {
       if (pathKinds.includes(edge.kind)) nodes.add(isDownstream ? edge.to : edge.from);

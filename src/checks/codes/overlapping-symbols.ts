@@ -1,6 +1,6 @@
 import type { Box } from "@/geometry/box";
 import { BoxIndex } from "@/geometry/box-index";
-import { getSymbolGeometry } from "@/project/symbol-geometry";
+import { transformBox } from "@/geometry/placement";
 import type { SymbolInstance } from "@/project/types";
 import { getSymbolDefinition } from "@/symbols/library";
 import type { SheetContext } from "../check-context";
@@ -16,7 +16,8 @@ export function findOverlappingSymbols({ sheet }: SheetContext): Finding[] {
   const index = new BoxIndex<Box & { symbol: SymbolInstance }>();
   const findings: Finding[] = [];
   for (const symbol of sheet.symbols) {
-    const { bounds } = getSymbolGeometry(symbol);
+    // getSymbolGeometry would also compute and retain the ports of every sheet that is not open.
+    const bounds = transformBox(getSymbolDefinition(symbol.defKey).bounds, symbol);
     const coveredEntry = index
       .search(bounds)
       .find((entry) => !isMountedOn(symbol, entry.symbol) && !isMountedOn(entry.symbol, symbol));
