@@ -5,6 +5,8 @@ import { readReferenceCircuit } from "@test/reference-circuits";
 import { openEditorPage } from "../../support/editor-controls";
 import type { ScreenState } from "../screen-state";
 
+const DRAWER_ANIMATION_TIMEOUT = 800;
+
 /** The power unit with a fixed pump, no relief, only working lines and a stray connector. */
 function buildFaultyProject(): Project {
   const project = readReferenceCircuit("power-unit");
@@ -35,6 +37,8 @@ function defineState(name: string, project: Project, showState?: (page: Page) =>
     async openState({ page }) {
       await openEditorPage(page, project);
       await page.getByRole("button", { name: /^Circuit check, .* finding/ }).tap();
+      // A tap during the animation would make Playwright scroll the clipped canvas area.
+      await page.waitForTimeout(DRAWER_ANIMATION_TIMEOUT);
       await showState?.(page);
     },
   };

@@ -9,7 +9,7 @@ import type { Project } from "@/project/types";
 import { useEditorStore } from "@/store/EditorStoreProvider";
 import { getSymbolDefinition } from "@/symbols/library";
 import { useInteractionStore } from "../canvas/InteractionStoreProvider";
-import { useCanvasRef, useWorkspaceStore } from "../WorkspaceProvider";
+import { useRevealSymbol } from "../use-reveal-symbol";
 import { FINDING_DETAILS } from "./finding-text";
 
 /** Returns "Sheet 2 · valve, relief", or "" for a symbol that was deleted after the check. */
@@ -21,16 +21,10 @@ function formatLocation(project: Project, symbolId: string): string {
 }
 
 export const FindingCard = memo(function FindingCard({ code, symbolId, message }: Finding) {
-  const canvasRef = useCanvasRef();
-  const setDrawerExpanded = useWorkspaceStore((state) => state.setDrawerExpanded);
+  const showSymbol = useRevealSymbol(symbolId);
   const isSelected = useInteractionStore((state) => getSelectedSymbolIds(state.selection).includes(symbolId));
   const location = useEditorStore((state) => formatLocation(state.project, symbolId));
   const { badge, advice } = FINDING_DETAILS[code];
-
-  function showSymbol() {
-    setDrawerExpanded(false);
-    canvasRef.current?.revealSymbol(symbolId);
-  }
 
   return (
     <View className="px-3 pt-2">
@@ -48,7 +42,7 @@ export const FindingCard = memo(function FindingCard({ code, symbolId, message }
         </Typography>
         <View className="mt-2 flex-row items-center gap-2">
           <Pill {...badge} />
-          <Typography variant="caption" color="foregroundTertiary" numberOfLines={1} className="flex-1">
+          <Typography variant="caption" color="foregroundTertiary" numberOfLines={2} className="flex-1">
             {location}
           </Typography>
         </View>

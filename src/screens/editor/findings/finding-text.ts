@@ -20,7 +20,7 @@ interface FindingDetails {
 export const FINDING_DETAILS: Record<FindingCode, FindingDetails> = {
   missingRelief: {
     badge: FAULT_BADGE,
-    advice: "Tee one into its outlet, ahead of anything that can block the flow.",
+    advice: "Tee one into its outlet, before the first valve.",
     checkName: "Reliefs on fixed-displacement pumps",
   },
   reversedValve: {
@@ -40,7 +40,7 @@ export const FINDING_DETAILS: Record<FindingCode, FindingDetails> = {
   },
   unconnectedPort: {
     badge: UNFINISHED_BADGE,
-    advice: "Connect it, or plug it if it is unused.",
+    advice: "Connect it, or add a plug if it is a spare port.",
     checkName: "Ports without a line",
   },
   unlinkedConnector: {

@@ -11,7 +11,7 @@ import { getActiveSheet } from "@/store/editor-store";
 import { useEditorStore } from "@/store/EditorStoreProvider";
 import { useInteractionStore } from "../canvas/InteractionStoreProvider";
 import { useOpenContextMenu } from "../menu/use-open-context-menu";
-import { useCanvasRef, useWorkspaceStore } from "../WorkspaceProvider";
+import { useRevealSymbol } from "../use-reveal-symbol";
 
 /** Lists the sheet's symbols. It is also how a screen reader reaches each symbol and its actions. */
 export function LegendPanel() {
@@ -44,15 +44,9 @@ export function LegendPanel() {
 }
 
 const LegendPanelRow = memo(function LegendPanelRow({ symbolId, designator, name, note }: LegendRow) {
-  const canvasRef = useCanvasRef();
+  const showSymbol = useRevealSymbol(symbolId);
   const isSelected = useInteractionStore((state) => getSelectedSymbolIds(state.selection).includes(symbolId));
-  const setDrawerExpanded = useWorkspaceStore((state) => state.setDrawerExpanded);
   const openContextMenu = useOpenContextMenu();
-
-  function showSymbol() {
-    setDrawerExpanded(false);
-    canvasRef.current?.revealSymbol(symbolId);
-  }
 
   function showActions() {
     showSymbol();
