@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit";
 import { type Box, hasOverlap } from "./box";
 
-const CELL_SIZE = 250;
+const CELL_SIZE = 160;
 /** A cell key is `row * KEY_ROW_LENGTH + column`. A row of this many cells exceeds the coordinate limits. */
 const KEY_ROW_LENGTH = 4096;
 

@@ -4,7 +4,7 @@ import { type Font, type MeasuredText, measureParagraphs, wrapParagraphs } from 
 const LINE_HEIGHT_RATIO = 1.1;
 const FONT_SIZE_STEP_RATIO = 0.95;
 
-export interface FittedText {
+interface FittedText {
   readonly font: Font;
   readonly lineHeight: number;
   readonly lines: readonly MeasuredText[];

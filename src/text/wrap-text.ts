@@ -58,9 +58,13 @@ export function measureParagraphs(text: string, font: Font): MeasuredText[] {
 }
 
 /** Breaks at spaces, and between graphemes in a word that is wider than `maxWidth`. */
-export function wrapParagraphs(paragraphs: readonly MeasuredText[], font: Font, maxWidth: number): MeasuredText[] {
+export function wrapParagraphs(
+  paragraphs: readonly MeasuredText[],
+  font: Font,
+  maxWidth: number,
+): readonly MeasuredText[] {
+  if (paragraphs.every((paragraph) => paragraph.width <= maxWidth)) return paragraphs;
   return paragraphs.flatMap((paragraph) => {
-    if (paragraph.width <= maxWidth) return paragraph;
     const words = paragraph.text
       .split(" ")
       .flatMap((word) => splitWord(createMeasuredText(word, font), font, maxWidth));
