@@ -56,8 +56,23 @@ describe("getResizedCamera", () => {
   const panelOpening = { previousViewport: PORTRAIT, viewport: WITH_PANEL, scene: SCENE };
   const rotation = { previousViewport: PORTRAIT, viewport: LANDSCAPE, scene: SCENE };
 
-  test.each([panelOpening, rotation])("keeps a fitted drawing fitted (%#)", (change) => {
-    expect(getResizedCamera(getFitCamera(SCENE, PORTRAIT), change)).toEqual(getFitCamera(SCENE, change.viewport));
+  test.each([
+    ["a drawing through a rotation", rotation],
+    ["a small drawing when a panel opens", { ...panelOpening, scene: { page: PAGE, drawingBounds: SYMBOL_BOUNDS } }],
+    ["an empty page when a panel opens", { ...panelOpening, scene: { page: PAGE } }],
+  ])("keeps fitting %s", (_name, change) => {
+    const { scene, viewport } = change;
+
+    expect(getResizedCamera(getFitCamera(scene, PORTRAIT), change)).toEqual(getFitCamera(scene, viewport));
+  });
+
+  test("centers a large drawing above a panel without making it smaller", () => {
+    const fitCamera = getFitCamera(SCENE, PORTRAIT);
+
+    const camera = getResizedCamera(fitCamera, panelOpening);
+
+    expect(camera.zoom).toBe(fitCamera.zoom);
+    expect(toScreenPoint(camera, getBoxCenter(SCENE.drawingBounds)).y).toBeCloseTo(190);
   });
 
   test("leaves the user's own view in place when a panel opens", () => {

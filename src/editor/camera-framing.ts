@@ -84,6 +84,14 @@ export function getCenteredCamera(camera: Camera, bounds: Box, viewport: Viewpor
   return centerCamera(getBoxCenter(bounds), viewport, zoom);
 }
 
+/** A panel opens for placing or connecting, so the drawing is not made too small for either. */
+function getPanelFitCamera(camera: Camera, scene: SceneBounds, viewport: Viewport): Camera {
+  const fitCamera = getFitCamera(scene, viewport);
+  const minZoom = Math.min(camera.zoom, MIN_WORKING_ZOOM);
+  if (!scene.drawingBounds || fitCamera.zoom >= minZoom) return fitCamera;
+  return centerCamera(getBoxCenter(scene.drawingBounds), viewport, minZoom);
+}
+
 interface ViewportChange {
   readonly previousViewport: Viewport;
   readonly viewport: Viewport;
@@ -98,8 +106,9 @@ export function getResizedCamera(camera: Camera, change: ViewportChange): Camera
   const hasWidthChanged = viewport.width !== previousViewport.width;
   // Selecting opens a bar. Fitting again would move the selection away from the finger that tapped it.
   if (focusBounds && !hasWidthChanged) return { ...camera, y: getRevealCamera(camera, focusBounds, viewport).y };
-  if (isEqual(camera, getFitCamera(scene, previousViewport))) return getFitCamera(scene, viewport);
-  if (!hasWidthChanged) return camera;
+  const isFitted = isEqual(camera, getFitCamera(scene, previousViewport));
+  if (!hasWidthChanged) return isFitted ? getPanelFitCamera(camera, scene, viewport) : camera;
+  if (isFitted) return getFitCamera(scene, viewport);
 
   const previousCenter = toSheetPoint(camera, getBoxCenter(getVisibleArea(previousViewport)));
   const centeredCamera = centerCamera(previousCenter, viewport, camera.zoom);

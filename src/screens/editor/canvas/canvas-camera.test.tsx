@@ -16,7 +16,7 @@ import {
   tapPort,
   tapSymbol,
 } from "@test/canvas-driver";
-import { openEditor, pressButton } from "@test/editor-driver";
+import { openEditor, pressButton, pressControl } from "@test/editor-driver";
 import { createFakeBillingServices } from "@test/fakes/billing-services";
 import { PUMP } from "@test/pump-circuit";
 import { buildTouchContext, EMPTY_POINT } from "@test/touch-context";
@@ -41,6 +41,18 @@ test("a sheet opens fitted to its drawing, and stays fitted when the device rota
   await layOutCanvas(landscapeBox);
 
   expect(containsBox(landscapeBox, toScreenBox(getRenderedCamera(), DRAWING_BOUNDS))).toBe(true);
+});
+
+test("returning to a sheet fits it again", async () => {
+  await openEditor();
+  const fitCamera = getRenderedCamera();
+  await dragOnCanvas(EMPTY_POINT, addPoints(EMPTY_POINT, { x: 50, y: 0 }));
+
+  await pressControl("tab", /Sheet 2/);
+  await pressButton("Select");
+  await pressControl("tab", /Sheet 1/);
+
+  expect(getRenderedCamera()).toEqual(fitCamera);
 });
 
 test("an empty sheet shows the whole page and a hint until the first drop zooms in", async () => {
