@@ -115,7 +115,7 @@ export async function dragOnCanvas(startPoint: Point, endPoint: Point) {
 /** Puts two fingers down around `screenCenter`, and returns the functions that continue the gesture. */
 export async function pressTwoFingers(screenCenter: Point) {
   const getFingers = ({ x, y }: Point, scale: number) => [-1, 1].map((sign) => ({ x: x + sign * 40 * scale, y }));
-  const startPayload = { numberOfPointers: 2, scale: 1, translationX: 0, translationY: 0 };
+  const startPayload = { ...screenCenter, numberOfPointers: 2, scale: 1, translationX: 0, translationY: 0 };
   await emitTouches("canvas-pinch", "down", getFingers(screenCenter, 1));
   await emitStateChanges("canvas-pinch", ["BEGAN", "ACTIVE"], startPayload);
   await emitStateChanges("canvas-pan", ["BEGAN", "ACTIVE"], startPayload);

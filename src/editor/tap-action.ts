@@ -21,7 +21,7 @@ import {
 import { getRotateHandle } from "./selection-geometry";
 import { getTouchRadii } from "./touch-radii";
 
-export type TapAction =
+type TapAction =
   | { readonly kind: "select"; readonly selection: Selection }
   | { readonly kind: "rotate"; readonly symbolId: string }
   | { readonly kind: "connect"; readonly event: ConnectEvent }

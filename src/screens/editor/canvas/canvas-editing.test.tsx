@@ -17,6 +17,7 @@ import {
   tapSymbol,
 } from "@test/canvas-driver";
 import { openEditor, pressButton } from "@test/editor-driver";
+import { createFakeStorageServices } from "@test/fakes/storage-services";
 import { CYLINDER, PUMP, VALVE } from "@test/pump-circuit";
 import { advanceTime } from "@test/render-app";
 import { buildTouchContext, getDesignatorBounds, RETRACT_BEND } from "@test/touch-context";
@@ -34,6 +35,20 @@ test("a drag previews the symbol with its guides, and moves it on release in one
   await pressButton("Undo");
   expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
 });
+
+test.each([true, false])(
+  "with isGridVisible %s, the grid follows the setting and a drag snaps",
+  async (isGridVisible) => {
+    const services = createFakeStorageServices();
+    await services.keyValueStore.setItem("settings", JSON.stringify({ isGridVisible }));
+    const { readSavedSheet } = await openEditor({ services });
+
+    await dragOnCanvas(PUMP, { x: 233, y: 418 });
+
+    expect(screen.queryByTestId("canvas-grid") !== null).toBe(isGridVisible);
+    expect((await readSavedSheet()).symbols).toContainEqual({ ...PUMP, x: 230, y: 420 });
+  },
+);
 
 test("holding a dragged symbol at an edge scrolls the canvas until the release", async () => {
   const { readSavedSheet } = await openEditor();

@@ -20,7 +20,7 @@ const MAX_TAP_DURATION = 3000;
 export function createCanvasGesture({ cameraStore, touchValues }: CanvasModel, handlers: TouchHandlers) {
   const { liveCamera } = cameraStore.getState().values;
   const { isPanTouch, isMultiTouch, panPoint } = touchValues;
-  const { beginTouch, moveTouch, commitDrag, cancelTouch, handleTap, handleLongPress, handleRightClick } = handlers;
+  const { beginTouch, moveTouch, endTouch, cancelTouch, handleTap, handleLongPress, handleRightClick } = handlers;
   const { requestRender, panLiveCamera } = createCameraWorklets(cameraStore);
 
   function trackPointerCount(pointerCount: number) {
@@ -58,7 +58,7 @@ export function createCanvasGesture({ cameraStore, touchValues }: CanvasModel, h
     })
     .onEnd((_event, isReleased) => {
       if (isPanTouch.get()) requestRender();
-      scheduleOnRN(isReleased ? commitDrag : cancelTouch);
+      scheduleOnRN(isReleased ? endTouch : cancelTouch);
     });
 
   const tap = Gesture.Tap()

@@ -35,7 +35,7 @@ export function createTouchHandlers(model: CanvasModel) {
   const { editor, interaction, notifications, cameraStore, dragStore, edits, touchValues } = model;
   const { startDrag, updateDrag, commitDrag, cancelDrag } = dragStore.getState();
   /** Undefined once a second finger or the context menu has taken over the touch. */
-  let touch: { startPoint: Point; pendingDrag?: Drag } | undefined;
+  let touch: { startPoint: Point; drag?: Drag; isDragging?: boolean } | undefined;
   let previousTap: { point: Point; time: number } | undefined;
   let callbacks: TouchCallbacks | undefined;
 
@@ -55,7 +55,7 @@ export function createTouchHandlers(model: CanvasModel) {
 
   function beginTouch(sheetPoint: Point) {
     const target = findDragTarget(getTouchContext(), sheetPoint);
-    touch = { startPoint: sheetPoint, pendingDrag: target && createDrag(target, sheetPoint) };
+    touch = { startPoint: sheetPoint, drag: target && createDrag(target, sheetPoint) };
     touchValues.isPanTouch.set(!target);
   }
 
@@ -65,11 +65,15 @@ export function createTouchHandlers(model: CanvasModel) {
   }
 
   function moveTouch(screenPoint: Point) {
-    if (touch?.pendingDrag) {
-      startDrag(touch.pendingDrag);
-      touch.pendingDrag = undefined;
-    }
-    if (touch) updateDrag(screenPoint);
+    if (!touch?.drag) return;
+    if (!touch.isDragging) startDrag(touch.drag);
+    touch.isDragging = true;
+    updateDrag(screenPoint);
+  }
+
+  function endTouch() {
+    // The active drag may belong to another finger, from the palette.
+    if (touch?.isDragging) commitDrag();
   }
 
   /** A recognizer for two taps would delay every single tap. */
@@ -125,5 +129,5 @@ export function createTouchHandlers(model: CanvasModel) {
     openSymbolMenu(findPressedSymbolId(getTouchContext(), sheetPoint));
   }
 
-  return { setCallbacks, beginTouch, moveTouch, commitDrag, cancelTouch, handleTap, handleLongPress, handleRightClick };
+  return { setCallbacks, beginTouch, moveTouch, endTouch, cancelTouch, handleTap, handleLongPress, handleRightClick };
 }

@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { View } from "react-native";
 import { Path } from "react-native-svg";
 import { useStore } from "zustand";
 import { PageBackground } from "@/components/camera/PageBackground";
