@@ -11,7 +11,7 @@ export const CONVEYOR_DRIVE: Starter = {
         strainer: { defKey: "strainer", x: 360, y: 640, rotation: 270 },
         pump: { defKey: "pump-fixed", x: 260, y: 550 },
         electricMotor: { defKey: "motor-electric", x: 140, y: 550 },
-        gauge: { defKey: "gauge-pressure", x: 140, y: 380 },
+        gauge: { defKey: "gauge-pressure", x: 110, y: 380 },
         relief: { defKey: "relief", x: 380, y: 470, rotation: 270, note: "Limits belt pull" },
         flowControl: { defKey: "flow-control-priority", x: 260, y: 350, note: "Belt speed" },
         // An open center lets the motor coast, so it needs no crossover relief. It cannot hold an inclined belt.

@@ -7,14 +7,14 @@ export const LOG_SPLITTER: Starter = {
     {
       title: "Splitter circuit",
       symbols: {
-        reservoir: { defKey: "reservoir", x: 570, y: 700 },
-        strainer: { defKey: "strainer", x: 400, y: 640, rotation: 270 },
-        pump: { defKey: "pump-two-stage", x: 280, y: 510, note: "Shifts to low flow under load" },
+        reservoir: { defKey: "reservoir", x: 540, y: 700 },
+        strainer: { defKey: "strainer", x: 390, y: 640, rotation: 270 },
+        pump: { defKey: "pump-two-stage", x: 280, y: 510, note: "Slows under load" },
         engine: { defKey: "engine", x: 100, y: 530 },
         gauge: { defKey: "gauge-pressure", x: 100, y: 320 },
-        valve: { defKey: "valve-log-splitter", x: 290, y: 200, note: "Kicks out at end of return stroke" },
-        cylinder: { defKey: "cylinder-double-acting", x: 320, y: 50 },
-        filter: { defKey: "filter-bypass", x: 570, y: 510, rotation: 180, note: "Return" },
+        valve: { defKey: "valve-log-splitter", x: 290, y: 210, note: "Kicks out at end of return stroke" },
+        cylinder: { defKey: "cylinder-double-acting", x: 320, y: 60 },
+        filter: { defKey: "filter-bypass", x: 540, y: 510, rotation: 180, note: "Return" },
       },
       connections: [
         ["reservoir.OUT", "strainer.IN"],
