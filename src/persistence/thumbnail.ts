@@ -46,7 +46,7 @@ function getViewBox(sheet: Sheet, drawingBounds: Box): Box {
 }
 
 /** Draws the first sheet that has symbols. Returns undefined when there is none. */
-function buildThumbnail(project: Project): Thumbnail | undefined {
+export function buildThumbnail(project: Project): Thumbnail | undefined {
   const sheet = project.sheets.find(({ symbols }) => symbols.length > 0);
   const scene = sheet && buildScene(project, sheet.id);
   if (!sheet || !scene?.drawingBounds) return undefined;

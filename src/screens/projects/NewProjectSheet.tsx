@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { z } from "zod";
 import { ActionButton } from "@/components/ActionButton";
@@ -11,7 +12,10 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
 import { createProject } from "@/project/create-project";
 import { conventionSchema, paperSchema, projectNameSchema } from "@/project/field-schemas";
+import { createStarterProject } from "@/starters/create-starter-project";
+import type { Starter } from "@/starters/types";
 import { useProjectsStore, useSettingsStore } from "@/store/AppStoresProvider";
+import { StarterField } from "./StarterField";
 
 const formSchema = z.object({ name: projectNameSchema, convention: conventionSchema, paper: paperSchema });
 
@@ -24,7 +28,8 @@ export function NewProjectSheet({ onCreated, onClose }: NewProjectSheetProps) {
   const addProject = useProjectsStore((state) => state.addProject);
   const defaultConvention = useSettingsStore((state) => state.defaultConvention);
   const defaultPaperSize = useSettingsStore((state) => state.defaultPaperSize);
-  const { control, handleSubmit, formState } = useForm<z.infer<typeof formSchema>>({
+  const [starter, setStarter] = useState<Starter>();
+  const { control, handleSubmit, formState, getValues, resetField } = useForm<z.infer<typeof formSchema>>({
     resolver: zodResolver(formSchema),
     defaultValues: {
       name: "",
@@ -34,9 +39,19 @@ export function NewProjectSheet({ onCreated, onClose }: NewProjectSheetProps) {
   });
   const dismissSheet = useDiscardConfirmation(formState.dirtyFields.name === true, onClose);
 
+  function selectStarter(nextStarter: Starter | undefined) {
+    setStarter(nextStarter);
+    const hasTypedName = formState.dirtyFields.name === true && getValues("name").trim() !== "";
+    // As the default value, a suggested name is not dirty, so closing the sheet asks for no confirmation.
+    if (!hasTypedName) resetField("name", { defaultValue: nextStarter?.name ?? "" });
+  }
+
   const submitForm = handleSubmit(({ name, convention, paper }) =>
     addProject(
-      (context) => createProject({ name, convention, ...paper }, context),
+      (context) => {
+        const fields = { name, convention, ...paper };
+        return starter ? createStarterProject(starter, fields, context) : createProject(fields, context);
+      },
       (project) => {
         onClose();
         onCreated(project.id);
@@ -58,6 +73,7 @@ export function NewProjectSheet({ onCreated, onClose }: NewProjectSheetProps) {
         returnKeyType="done"
         autoFocus
       />
+      <StarterField value={starter} onChange={selectStarter} />
       <FormField label="Convention">
         <Controller
           control={control}
