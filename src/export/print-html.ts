@@ -13,9 +13,9 @@ import { formatSceneSvg } from "./scene-svg";
 const PAGE_HEIGHT_REDUCTION = 4;
 
 /** Base64-encoded TrueType files of the sheet font. */
-export type SheetFonts = Readonly<Record<FontWeight, string>>;
+type SheetFonts = Readonly<Record<FontWeight, string>>;
 
-export interface PrintHtmlOptions {
+interface PrintHtmlOptions {
   readonly fonts: SheetFonts;
   /** Called after each sheet. */
   readonly onProgress?: (completedSheetCount: number, sheetCount: number) => void;

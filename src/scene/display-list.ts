@@ -16,7 +16,7 @@ export interface DisplayList {
   readonly texts: readonly SceneText[];
 }
 
-export interface DisplayListOptions {
+interface DisplayListOptions {
   /** The area to draw in sheet units, including any overscan. */
   readonly viewport: Box;
   /** Screen points per sheet unit. */

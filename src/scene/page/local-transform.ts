@@ -7,7 +7,7 @@ export interface LocalTransform extends Point {
   readonly factor: number;
 }
 
-export function mapPointToSheet({ x, y }: Point, transform: LocalTransform): Point {
+function mapPointToSheet({ x, y }: Point, transform: LocalTransform): Point {
   return { x: transform.x + x * transform.factor, y: transform.y + y * transform.factor };
 }
 
