@@ -11,6 +11,7 @@ import { suppressClicksAfterCanvasTouches } from "./browser/canvas-clicks";
 import { createBrowserDeviceServices } from "./browser/device-services";
 import { createBrowserExportServices } from "./browser/export-services";
 import { createBrowserStorageServices } from "./browser/storage-services";
+import { suppressClicksAfterTileDrags } from "./browser/tile-clicks";
 
 // On a phone only billing is replaced.
 const platformServices =
@@ -18,6 +19,9 @@ const platformServices =
     ? { ...createBrowserStorageServices(), ...createBrowserExportServices(), ...createBrowserDeviceServices() }
     : { ...createStorageServices(), ...createExportServices(), ...createDeviceServices() };
 
-if (Platform.OS === "web") suppressClicksAfterCanvasTouches();
+if (Platform.OS === "web") {
+  suppressClicksAfterCanvasTouches();
+  suppressClicksAfterTileDrags();
+}
 
 registerApp({ ...platformServices, ...createDevBillingServices() }, createElement(BillingControlPanel));

@@ -38,7 +38,7 @@ const MATCH_RANKS = {
 
 const MIN_CORRECTED_TERM_LENGTH = 4;
 /** Allows one typing error in a term of up to 7 letters, and two in a longer term. */
-const CORRECTION_OPTIONS: SearchOptions = { prefix: false, fuzzy: 0.2, maxFuzzy: 2 };
+const CORRECTION_OPTIONS: SearchOptions = { fuzzy: 0.2, maxFuzzy: 2 };
 
 /** Skips "valve", so that "sequence" counts as the whole of the name "valve, sequence". */
 function countLetters(terms: readonly string[]): number {
@@ -77,7 +77,6 @@ const getSearchIndex = once(() => {
   const termIndex = new MiniSearch({
     fields: ["text"],
     tokenize: (text) => text.split(" "),
-    searchOptions: { combineWith: "AND", prefix: true },
   });
   for (const entry of entries) {
     termIndex.add({ id: entry.id, text: uniq(getPhrases(entry).flatMap((phrase) => phrase.indexedTerms)).join(" ") });
@@ -100,26 +99,32 @@ function getMatchRank({ name, baseName, aliases }: SearchEntry, terms: readonly 
   return aliases.some(hasPrefixes) ? MATCH_RANKS.aliasPrefixes : MATCH_RANKS.other;
 }
 
+/** Memoized, because each keystroke repeats every term of the query except the last. */
+const findEntryIds = memoize((prefix: string): ReadonlySet<unknown> => {
+  const results = getSearchIndex().termIndex.search(prefix, { prefix: true });
+  return new Set(results.map((result): unknown => result.id));
+});
+
 function findMatches(terms: readonly string[]): SymbolDefinition[] {
-  const { entries, termIndex } = getSearchIndex();
-  const resultIds = new Set(termIndex.search(uniq(terms).join(" ")).map((result): unknown => result.id));
+  const idSets = terms.map((term) => findEntryIds(term));
   const letterCount = countLetters(terms);
-  return entries
-    .filter((entry) => resultIds.has(entry.id))
+  return getSearchIndex()
+    .entries.filter((entry) => idSets.every((ids) => ids.has(entry.id)))
     .map((entry) => ({ entry, rank: getMatchRank(entry, terms, letterCount) }))
     .sort((first, second) => first.rank - second.rank || first.entry.tileIndex - second.entry.tileIndex)
     .map((match) => match.entry.definition);
 }
 
 function correctSpelling(term: string): string {
-  const { termIndex } = getSearchIndex();
-  if (term.length < MIN_CORRECTED_TERM_LENGTH || termIndex.search(term).length > 0) return term;
-  return termIndex.search(term, CORRECTION_OPTIONS)[0]?.terms[0] ?? term;
+  if (term.length < MIN_CORRECTED_TERM_LENGTH || findEntryIds(term).size > 0) return term;
+  return getSearchIndex().termIndex.search(term, CORRECTION_OPTIONS)[0]?.terms[0] ?? term;
 }
 
 /** Returns the symbols that match every term of `query`, best first. Each spool appears once, with its best operator. */
 export function searchSymbols(query: string): SymbolDefinition[] {
   const terms = mergeCompoundTerms(removeStopWords(splitTerms(query)), getSearchIndex().vocabulary);
+  if (terms.length === 0) return [];
+
   const matches = findMatches(terms);
   return collapseVariants(matches.length > 0 ? matches : findMatches(terms.map(correctSpelling)));
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, type FieldPath, useForm } from "react-hook-form";
 import { View } from "react-native";
-import { z } from "zod";
+import type { z } from "zod";
 import { FormTextField } from "@/components/FormTextField";
 import { PaperField } from "@/components/PaperField";
 import { updateTitleBlock } from "@/project/commands/project-properties";

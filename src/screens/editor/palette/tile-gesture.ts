@@ -17,7 +17,7 @@ export type ScrollAxis = "horizontal" | "vertical";
 
 const ACTIVATION_OFFSET = 8;
 const FAILURE_OFFSET = 16;
-const HOLD_DURATION = 250;
+export const HOLD_DURATION = 250;
 
 /**
  * A drag starts with a movement across the list's `scrollAxis`, or in any direction after a short hold.
