@@ -15,7 +15,7 @@ import { createPagePath, PAGE_STYLES } from "./path-styles";
 import type { Scene, SceneItem } from "./types";
 
 /** A builder holds one scene and its parts, so this bounds the memory of all cached scenes. */
-const MAX_BUILDER_COUNT = 8;
+const MAX_BUILDER_COUNT = 5;
 
 type SceneBuilder = (project: Project, sheet: Sheet) => Scene;
 
