@@ -49,17 +49,19 @@ function raiseDesignatorCounters(project: Project): Project {
 
 /** Succeeds when the file is complete JSON with a supported `schemaVersion`. */
 export function parseEnvelope(text: string): Envelope | ProjectFileFailure {
+  if (!text.includes('"schemaVersion"')) return rejectFile("The file isn't a Portline project.");
   // trim() also removes a byte-order mark, which JSON.parse rejects.
   const document = parseJson(text.trim());
-  if (document === undefined && text.includes('"schemaVersion"'))
-    return rejectFile("The file is incomplete or damaged.");
+  if (document === undefined) return rejectFile("The file is incomplete or damaged: it isn't valid JSON.");
   if (newerVersionSchema.safeParse(document).success) {
     const reason = "It was saved by a newer version of Portline. Update the app to open it.";
     return { ok: false, errorCode: "newerVersion", reason };
   }
 
-  const envelope = envelopeSchema.safeParse(document);
-  return envelope.success ? { ok: true, ...envelope.data } : rejectFile("The file isn't a Portline project.");
+  const envelope = envelopeSchema.safeParse(document, { error: getDefaultIssueMessage });
+  return envelope.success
+    ? { ok: true, ...envelope.data }
+    : rejectFile(`The file isn't a Portline project. ${formatFirstIssue(envelope.error)}`);
 }
 
 /** Neither checks that stored routes obey the routing rules nor adds missing ones. */

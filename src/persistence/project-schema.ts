@@ -90,7 +90,7 @@ const connectionSchema = z.object({
   isRouteBlocked: z.boolean().optional(),
 });
 
-const timestampSchema = z.iso.datetime({ offset: true });
+const timestampSchema = z.iso.datetime({ offset: true, error: "Use a time in the form 2027-01-31T14:30:00Z." });
 
 const sheetSchema = z.object({
   id: idSchema,

@@ -19,6 +19,8 @@ export function truncateFileText(text: string): string {
 export function getDefaultIssueMessage(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined) return "This value is missing.";
   if (issue.code === "invalid_value") return `Use one of ${issue.values.join(", ")}.`;
+  if (issue.code === "invalid_type" && issue.expected === "number") return "Use a number.";
+  if (issue.code === "invalid_type" && issue.expected === "string") return "Use text in quotes.";
   return "This value isn't valid.";
 }
 
@@ -32,5 +34,5 @@ export function formatFirstIssue({ issues: [issue] }: z.ZodError): string {
     if (typeof nextKey === "number") return `${ITEM_NAMES.get(key) ?? key} ${nextKey + 1}`;
     return lowerCase(truncateFileText(key));
   });
-  return `${upperFirst(locations.join(", "))}: ${message}`;
+  return locations.length === 0 ? message : `${upperFirst(locations.join(", "))}: ${message}`;
 }

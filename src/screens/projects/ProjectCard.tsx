@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Surface } from "@/components/Surface";
 import { Typography } from "@/components/Typography";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
 import type { ProjectSummary } from "@/persistence/project-summary";
 import { useProjectsStore } from "@/store/AppStoresProvider";
 import { SAVE_FAILURE_MESSAGE } from "@/store/storage-messages";
@@ -26,6 +27,7 @@ interface ProjectCardProps {
 }
 
 export const ProjectCard = memo(function ProjectCard({ summary, currentTime, onOpen, onOpenMenu }: ProjectCardProps) {
+  const { isNarrow } = useScreenLayout();
   const name = getProjectName(summary);
   const description = getProjectDescription(summary);
   const lastEdit = summary.details && formatLastEdit(summary.details.updatedAt, currentTime);
@@ -41,7 +43,10 @@ export const ProjectCard = memo(function ProjectCard({ summary, currentTime, onO
         onLongPress={() => onOpenMenu(summary)}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3 pr-11 active:bg-inputBackground"
       >
-        <ProjectThumbnail summary={summary} />
+        {/* A narrow screen crops the sides of the thumbnail to leave room for the text. */}
+        <View className={`items-center overflow-hidden rounded-field ${isNarrow ? "w-[72px]" : ""}`}>
+          <ProjectThumbnail summary={summary} />
+        </View>
         <View className="flex-1 gap-0.5">
           <Typography variant="bodyStrong" numberOfLines={2}>
             {name}
