@@ -60,3 +60,11 @@ test("a series manifold leads from each station's T to the next station's P", ()
     ]),
   );
 });
+
+test("an open center steering unit connects P to T", () => {
+  expect(getPaths("steering-unit").switched).toContainEqual(["P", "T"]);
+});
+
+test("the inlet of an accumulator safety block reaches its relief only through a closable path", () => {
+  expect(getPaths("accumulator-safety-block")).toEqual({ closable: [["IN", "OUT"]], relief: [["OUT", "T"]] });
+});

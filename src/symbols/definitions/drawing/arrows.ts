@@ -1,10 +1,9 @@
 import type { Coordinates, Drawing } from "./elements";
-import { drawLine, drawPath, getPolarPoint } from "./shapes";
-import { alignDrawing } from "./transforms";
+import { drawArc, drawLine, drawPath, getPolarPoint } from "./shapes";
+import { alignDrawing, flipDrawing } from "./transforms";
 
 const HEAD_LENGTH = 10;
 const HEAD_WIDTH = 6;
-const ADJUSTMENT_ARROW_LENGTH = 45;
 
 /** A stroke that ends this far behind the tip is hidden by the head. One that reaches the tip makes it blunt. */
 export const ARROW_SHAFT_INSET = 6;
@@ -31,7 +30,11 @@ export function drawDoubleArrow(start: Coordinates, end: Coordinates): Drawing {
   ];
 }
 
-/** Crosses the adjustable element at `center`. `angle` is in degrees, clockwise from the positive x axis. */
-export function drawAdjustmentArrow(center: Coordinates, angle = -60, length = ADJUSTMENT_ARROW_LENGTH): Drawing {
-  return drawArrow(getPolarPoint(center, -length / 2, angle), getPolarPoint(center, length / 2, angle));
+/** A two-headed arc about the origin, with its tips `halfAngle` degrees to either side of the positive x axis. */
+export function drawDoubleArcArrow(radius: number, halfAngle: number): Drawing {
+  const getArcAngle = (arcLength: number) => (arcLength / radius) * (180 / Math.PI);
+  const headBase = getPolarPoint([0, 0], radius, halfAngle - getArcAngle(HEAD_LENGTH));
+  const arrowhead = drawArrowhead(headBase, getPolarPoint([0, 0], radius, halfAngle));
+  const shaftAngle = halfAngle - getArcAngle(ARROW_SHAFT_INSET);
+  return [drawArc([0, 0], radius, [-shaftAngle, shaftAngle]), arrowhead, flipDrawing(arrowhead)];
 }

@@ -1,9 +1,9 @@
 import type { HydraulicBehavior } from "@/symbols/behavior";
 import { PASSIVE_BEHAVIOR } from "../behaviors";
 import { definePort, defineSymbol, type PortLabels, type PortSource } from "../define-symbol";
-import { drawArrowhead } from "../drawing/arrows";
+import { drawDoubleArcArrow } from "../drawing/arrows";
 import type { Drawing } from "../drawing/elements";
-import { drawArc, drawCircle, drawJunctions, drawPath, getPolarPoint } from "../drawing/shapes";
+import { drawCircle, drawJunctions, drawPath } from "../drawing/shapes";
 import { mirrorDrawing, rotateDrawing, translateDrawing } from "../drawing/transforms";
 import { CHECK_ELEMENT } from "../primitives/check";
 
@@ -24,12 +24,6 @@ function drawCouplerCheck(): Drawing {
 
 function drawConnectorFlag(): Drawing {
   return drawPath("M-20 -10 H10 L20 0 L10 10 H-20 Z");
-}
-
-function drawSwivelArrow(): Drawing {
-  const radius = 20;
-  const arrowhead = drawArrowhead(getPolarPoint([0, 0], radius, -64), getPolarPoint([0, 0], radius, -35));
-  return [drawArc([0, 0], radius, [-125, -55]), arrowhead, mirrorDrawing(arrowhead)];
 }
 
 export const FITTINGS = [
@@ -101,5 +95,5 @@ export const SWIVEL = defineSymbol({
   aliases: ["rotary union", "live swivel", "hose reel"],
   ports: defineInlinePorts(10, 30),
   behavior: THROUGH_BEHAVIOR,
-  drawing: [drawCircle([0, 0], 10), drawSwivelArrow()],
+  drawing: [drawCircle([0, 0], 10), rotateDrawing(drawDoubleArcArrow(20, 55), -90)],
 });

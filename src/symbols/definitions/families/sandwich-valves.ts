@@ -16,8 +16,8 @@ import {
 import {
   drawAdjustableSpring,
   drawClosedPressureBox,
-  drawOpenPressureBox,
   drawPilotLoop,
+  drawReducingValve,
 } from "../primitives/pressure-box";
 import { drawReliefBranch } from "../primitives/relief-branch";
 import { drawAdjustableThrottle } from "../primitives/throttle";
@@ -60,8 +60,8 @@ function drawFlowControls(freeDirection: "up" | "down"): Drawing {
   ]);
 }
 
-function drawReducingValve(): Drawing {
-  const valve = scaleDrawing([drawOpenPressureBox(), drawPilotLoop(), drawAdjustableSpring()], PLATE_VALVE_SCALE);
+function drawPassageReducingValve(): Drawing {
+  const valve = scaleDrawing(drawReducingValve(), PLATE_VALVE_SCALE);
   return [
     translateDrawing(valve, [PASSAGE_OFFSETS.P, 0]),
     drawPath("M-40 -50 V-16 M-40 16 V50", "working"),
@@ -70,20 +70,24 @@ function drawReducingValve(): Drawing {
   ];
 }
 
-function drawCounterbalanceValves(): Drawing {
+/** The load is at the bottom. The valve is centered on (-55, 0), and its external pilot ends at (-39, -8). */
+function drawPassageCounterbalance(): Drawing {
   const valve = [flipDrawing([drawClosedPressureBox(), drawPilotLoop({ edgeY: -10 })]), drawAdjustableSpring()];
-  const workLines = drawPath(
-    "M-110 -100 V-80 H-100 V-60 H-55 V-26 M-110 100 V80 H-100 V60 H-55 V6 M-100 -60 V0",
-    "working",
-  );
-  const externalPilot = [drawPath("M-39 -18 H-26 L26 -46 H55", "pilot"), drawJunctions([55, -46])];
-  const supplyPassage = drawPath("M-40 -100 V-80 H-10 V80 H-40 V100", "working");
-  return drawBothWorkPassages([
-    translateDrawing(scaleDrawing(mirrorDrawing(valve), PLATE_VALVE_SCALE), [-55, -10]),
-    drawInline(CHECK_ELEMENT, [-100, 0], [-100, 60]),
+  return [
+    translateDrawing(scaleDrawing(mirrorDrawing(valve), PLATE_VALVE_SCALE), [-55, 0]),
+    drawPath("M-100 -60 H-55 V-16 M-100 60 H-55 V16", "working"),
+    drawPath("M-110 -100 V-80 H-100 V10 M-110 100 V80 H-100 V60", "working"),
+    drawInline(CHECK_ELEMENT, [-100, 10], [-100, 60]),
     drawJunctions([-100, -60], [-100, 60]),
-    [workLines, externalPilot, supplyPassage],
-  ]);
+  ];
+}
+
+function drawCounterbalanceValves(): Drawing {
+  const pressurePassage = drawPath("M-40 -100 V-80 H-10 V80 H-40 V100", "working");
+  const tankPassage = mirrorDrawing(pressurePassage);
+  const pilotFromA = [drawPath("M39 -8 H24 V-46 H-55", "pilot"), drawJunctions([-55, -46])];
+  const pilotFromB = [drawPath("M-39 -8 H-24 V-31 H55", "pilot"), drawJunctions([55, -31])];
+  return [drawBothWorkPassages(drawPassageCounterbalance()), pressurePassage, tankPassage, pilotFromA, pilotFromB];
 }
 
 export const SANDWICH_VALVES = [
@@ -139,7 +143,7 @@ export const SANDWICH_VALVES = [
       height: 100,
       straightPassages: ["A", "T", "B"],
       behavior: { paths: { closable: createPassagePaths(["P"]) } },
-      contents: drawReducingValve(),
+      contents: drawPassageReducingValve(),
     }),
   }),
   defineSymbol({

@@ -1,6 +1,6 @@
 import type { HydraulicBehavior } from "@/symbols/behavior";
 import { definePort, defineSymbol } from "../define-symbol";
-import type { Drawing } from "../drawing/elements";
+import type { Coordinates, Drawing } from "../drawing/elements";
 import { drawJunctions, drawPath, drawRectangle } from "../drawing/shapes";
 import { flipDrawing, translateDrawing } from "../drawing/transforms";
 import { drawCenteringSpring, drawDetent, drawLever } from "../primitives/operators";
@@ -34,6 +34,16 @@ function createDetentEnd(notchOffset: number): EndFace {
   return { upper: drawDetent([notchOffset]), lower: flipDrawing(drawCenteringSpring()) };
 }
 
+/** The pilot line from `source`, a point on a work line, to the detent's tick at `tickX`. */
+function drawDetentRelease(tickX: number, source: Coordinates): Drawing {
+  const [sourceX, sourceY] = source;
+  return [
+    drawOilTriangle([tickX, -21], 9, "down"),
+    drawPath(`M${tickX} -28 V${sourceY} H${sourceX}`, "pilot"),
+    drawJunctions(source),
+  ];
+}
+
 export const LOG_SPLITTER_VALVE = defineSymbol({
   key: "valve-log-splitter",
   category: "directionalValve",
@@ -48,7 +58,7 @@ export const LOG_SPLITTER_VALVE = defineSymbol({
   drawing: [
     drawRectangle([-120, -60], [100, 140]),
     drawOperatedSpool(getSpool("4-3-tandem"), { left: CENTERED_LEVER_END, right: createDetentEnd(1) }),
-    [drawOilTriangle([70, -21], 9, "down"), drawPath("M70 -28 V-43 H10", "pilot"), drawJunctions([10, -43])],
+    drawDetentRelease(70, [10, -43]),
     drawInletRelief(),
   ],
 });
@@ -86,7 +96,7 @@ function drawCycleSpool(spool: Spool): Drawing {
   const tickX = spool.boxWidth / 2 + 20;
   return [
     drawOperatedSpool(spool, { left: { lower: drawLever() }, right: createDetentEnd(-1) }),
-    [drawOilTriangle([tickX, -21], 9, "down"), drawPath(`M${tickX} -28 V-50`, "pilot"), drawJunctions([tickX, -50])],
+    drawDetentRelease(tickX, [tickX, -50]),
   ];
 }
 

@@ -1,8 +1,8 @@
 import { definePort, defineSymbol } from "../define-symbol";
 import type { Coordinates, Drawing } from "../drawing/elements";
 import { drawCircle, drawLine, drawPath, drawRectangle, getPolarPoint } from "../drawing/shapes";
-import { flipDrawing, mirrorDrawing, rotateDrawing, translateDrawing } from "../drawing/transforms";
-import { drawMotor, drawMotorTriangle } from "../primitives/machine";
+import { mirrorDrawing, rotateDrawing, translateDrawing } from "../drawing/transforms";
+import { drawReversibleMotor } from "../primitives/machine";
 import type { Spool, SpoolPosition } from "../primitives/spool";
 import { drawOperatedSpool } from "../primitives/spool-valve";
 import { createCenteredEnd } from "../spools/operator-list";
@@ -58,9 +58,6 @@ const STEERING_PORTS = [
   definePort("B", ["R", "R"], [50, -120], [50, -140]),
 ];
 
-/** The meter ports are internal, so from outside the unit switches like a 4-way valve. */
-const STEERING_BEHAVIOR = { paths: deriveSpoolPaths(getSpool("4-3-closed")) };
-
 function drawSteeringWheel(center: Coordinates): Drawing {
   const radius = 15;
   return [
@@ -70,7 +67,7 @@ function drawSteeringWheel(center: Coordinates): Drawing {
 }
 
 function drawSteeringUnit(spool: Spool): Drawing {
-  const meter = rotateDrawing([drawMotor(METER_RADIUS), flipDrawing(drawMotorTriangle(METER_RADIUS))], 90);
+  const meter = rotateDrawing(drawReversibleMotor(METER_RADIUS), 90);
   const leftLines = drawPath("M-10 -20 V-44 H-32 V-72 H-20 M-30 -20 V-34 H-50 V-120", "working");
   const shaft = drawPath("M-120 15 H-181 M-120 5 H-155 V-100 H-5 V-91.4 M-181 5 H-165 V-110 H5 V-91.4");
   return [
@@ -82,6 +79,7 @@ function drawSteeringUnit(spool: Spool): Drawing {
   ];
 }
 
+// The meter ports are internal, so each unit declares the paths of the 4-way valve that has the same center.
 export const STEERING_UNITS = [
   defineSymbol({
     key: "steering-unit",
@@ -89,7 +87,7 @@ export const STEERING_UNITS = [
     name: "steering unit, open center",
     aliases: ["orbitrol", "orbital valve", "hydrostatic steering"],
     ports: STEERING_PORTS,
-    behavior: STEERING_BEHAVIOR,
+    behavior: { paths: deriveSpoolPaths(getSpool("4-3-tandem")) },
     drawing: drawSteeringUnit(OPEN_CENTER_SPOOL),
   }),
   defineSymbol({
@@ -98,7 +96,7 @@ export const STEERING_UNITS = [
     name: "steering unit, load sensing",
     aliases: ["ls orbitrol", "closed center steering"],
     ports: [...STEERING_PORTS, definePort("LS", ["X", "LS"], [160, 40], [180, 40], "pilot")],
-    behavior: STEERING_BEHAVIOR,
+    behavior: { paths: deriveSpoolPaths(getSpool("4-3-closed")) },
     drawing: [drawSteeringUnit(LOAD_SENSING_SPOOL), drawPath("M-30 20 V40 H160", "pilot")],
   }),
 ];

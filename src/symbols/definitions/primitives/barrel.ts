@@ -12,8 +12,8 @@ export function drawPiston(left: number, right: number): Drawing {
   return drawPath(`M${left} -20 V20 M${right} -20 V20`);
 }
 
-export function drawRod(startX: number, endX: number, thickness = 10): Drawing {
-  return drawPath(`M${startX} ${-thickness / 2} H${endX} v${thickness} H${startX}`);
+export function drawRod(startX: number, endX: number): Drawing {
+  return drawPath(`M${startX} -5 H${endX} V5 H${startX}`);
 }
 
 export function drawCylinder(): Drawing {

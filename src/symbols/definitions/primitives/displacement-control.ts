@@ -7,11 +7,14 @@ import { drawPilotOperator } from "./operators";
 /** The point at which the control pressure line ends. */
 export const CONTROL_PILOT_INLET: Coordinates = [-70, 20];
 
-/** A displacement arrow whose tail is linked to a pilot operator that acts against `spring`, which starts at x = 0. */
-export function drawDisplacementControl(spring: Drawing): Drawing {
+/**
+ * A displacement arrow whose tail is linked to a pilot operator. That operator acts against `opposingOperator`, which
+ * is drawn from the origin to the right.
+ */
+export function drawDisplacementControl(opposingOperator: Drawing): Drawing {
   return [
     drawDisplacementArrow(),
     drawPath("M-45 45 L-50 50 H-60"),
-    translateDrawing(rotateDrawing([drawPilotOperator(), spring], 90), [-70, 50]),
+    translateDrawing(rotateDrawing([drawPilotOperator(), opposingOperator], 90), [-70, 50]),
   ];
 }

@@ -1,6 +1,6 @@
-import { drawArrow, drawArrowhead } from "../drawing/arrows";
+import { drawArrow, drawDoubleArcArrow } from "../drawing/arrows";
 import type { Coordinates, Drawing } from "../drawing/elements";
-import { drawArc, drawCircle, drawLetter, drawLine, drawPath, drawRectangle, getPolarPoint } from "../drawing/shapes";
+import { drawCircle, drawLetter, drawLine, drawPath, drawRectangle } from "../drawing/shapes";
 import { flipDrawing, translateDrawing } from "../drawing/transforms";
 import { drawOilTriangle } from "./triangle";
 
@@ -37,8 +37,8 @@ export function drawMotor(radius = MACHINE_RADIUS): Drawing {
   return [drawMachineCircle(radius), drawMotorTriangle(radius)];
 }
 
-export function drawReversibleMotor(): Drawing {
-  return [drawMotor(), flipDrawing(drawMotorTriangle(MACHINE_RADIUS))];
+export function drawReversibleMotor(radius = MACHINE_RADIUS): Drawing {
+  return [drawMotor(radius), flipDrawing(drawMotorTriangle(radius))];
 }
 
 /** A shaft along the x axis between two machines. */
@@ -53,9 +53,7 @@ export function drawShaft(startX: number, endX: number): Drawing {
 
 /** A two-headed arc across a shaft on the right of a machine circle. */
 export function drawRotationArrow(): Drawing {
-  const radius = 47;
-  const arrowhead = drawArrowhead(getPolarPoint([0, 0], radius, 13), getPolarPoint([0, 0], radius, 25));
-  return [drawArc([0, 0], radius, [-16, 16]), arrowhead, flipDrawing(arrowhead)];
+  return drawDoubleArcArrow(47, 25);
 }
 
 export function drawDisplacementArrow(): Drawing {

@@ -10,6 +10,7 @@ import { mirrorDrawing, rotateDrawing, translateDrawing } from "../drawing/trans
 export const OPERATOR_LENGTH = 30;
 const STEM_LENGTH = 25;
 const NOTCH_WIDTH = 10;
+const CENTERING_SPRING_WIDTH = 14;
 /** Levers and pedals lean away from the valve by this many degrees. */
 const SLANT_ANGLE = 20;
 
@@ -27,7 +28,12 @@ export function drawReturnSpring(): Drawing {
 
 /** Narrower than a return spring, so that it clears the operator that shares its end face. */
 export function drawCenteringSpring(): Drawing {
-  return mirrorDrawing(drawSpring([0, -1], [SPRING_LENGTH, -1], { width: 14 }));
+  return mirrorDrawing(drawSpring([0, -1], [SPRING_LENGTH, -1], { width: CENTERING_SPRING_WIDTH }));
+}
+
+/** Clears the arrowhead of a proportional solenoid that shares its end face. */
+export function drawShortCenteringSpring(): Drawing {
+  return mirrorDrawing(drawSpring([0, -1], [17, -1], { width: CENTERING_SPRING_WIDTH, vertexCount: 4 }));
 }
 
 export function drawSolenoid(): Drawing {

@@ -1,4 +1,4 @@
-import { drawAdjustmentArrow } from "../drawing/arrows";
+import { drawArrow } from "../drawing/arrows";
 import type { Coordinates, Drawing } from "../drawing/elements";
 import { drawPath } from "../drawing/shapes";
 import { translateDrawing } from "../drawing/transforms";
@@ -9,7 +9,7 @@ export function drawThrottle(): Drawing {
 }
 
 export function drawAdjustableThrottle(): Drawing {
-  return [drawThrottle(), drawAdjustmentArrow([0, 0], -30)];
+  return [drawThrottle(), drawArrow([-19.5, 11], [19.5, -11])];
 }
 
 /** An upward arrowhead with its tip at `tip`, wide enough to be legible on a working line. */
@@ -20,4 +20,8 @@ export function drawLineArrowhead(tip: Coordinates): Drawing {
 /** Marks a throttle at the origin as pressure compensated for upward flow. */
 export function drawCompensationArrowhead(): Drawing {
   return drawLineArrowhead([0, -32]);
+}
+
+export function drawCompensatedThrottle(): Drawing {
+  return [drawAdjustableThrottle(), drawCompensationArrowhead()];
 }

@@ -18,6 +18,7 @@ import {
   drawReturnSpring,
   drawRockerPedal,
   drawRoller,
+  drawShortCenteringSpring,
   drawSolenoid,
   drawTorqueMotor,
   OPERATOR_LENGTH,
@@ -52,6 +53,7 @@ const TWO_STAGE_ALIASES = [...SOLENOID_ALIASES, "two stage"];
 const SPRING_END: EndFace = { lower: drawReturnSpring() };
 const LEVER_END: EndFace = { lower: drawLever() };
 const SOLENOID_END: EndFace = { lower: drawSolenoid() };
+const CENTERED_PROPORTIONAL_END: EndFace = { upper: drawShortCenteringSpring(), lower: drawProportionalSolenoid() };
 const TWO_DETENT_END: EndFace = { lower: drawDetent([-1, 0]) };
 
 export function createCenteredEnd(lower?: Drawing): EndFace {
@@ -240,15 +242,16 @@ const MULTI_POSITION_OPERATORS: readonly OperatorSource[] = [
     key: "proportional-centered",
     name: "proportional solenoids",
     aliases: SOLENOID_ALIASES,
-    ...createCenteredEnds(drawProportionalSolenoid()),
+    left: CENTERED_PROPORTIONAL_END,
+    right: CENTERED_PROPORTIONAL_END,
     isProportional: true,
   },
   {
     key: "proportional-feedback-centered",
     name: "proportional, feedback",
     aliases: [...SOLENOID_ALIASES, "lvdt"],
-    left: createCenteredEnd(drawProportionalSolenoid()),
-    right: createCenteredEnd([drawProportionalSolenoid(), drawPositionTransducer()]),
+    left: CENTERED_PROPORTIONAL_END,
+    right: { ...CENTERED_PROPORTIONAL_END, lower: [drawProportionalSolenoid(), drawPositionTransducer()] },
     isProportional: true,
   },
   {

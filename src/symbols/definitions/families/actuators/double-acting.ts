@@ -102,8 +102,8 @@ export const CYLINDER_REPHASING = defineSymbol({
   behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: [
     drawCylinder(),
-    drawPath("M18 -20 V-33 H46 V-20"),
-    translateDrawing(rotateDrawing(scaleDrawing(drawThrottle(), 0.6), 90), [32, -33]),
+    drawPath("M16 -20 V-33 H44 V-20", "working"),
+    translateDrawing(rotateDrawing(scaleDrawing(drawThrottle(), 0.6), 90), [30, -33]),
   ],
 });
 

@@ -54,14 +54,14 @@ export const VELOCITY_FUSE = defineSymbol({
   category: "checkValve",
   name: "valve, hose burst",
   aliases: ["velocity fuse", "line rupture", "excess flow valve"],
-  ports: [definePort("IN", ["A", "V"], [0, 38], [0, 70]), definePort("OUT", ["B", "C"], [0, 8], [0, -70])],
+  ports: [definePort("IN", ["A", "V"], [0, 38], [0, 70]), definePort("OUT", ["B", "C"], [0, 1], [0, -70])],
   behavior: { paths: { oneWay: FORWARD_PATH, closable: FORWARD_PATH } },
   drawing: [
     drawRectangle([-20, -50], [20, 50]),
-    translateDrawing(drawThrottle(), [0, -20]),
+    translateDrawing(drawThrottle(), [0, -24]),
     // The spring holds the ball off its seat until the pressure drop of excess flow from OUT overcomes it.
-    drawCheckBall([0, 13]),
-    drawSpring([0, 18], [0, 32], { width: 8, vertexCount: 4 }),
+    drawCheckBall([0, 6]),
+    drawSpring([0, 11], [0, 36], { width: 9 }),
     translateDrawing(drawCheckSeat(), [0, 30]),
   ],
 });

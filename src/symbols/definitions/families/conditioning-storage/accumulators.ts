@@ -55,8 +55,8 @@ export const ACCUMULATOR_SAFETY_BLOCK = defineSymbol({
     definePort("OUT", ["A", "A"], [-70, -50], [-70, -90]),
     definePort("M", ["M", "G"], [-70, -50], [-110, -50], "pilot"),
   ],
-  // Both shutoffs are operated only for maintenance, so they are declared in their service positions.
-  behavior: { paths: { open: FORWARD_PATH, relief: [["OUT", "T"]] }, roles: { optional: ["M"], gauge: ["M"] } },
+  // The isolating shutoff separates IN from the relief, which therefore protects the accumulator and not the pump.
+  behavior: { paths: { closable: FORWARD_PATH, relief: [["OUT", "T"]] }, roles: { optional: ["M"], gauge: ["M"] } },
   drawing: [
     drawRectangle([-90, -65], [100, 60], "enclosure"),
     drawInline(OPEN_SHUTOFF_ELEMENT, [-70, 50], [-70, -50]),

@@ -74,7 +74,7 @@ export const MOTOR_TWO_SPEED = defineSymbol({
     drawDrainedMotor(),
     drawDisplacementControl(drawFixedSpring(0)),
     drawLine([-70, 0], CONTROL_PILOT_INLET, "pilot"),
-    drawLetter("2", [28, -43], 12),
+    drawLetter("2", [53, -38], 12),
   ],
 });
 

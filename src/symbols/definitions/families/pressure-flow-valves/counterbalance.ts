@@ -61,6 +61,7 @@ export const COUNTERBALANCE_BRAKE_RELEASE = defineSymbol({
     translateDrawing(drawShuttle(), [0, 85]),
     drawPath("M-70 85 H-40 M40 85 H70", "working"),
     drawJunctions([-70, 85], [70, 85]),
+    // The stub of BRAKE ends in a gap of its dash pattern, so this line overlaps it by 3 to close the corner.
     drawPath("M3 120 H0 V85", "pilot"),
   ],
 });

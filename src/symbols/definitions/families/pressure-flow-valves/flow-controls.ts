@@ -5,7 +5,12 @@ import { translateDrawing } from "../../drawing/transforms";
 import { CHECK_ELEMENT, drawBypass } from "../../primitives/check";
 import { drawProportionalSolenoid } from "../../primitives/operators";
 import { drawFixedSpring } from "../../primitives/pressure-box";
-import { drawAdjustableThrottle, drawCompensationArrowhead, drawThrottle } from "../../primitives/throttle";
+import {
+  drawAdjustableThrottle,
+  drawCompensatedThrottle,
+  drawCompensationArrowhead,
+  drawThrottle,
+} from "../../primitives/throttle";
 import { defineInlineValvePorts } from "../inline-ports";
 
 export const ORIFICE = defineSymbol({
@@ -61,7 +66,7 @@ export const FLOW_REGULATOR_FIXED = defineSymbol({
   drawing: [drawRectangle([-20, -40], [20, 40]), drawThrottle(), drawCompensationArrowhead()],
 });
 
-const HOUSED_REGULATOR = [drawRectangle([-30, -40], [30, 40]), drawAdjustableThrottle(), drawCompensationArrowhead()];
+const HOUSED_REGULATOR = [drawRectangle([-30, -40], [30, 40]), drawCompensatedThrottle()];
 
 export const FLOW_CONTROL_COMPENSATED = defineSymbol({
   key: "flow-control-compensated",
@@ -80,11 +85,7 @@ export const FLOW_CONTROL_COMPENSATED_CHECK = defineSymbol({
   aliases: ["pressure compensated", "free reverse flow", "feed control"],
   ports: defineInlineValvePorts(0, 70),
   behavior: { paths: { closable: FORWARD_PATH, oneWay: REVERSE_PATH } },
-  drawing: [
-    drawRectangle([-30, -50], [60, 50]),
-    [drawAdjustableThrottle(), drawCompensationArrowhead()],
-    drawBypass(CHECK_ELEMENT, 40, -40),
-  ],
+  drawing: [drawRectangle([-30, -50], [60, 50]), drawCompensatedThrottle(), drawBypass(CHECK_ELEMENT, 40, -40)],
 });
 
 export const FLOW_CONTROL_PROPORTIONAL = defineSymbol({

@@ -1,13 +1,12 @@
 import { DIVIDER_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath, drawRectangle } from "../../drawing/shapes";
-import { rotateDrawing, translateDrawing } from "../../drawing/transforms";
-import { drawFixedSpring, drawRelief } from "../../primitives/pressure-box";
+import { translateDrawing } from "../../drawing/transforms";
+import { drawFixedSpring } from "../../primitives/pressure-box";
+import { drawReliefBranch } from "../../primitives/relief-branch";
 import { drawProportionalRails, drawSpool, type Spool } from "../../primitives/spool";
-import { drawAdjustableThrottle, drawCompensationArrowhead } from "../../primitives/throttle";
+import { drawCompensatedThrottle } from "../../primitives/throttle";
 import { defineUpwardPorts } from "../inline-ports";
-
-const COMPENSATED_THROTTLE = [drawAdjustableThrottle(), drawCompensationArrowhead()];
 
 export const FLOW_CONTROL_PRIORITY = defineSymbol({
   key: "flow-control-priority",
@@ -18,7 +17,7 @@ export const FLOW_CONTROL_PRIORITY = defineSymbol({
   behavior: DIVIDER_BEHAVIOR,
   drawing: [
     drawRectangle([-30, -40], [55, 40]),
-    COMPENSATED_THROTTLE,
+    drawCompensatedThrottle(),
     drawPath("M0 28 H40 V0", "working"),
     drawJunctions([0, 28]),
   ],
@@ -38,10 +37,10 @@ export const FLOW_CONTROL_PRIORITY_RELIEF = defineSymbol({
   behavior: { paths: { ...DIVIDER_BEHAVIOR.paths, relief: [["IN", "OUT2"]] } },
   drawing: [
     drawRectangle([-70, -90], [65, 80]),
-    translateDrawing(COMPENSATED_THROTTLE, [-40, 40]),
-    translateDrawing(rotateDrawing(drawRelief(), -90), [12, -30]),
-    drawPath("M-40 68 H50 V0 M-40 -30 H-8 M32 -30 H50", "working"),
-    drawJunctions([-40, 68], [-40, -30], [50, -30]),
+    translateDrawing(drawCompensatedThrottle(), [-40, 40]),
+    drawReliefBranch({ inletX: -40, outletX: 50, centerX: 12, y: -30 }),
+    drawPath("M-40 68 H50 V0", "working"),
+    drawJunctions([-40, 68]),
   ],
 });
 

@@ -1,3 +1,4 @@
+import type { HydraulicBehavior } from "@/symbols/behavior";
 import { CLOSABLE_BEHAVIOR, FORWARD_PATH } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawDoubleArrow } from "../../drawing/arrows";
@@ -5,10 +6,10 @@ import { translateDrawing } from "../../drawing/transforms";
 import {
   drawAdjustableSpring,
   drawFixedSpring,
-  drawOpenPressureBox,
   drawPilotLoop,
   drawPressureBox,
   drawProportionalSpring,
+  drawReducingValve,
   drawSpringDrain,
 } from "../../primitives/pressure-box";
 import { defineInlineValvePorts } from "../inline-ports";
@@ -21,7 +22,7 @@ export const REDUCING = defineSymbol({
   aliases: ["reducer", "pressure regulator"],
   ports: [...defineInlineValvePorts(20, 50), defineSpringDrainPort(50)],
   behavior: CLOSABLE_BEHAVIOR,
-  drawing: [drawOpenPressureBox(), drawPilotLoop(), drawAdjustableSpring(), drawSpringDrain()],
+  drawing: [drawReducingValve(), drawSpringDrain()],
 });
 
 const RELIEVING_PORTS = [
@@ -29,6 +30,8 @@ const RELIEVING_PORTS = [
   definePort("OUT", ["A", "OUT"], [-10, -20], [-10, -50]),
   definePort("L", ["T", "TANK"], [10, 20], [10, 40]),
 ];
+
+const RELIEVING_BEHAVIOR: HydraulicBehavior = { paths: { closable: FORWARD_PATH, relief: [["OUT", "L"]] } };
 
 const RELIEVING_BOX = [drawPressureBox(), drawDoubleArrow([-10, 20], [-10, -20]), drawPilotLoop({ lineX: -10 })];
 
@@ -38,7 +41,7 @@ export const REDUCING_RELIEVING = defineSymbol({
   name: "valve, pressure reducing-relieving",
   aliases: ["3-way reducing", "reducer reliever"],
   ports: RELIEVING_PORTS,
-  behavior: { paths: { closable: FORWARD_PATH, relief: [["OUT", "L"]] } },
+  behavior: RELIEVING_BEHAVIOR,
   drawing: [RELIEVING_BOX, drawAdjustableSpring()],
 });
 
@@ -48,7 +51,7 @@ export const REDUCING_PROPORTIONAL = defineSymbol({
   name: "valve, pressure reducing, proportional",
   aliases: ["electric reducing", "pilot pressure control"],
   ports: RELIEVING_PORTS,
-  behavior: { paths: { closable: FORWARD_PATH, relief: [["OUT", "L"]] } },
+  behavior: RELIEVING_BEHAVIOR,
   drawing: [RELIEVING_BOX, drawProportionalSpring()],
 });
 
@@ -59,5 +62,5 @@ export const PRESSURE_COMPENSATOR = defineSymbol({
   aliases: ["hydrostat", "load sense compensator", "inline compensator"],
   ports: [...defineInlineValvePorts(20, 50), definePort("X", ["X", "LS"], [20, 10], [70, 10], "pilot")],
   behavior: CLOSABLE_BEHAVIOR,
-  drawing: [drawOpenPressureBox(), drawPilotLoop(), translateDrawing(drawFixedSpring(), [0, -9])],
+  drawing: drawReducingValve(translateDrawing(drawFixedSpring(), [0, -9])),
 });

@@ -10,6 +10,7 @@ import {
   drawProportionalSpring,
   drawRelief,
 } from "../../primitives/pressure-box";
+import { drawReliefBranch } from "../../primitives/relief-branch";
 import { drawSpoolValve } from "../../primitives/spool-valve";
 import { defineDualLinePorts, defineReliefPorts } from "../inline-ports";
 
@@ -87,12 +88,7 @@ export const RELIEF_ANTI_CAVITATION = defineSymbol({
   drawing: [drawRectangle([-50, -60], [90, 60]), drawRelief(), drawBypass(CHECK_ELEMENT, 70, 48)],
 });
 
-/** Relieves the left line into the right line. */
-const CROSSOVER_BRANCH = [
-  translateDrawing(rotateDrawing(drawRelief(), -90), [0, -48]),
-  drawPath("M-60 -48 H-20 M20 -48 H60", "working"),
-  drawJunctions([-60, -48], [60, -48]),
-];
+const CROSSOVER_BRANCH = drawReliefBranch({ inletX: -60, outletX: 60, y: -48 });
 
 export const RELIEF_CROSSOVER = defineSymbol({
   key: "relief-crossover",

@@ -1,7 +1,7 @@
 import { PUMP_BEHAVIOR } from "../../behaviors";
 import { definePort, defineSymbol } from "../../define-symbol";
 import { drawJunctions, drawPath } from "../../drawing/shapes";
-import { rotateDrawing, translateDrawing } from "../../drawing/transforms";
+import { mirrorDrawing, rotateDrawing, translateDrawing } from "../../drawing/transforms";
 import { CONTROL_PILOT_INLET, drawDisplacementControl } from "../../primitives/displacement-control";
 import { drawCaseDrain, drawDisplacementArrow, drawPump, drawShaft } from "../../primitives/machine";
 import { drawPilotOperator, drawProportionalSolenoid, OPERATOR_LENGTH } from "../../primitives/operators";
@@ -19,9 +19,8 @@ export const PUMP_VARIABLE = defineSymbol({
 });
 
 // The shaft extends past the control, so that a drive can touch its end.
-const COMPENSATED_PUMP = [
+const PUMP_WITH_OUTLET_PILOT = [
   [drawPump(), drawShaft(-30, -100), drawCaseDrain()],
-  drawDisplacementControl(drawAdjustableSpring(0)),
   drawPath(`M${CONTROL_PILOT_INLET.join(" ")} V-40 H0`, "pilot"),
   drawJunctions([0, -40]),
 ];
@@ -33,7 +32,7 @@ export const PUMP_PRESSURE_COMPENSATED = defineSymbol({
   aliases: ["pc pump", "compensator", "closed center pump", "piston pump"],
   ports: [...definePumpPorts(-60, 80), defineCaseDrainPort(80)],
   behavior: PUMP_BEHAVIOR,
-  drawing: COMPENSATED_PUMP,
+  drawing: [PUMP_WITH_OUTLET_PILOT, drawDisplacementControl(drawAdjustableSpring(0))],
 });
 
 export const PUMP_LOAD_SENSING = defineSymbol({
@@ -44,14 +43,14 @@ export const PUMP_LOAD_SENSING = defineSymbol({
   ports: [
     ...definePumpPorts(-60, 110),
     defineCaseDrainPort(110),
-    definePort("X", ["X", "LS"], [-24, 100], [-100, 100], "pilot"),
+    definePort("X", ["X", "LS"], [-70, 100], [-100, 100], "pilot"),
   ],
   behavior: PUMP_BEHAVIOR,
   drawing: [
-    COMPENSATED_PUMP,
-    drawPath("M-50 50 H-34"),
-    translateDrawing(rotateDrawing(drawPilotOperator(), -90), [-24, 50]),
-    drawPath("M-24 80 V100", "pilot"),
+    PUMP_WITH_OUTLET_PILOT,
+    // Load pressure and the margin spring together oppose outlet pressure.
+    [drawDisplacementControl(mirrorDrawing(drawPilotOperator())), drawPath("M-70 80 V100", "pilot")],
+    [drawPath("M-50 50 H-22"), translateDrawing(rotateDrawing(drawAdjustableSpring(0), 90), [-34, 50])],
   ],
 });
 
