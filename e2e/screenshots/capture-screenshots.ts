@@ -1,4 +1,4 @@
-// Usage: capture-screenshots.ts OUTPUT_DIRECTORY [--state NAME_PREFIX]... [--size WIDTHxHEIGHT]...
+// Usage: capture-screenshots.ts OUTPUT_DIRECTORY [--state NAME_PREFIX]... [--size WIDTHxHEIGHT]... [--text-scale FACTOR]
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 import { type Browser, chromium } from "@playwright/test";
@@ -6,6 +6,7 @@ import { getChromiumLaunchOptions } from "../../scripts/chromium";
 import { startServer } from "../support/server";
 import { createTouchScreen } from "../support/touch";
 import { loadScreenStates, type ScreenState } from "./screen-state";
+import { scaleInterfaceText } from "./text-scale";
 
 /** Viewport sizes, with the safe area insets of a typical device of each size. */
 const SAFE_AREA_INSETS = {
@@ -17,12 +18,20 @@ const SAFE_AREA_INSETS = {
 };
 const ANIMATION_DURATION = 350;
 
-async function captureState(browser: Browser, baseURL: string, state: ScreenState, size: string, path: string) {
+interface CaptureOptions {
+  baseURL: string;
+  size: string;
+  textScale: number;
+  path: string;
+}
+
+async function captureState(browser: Browser, state: ScreenState, { baseURL, size, textScale, path }: CaptureOptions) {
   const [width, height] = size.split("x").map(Number);
   const options = { baseURL, viewport: { width, height }, deviceScaleFactor: 2, hasTouch: true, isMobile: true };
   const page = await browser.newPage(options);
   page.setDefaultTimeout(15_000);
   page.on("pageerror", (error) => console.error(`${state.name} at ${size}: ${error.message}`));
+  await scaleInterfaceText(page, textScale);
   const touch = await createTouchScreen(page);
   // After a navigation, only the override of the newest session applies.
   const session = await page.context().newCDPSession(page);
@@ -44,6 +53,7 @@ async function main() {
     options: {
       state: { type: "string", multiple: true, default: [""] },
       size: { type: "string", multiple: true, default: Object.keys(SAFE_AREA_INSETS) },
+      "text-scale": { type: "string", default: "1" },
     },
   });
   const [outputDirectory] = positionals;
@@ -54,7 +64,8 @@ async function main() {
   const browser = await chromium.launch(getChromiumLaunchOptions());
   for (const size of values.size) {
     for (const state of states) {
-      await captureState(browser, url, state, size, join(outputDirectory, size, `${state.name}.png`));
+      const path = join(outputDirectory, size, `${state.name}.png`);
+      await captureState(browser, state, { baseURL: url, size, textScale: Number(values["text-scale"]), path });
     }
   }
   await browser.close();
