@@ -1,23 +1,21 @@
-import type { Page } from "@playwright/test";
-import { getControl, tapControls } from "../../support/editor-controls";
+import { getControl, tapControls, type TouchPage } from "../../support/editor-controls";
 import type { ScreenState } from "../screen-state";
 
-async function selectStarter(page: Page, name: string) {
-  await page.goto("/");
-  await tapControls(page, "New project");
-  await getControl(page, name).tap();
-  await getControl(page, name).getByTestId("scene-path-connection-working").waitFor();
+async function selectStarter(device: TouchPage, name: string) {
+  await device.page.goto("/");
+  await tapControls(device, "New project", name);
+  await getControl(device.page, name).getByTestId("scene-path-connection-working").waitFor();
 }
 
 export const SCREEN_STATES: ScreenState[] = [
-  { name: "starters-selected", openState: ({ page }) => selectStarter(page, "Log splitter") },
-  { name: "starters-row-end", openState: ({ page }) => selectStarter(page, "Power unit") },
+  { name: "starters-selected", openState: (device) => selectStarter(device, "Log splitter") },
+  { name: "starters-row-end", openState: (device) => selectStarter(device, "Power unit") },
   {
     name: "starters-editor",
-    async openState({ page }) {
-      await selectStarter(page, "Log splitter");
-      await tapControls(page, "Create project");
-      await getControl(page, "Export").waitFor();
+    async openState(device) {
+      await selectStarter(device, "Log splitter");
+      await tapControls(device, "Create project");
+      await getControl(device.page, "Export").waitFor();
     },
   },
 ];
