@@ -128,18 +128,14 @@ function createJoinedPorts(sheet: Sheet): Map<string, CircuitPort[]> {
   return portsBySymbolId;
 }
 
-function createEdges(symbol: SymbolInstance, ports: readonly CircuitPort[], { paths }: HydraulicBehavior) {
-  const edges: CircuitEdge[] = [];
-  for (const kind of PATH_KINDS) {
-    paths?.[kind]?.forEach(([fromPortId, toPortId]) => {
-      const from = getPort(ports, fromPortId).node;
-      const to = getPort(ports, toPortId).node;
-      edges.push({ kind, symbol, from, to });
-      if (kind !== "oneWay" && kind !== "relief") edges.push({ kind, symbol, from: to, to: from });
-    });
-  }
-  return edges;
-}
+const getDirectedPaths = memoize(({ paths = {} }: HydraulicBehavior) =>
+  PATH_KINDS.flatMap((kind) =>
+    (paths[kind] ?? []).flatMap(([from, to]) => {
+      const forwardPath = { kind, from, to };
+      return kind === "oneWay" || kind === "relief" ? [forwardPath] : [forwardPath, { kind, from: to, to: from }];
+    }),
+  ),
+);
 
 export function buildSheetGraph(sheet: Sheet): SheetGraph {
   const portsBySymbolId = createJoinedPorts(sheet);
@@ -152,7 +148,8 @@ export function buildSheetGraph(sheet: Sheet): SheetGraph {
     const symbolPorts = portsBySymbolId.get(symbol.id) ?? [];
     ports.push(...symbolPorts);
     if (isOffSheetConnector(symbol)) connectorPorts.push(...symbolPorts);
-    for (const edge of createEdges(symbol, symbolPorts, behavior)) {
+    for (const { kind, from, to } of getDirectedPaths(behavior)) {
+      const edge = { kind, symbol, from: getPort(symbolPorts, from).node, to: getPort(symbolPorts, to).node };
       edge.from.outgoingEdges = edge.from.outgoingEdges.concat([edge]);
       edge.to.incomingEdges = edge.to.incomingEdges.concat([edge]);
       if (edge.kind === "oneWay") oneWayEdges.push(edge);

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import type { Project } from "@/project/types";
 import { buildProject, buildSymbol } from "@test/builders";
 import { readReferenceCircuit } from "@test/reference-circuits";
-import { openEditorPage } from "../../support/editor-controls";
+import { openEditorPage, tapControls } from "../../support/editor-controls";
 import type { ScreenState } from "../screen-state";
 
 const DRAWER_ANIMATION_TIMEOUT = 800;
@@ -49,4 +49,5 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState("none", readReferenceCircuit("log-splitter")),
   defineState("list", buildFaultyProject()),
   defineState("revealed", buildFaultyProject(), (page) => page.getByText("P1 has no relief valve").tap()),
+  defineState("export", buildFaultyProject(), (page) => tapControls(page, "Export")),
 ];

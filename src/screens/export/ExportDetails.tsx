@@ -5,6 +5,7 @@ import type { PropsWithChildren } from "react";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { CONVENTION_NAMES, type Project } from "@/project/types";
+import { FindingsRow } from "@/screens/editor/findings/FindingsRow";
 
 interface ExportDetailsProps extends PropsWithChildren {
   readonly project: Project;
@@ -16,6 +17,7 @@ interface ExportDetailsProps extends PropsWithChildren {
 export function ExportDetails({ project, fileName, onChangePaper, children }: ExportDetailsProps) {
   return (
     <ListGroup>
+      <FindingsRow />
       <ListRow
         icon={File}
         label="Paper size"

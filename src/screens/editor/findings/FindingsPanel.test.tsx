@@ -7,6 +7,7 @@ import { advanceTime, PHONE_SIZE, TABLET_SIZE } from "@test/render-app";
 
 const CHECK_TIMEOUT = 400;
 
+/** Has four findings: no relief, no suction and two unconnected ports. */
 const LONE_PUMP_PROJECT = buildProject({
   designatorCounters: { P: 1, M: 1 },
   sheets: [
@@ -38,7 +39,7 @@ test("the count follows an edit and its undo", async () => {
 
   await pressButton("Undo");
   await advanceTime(CHECK_TIMEOUT);
-  expect(screen.getByRole("button", { name: "Circuit check, 3 findings" })).toHaveTextContent("3");
+  expect(screen.getByRole("button", { name: "Circuit check, 4 findings" })).toHaveTextContent("4");
 });
 
 test.each([PHONE_SIZE, TABLET_SIZE])(
@@ -83,4 +84,16 @@ test("a long list is virtualized and its count is abbreviated", async () => {
 
   expect(screen.getByLabelText("Circuit check, 150 findings")).toHaveTextContent("99+");
   expect(getPanel().getAllByText(/has no line/).length).toBeLessThan(30);
+});
+
+test("the Export screen shows the count, and exports a PDF that does not contain the findings", async () => {
+  const { services } = await openEditor({ project: LONE_PUMP_PROJECT });
+  await pressButton("Export");
+  await advanceTime(CHECK_TIMEOUT);
+  expect(screen.getByText("4 findings")).toBeOnTheScreen();
+
+  await pressButton("Share");
+  await advanceTime(CHECK_TIMEOUT);
+
+  expect(services.sharedFiles).toMatchObject([{ text: expect.not.stringContaining("relief valve") }]);
 });
