@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test";
 import type { Project } from "@/project/types";
 import { buildProject, buildSymbol } from "@test/builders";
 import { readReferenceCircuit } from "@test/reference-circuits";
-import { openEditorPage, tapControls } from "../../support/editor-controls";
+import { openProjectCanvas } from "../../support/canvas";
+import { tapControls } from "../../support/editor-controls";
 import type { ScreenState } from "../screen-state";
 
 const DRAWER_ANIMATION_TIMEOUT = 800;
@@ -35,7 +36,7 @@ function defineState(name: string, project: Project, showState?: (page: Page) =>
   return {
     name: `findings-${name}`,
     async openState({ page }) {
-      await openEditorPage(page, project);
+      await openProjectCanvas(page, project);
       await page.getByRole("button", { name: /^Circuit check, .* finding/ }).tap();
       // A tap during the animation would make Playwright scroll the clipped canvas area.
       await page.waitForTimeout(DRAWER_ANIMATION_TIMEOUT);
