@@ -18,14 +18,14 @@ export function FloatingControls({ bottomInset }: { readonly bottomInset: number
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-0 flex-row justify-between p-2"
+      className="absolute inset-x-0 flex-row flex-wrap-reverse justify-between gap-2 p-2"
       style={{ bottom: bottomInset }}
     >
       <FloatingGroup>
         <IconButton icon={Undo2} label="Undo" isDisabled={!canUndo} onPress={undo} />
         <IconButton icon={Redo2} label="Redo" isDisabled={!canRedo} onPress={redo} />
       </FloatingGroup>
-      <View pointerEvents="box-none" className="flex-row gap-2">
+      <View pointerEvents="box-none" className="shrink flex-row flex-wrap gap-2">
         <SelectionBar />
         <FloatingGroup>
           <IconButton icon={Maximize} label="Fit to drawing" onPress={() => canvasRef.current?.fitToDrawing()} />

@@ -45,12 +45,12 @@ export function LineBar() {
 
   const actions = (
     <>
-      <IconButton icon={Trash2} label="Delete line" color="statusError" onPress={deleteLine} />
       {bendIndex === undefined ? (
-        <ActionButton variant="text" label="Done" onPress={() => setSelection(NO_SELECTION)} />
+        <IconButton icon={Trash2} label="Delete line" color="statusError" onPress={deleteLine} />
       ) : (
         <ActionButton variant="text" label="Remove bend" onPress={removeSelectedBend} />
       )}
+      <ActionButton variant="text" label="Done" onPress={() => setSelection(NO_SELECTION)} />
     </>
   );
   const hint = bends.length > 0 && bendIndex === undefined ? "Drag or tap a bend" : undefined;

@@ -29,7 +29,7 @@ export function MultiSelectBar() {
       hint="Tap to add, drag to move"
       actions={<ActionButton variant="text" label="Done" onPress={endMode} />}
     >
-      <View className="flex-row">
+      <View className="min-h-[52px] flex-row">
         <ToolButton
           icon={SquareDashed}
           label="Select all"

@@ -44,7 +44,7 @@ export function ToolBar({ isVertical }: { readonly isVertical: boolean }) {
       <View
         role="toolbar"
         aria-label="Tools"
-        className={`w-full ${isVertical ? "max-h-[340px] flex-1 flex-col" : "max-w-form flex-row"}`}
+        className={`w-full ${isVertical ? "max-h-[340px] flex-1 flex-col" : "min-h-[52px] max-w-form flex-row"}`}
       >
         <ToolButton
           icon={MousePointer2}

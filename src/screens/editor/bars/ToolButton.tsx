@@ -24,7 +24,7 @@ export function ToolButton(props: ToolButtonProps) {
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-[52px] min-w-11 shrink grow items-center justify-center px-0.5 active:opacity-60 ${isDisabled ? "opacity-40" : "opacity-100"}`}
+      className={`min-h-11 min-w-11 shrink grow items-center justify-center px-0.5 active:opacity-60 ${isDisabled ? "opacity-40" : "opacity-100"}`}
     >
       <View
         className={`h-7 w-10 items-center justify-center rounded-field ${isSelected ? "bg-accent/25" : "bg-transparent"}`}

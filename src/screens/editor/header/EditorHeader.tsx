@@ -30,7 +30,7 @@ export const EditorHeader = memo(function EditorHeader() {
           <SaveStatus />
         </View>
         {isLandscape && <SheetTabs />}
-        {!isNarrow && <ConventionToggle />}
+        {(isLandscape || !isNarrow) && <ConventionToggle />}
         <SaveButton />
         <ExportButton />
       </View>

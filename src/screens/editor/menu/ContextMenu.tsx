@@ -68,7 +68,7 @@ export function ContextMenu({ symbol, anchorBox, onClose }: ContextMenuProps) {
         )}
         {layout === "grid" ? (
           chunk(buttons, Math.ceil(buttons.length / 2)).map((rowButtons, rowIndex) => (
-            <View key={rowIndex} className="flex-row">
+            <View key={rowIndex} className="flex-1 flex-row px-1">
               {rowButtons}
             </View>
           ))

@@ -57,7 +57,7 @@ export const SymbolTile = memo(function SymbolTile(props: SymbolTileProps) {
           aria-selected={isSelected}
           testID={`palette-tile-${defKey}`}
           onPress={() => handlers.onPress(defKey)}
-          className={`items-center rounded-card border px-1 active:opacity-60 ${selectionClass}`}
+          className={`items-center rounded-card border px-0.5 active:opacity-60 ${selectionClass}`}
           style={{ width, height, paddingTop: PREVIEW_MARGIN }}
         >
           <SymbolPreview

@@ -1,7 +1,9 @@
 import { upperFirst } from "es-toolkit";
 
 /** The number of characters that fit on one line of the narrowest tile. */
-const MAX_LINE_LENGTH = 16;
+const MAX_LINE_LENGTH = 17;
+/** The number that fit on two lines, wherever the words break. */
+const MAX_TWO_LINE_LENGTH = 26;
 
 interface TileLabel {
   readonly title: string;
@@ -22,6 +24,6 @@ function splitName(name: string): string[] {
 export function getTileLabel(name: string): TileLabel {
   const [title = "", ...qualifiers] = splitName(name);
   const qualifierText = qualifiers.join(", ");
-  const separator = title.length + qualifierText.length > 2 * MAX_LINE_LENGTH ? ", " : "\n";
+  const separator = title.length > MAX_LINE_LENGTH || qualifierText.length > MAX_TWO_LINE_LENGTH ? ", " : "\n";
   return { title: upperFirst(title), suffix: qualifierText === "" ? "" : separator + qualifierText };
 }

@@ -7,7 +7,7 @@ import { useWorkspaceStore } from "../WorkspaceProvider";
 
 /** The part of the handle that is inside the drawer's background. */
 export const DRAWER_HANDLE_HEIGHT = 16;
-/** The transparent part above the background, which completes a 44-point touch target. */
+/** The part above a collapsed drawer's background, which completes a 44-point touch target. */
 const HANDLE_OVERHANG = 28;
 
 const CLOSED_INDEX = -1;
@@ -40,7 +40,6 @@ export function Drawer({ collapsedHeight, isContentExpanded = false, children }:
     <BottomSheet
       index={isExpanded ? EXPANDED_INDEX : COLLAPSED_INDEX}
       snapPoints={snapPoints}
-      topInset={-HANDLE_OVERHANG / 2}
       animationConfigs={ANIMATION_CONFIG}
       enableDynamicSizing={false}
       enablePanDownToClose
@@ -73,7 +72,7 @@ function DrawerHandle() {
       role="button"
       aria-label={isExpanded ? "Collapse panel" : "Expand panel"}
       onPress={() => setExpanded(!isExpanded)}
-      className="items-center justify-end pb-1 active:opacity-60"
+      className={`items-center pb-1 active:opacity-60 ${isExpanded ? "justify-center" : "justify-end"}`}
       style={styles.handle}
     >
       <View className="h-1 w-9 rounded-full bg-foregroundTertiary" />
@@ -82,7 +81,8 @@ function DrawerHandle() {
 }
 
 function DrawerBackground() {
-  return <View pointerEvents="none" style={styles.background} />;
+  const isExpanded = useWorkspaceStore((state) => state.isDrawerExpanded);
+  return <View pointerEvents="none" style={[styles.background, !isExpanded && styles.collapsedBackground]} />;
 }
 
 const styles = StyleSheet.create({
@@ -90,12 +90,11 @@ const styles = StyleSheet.create({
   expandedContent: { flex: 1 },
   background: {
     position: "absolute",
-    top: HANDLE_OVERHANG,
+    top: 0,
     right: 0,
     bottom: 0,
     left: 0,
-    borderTopWidth: 1,
-    borderColor: colors.outline,
     backgroundColor: colors.panelBackground,
   },
+  collapsedBackground: { top: HANDLE_OVERHANG, borderTopWidth: 1, borderColor: colors.outline },
 });
