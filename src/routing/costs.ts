@@ -25,7 +25,7 @@ export const EXIT_CROSSING_COST = 40;
 export const EXIT_RESERVATION_COSTS = [200, 60, 20];
 /** Exceeds the two bends of the jog that turns a four-way junction into two three-way junctions. */
 const FOUR_WAY_JUNCTION_COST = 230;
-/** For a junction one grid step away from a port, corner, crossing or other junction. */
+/** For a junction one grid step away from a corner, crossing or other junction. */
 const CROWDED_JUNCTION_COST = 90;
 /** For a line with bends that meets its own net before its end, which closes a loop. */
 export const LOOP_COST = 400;
@@ -51,7 +51,8 @@ export function getJunctionCost(grid: RoutingGrid, netId: number, cell: number):
   let cost = directions.length >= 3 ? FOUR_WAY_JUNCTION_COST : 0;
   for (const direction of directions) {
     const perpendicularTrack = getTrack(cell + grid.cellSteps[direction], direction) ^ 1;
-    if (grid.owners[perpendicularTrack] !== FREE) cost += CROWDED_JUNCTION_COST;
+    const owner = grid.owners[perpendicularTrack];
+    if (owner !== FREE && owner !== OBSTACLE) cost += CROWDED_JUNCTION_COST;
   }
   return cost;
 }

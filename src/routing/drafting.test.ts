@@ -110,6 +110,15 @@ describe("a second line to a port", () => {
     expect(getJunctions(sheet)).toEqual(parsePoints("0,330"));
   });
 
+  test("merges one grid step from the port when that saves a jog", () => {
+    const sheet = buildRoutedSheet(
+      [pump, check, buildSymbolAt("gauge", 200, 290)],
+      [mainLine, buildConnection("gauge.IN", "pump.P")],
+    );
+
+    expect(sheet.connections[1].route).toEqual(parsePoints("200,330 200,340 0,340 0,350"));
+  });
+
   test("makes a separate three-way junction opposite another branch", () => {
     const symbols = [pump, check, buildSymbolAt("gauge1", -200, 100), buildSymbolAt("gauge2", 200, 100)];
     const branches = [buildConnection("gauge1.IN", "pump.P"), buildConnection("gauge2.IN", "pump.P")];

@@ -1,6 +1,6 @@
+import { uniq } from "es-toolkit";
 import type { Point } from "@/geometry/point";
 import { getSegments } from "@/geometry/polyline";
-import { GRID_STEP } from "@/geometry/units";
 import { LINE_TYPES, type LineType } from "@/symbols/types";
 import { type Direction, getBranchDirections, getDirection, isStraightMask, OPPOSITE_DIRECTIONS } from "./directions";
 
@@ -19,36 +19,49 @@ export interface MergedRoutes {
 /** Branch masks by point key. */
 type BranchMap = Map<number, number>;
 
-// A point key packs a column and a row into one small integer. The range exceeds the coordinate limits.
+/** The distinct coordinates of a net's vertices, in ascending order. Every corner and junction lies on this lattice. */
+interface Lattice {
+  readonly columns: readonly number[];
+  readonly rows: readonly number[];
+}
+
+// A point key packs a lattice column and row into one integer. No net has more columns than KEY_ROW_LENGTH.
 const KEY_ROW_LENGTH = 4096;
-const KEY_ORIGIN = KEY_ROW_LENGTH / 2;
 const KEY_STEPS = [1, KEY_ROW_LENGTH, -1, -KEY_ROW_LENGTH] as const;
 
-function encodePoint({ x, y }: Point): number {
-  return (y / GRID_STEP + KEY_ORIGIN) * KEY_ROW_LENGTH + x / GRID_STEP + KEY_ORIGIN;
+function createLattice(vertices: readonly Point[]): Lattice {
+  const getCoordinates = (axis: keyof Point) =>
+    uniq(vertices.map((vertex) => vertex[axis])).sort((first, second) => first - second);
+  return { columns: getCoordinates("x"), rows: getCoordinates("y") };
 }
 
-function decodePoint(key: number): Point {
-  return {
-    x: ((key % KEY_ROW_LENGTH) - KEY_ORIGIN) * GRID_STEP,
-    y: (Math.floor(key / KEY_ROW_LENGTH) - KEY_ORIGIN) * GRID_STEP,
-  };
+function encodePoint({ columns, rows }: Lattice, { x, y }: Point): number {
+  return rows.indexOf(y) * KEY_ROW_LENGTH + columns.indexOf(x);
 }
 
-/** Adds each grid step of `routes` that `netBranches` lacks to both maps. */
-function addNewSteps(routes: readonly LinePolyline[], netBranches: BranchMap, newBranches: BranchMap): void {
+function decodePoint({ columns, rows }: Lattice, key: number): Point {
+  return { x: columns[key % KEY_ROW_LENGTH] ?? 0, y: rows[Math.floor(key / KEY_ROW_LENGTH)] ?? 0 };
+}
+
+/** Adds each lattice step of `routes` that `netBranches` lacks to both maps. */
+function addNewSteps(
+  lattice: Lattice,
+  routes: readonly LinePolyline[],
+  netBranches: BranchMap,
+  newBranches: BranchMap,
+): void {
   // The routes of a large net share most of their segments.
   const addedStepCounts = new Map<number, number>();
   for (const { start, end } of routes.flatMap(({ points }) => getSegments(points))) {
     const direction = getDirection(start, end);
-    const startKey = encodePoint(start);
-    const stepCount = Math.abs(end.x - start.x + end.y - start.y) / GRID_STEP;
+    const keyStep = KEY_STEPS[direction];
+    const startKey = encodePoint(lattice, start);
+    const stepCount = (encodePoint(lattice, end) - startKey) / keyStep;
     if (stepCount <= (addedStepCounts.get(4 * startKey + direction) ?? 0)) continue;
     addedStepCounts.set(4 * startKey + direction, stepCount);
 
     const forwardBit = 1 << direction;
     const backwardBit = 1 << OPPOSITE_DIRECTIONS[direction];
-    const keyStep = KEY_STEPS[direction];
     for (let index = 0, key = startKey; index <= stepCount; index++, key += keyStep) {
       const netMask = netBranches.get(key) ?? 0;
       const newMask = ((index < stepCount ? forwardBit : 0) | (index > 0 ? backwardBit : 0)) & ~netMask;
@@ -60,8 +73,8 @@ function addNewSteps(routes: readonly LinePolyline[], netBranches: BranchMap, ne
 }
 
 /** Follows a line around corners and straight through junctions, and removes it from `branches`. */
-function extractPolyline(branches: BranchMap, startKey: number, startDirection: Direction): Point[] {
-  const points = [decodePoint(startKey)];
+function extractPolyline(branches: BranchMap, startKey: number, startDirection: Direction): number[] {
+  const keys = [startKey];
   branches.set(startKey, (branches.get(startKey) ?? 0) & ~(1 << startDirection));
   let key = startKey;
   let direction: Direction | undefined = startDirection;
@@ -69,13 +82,13 @@ function extractPolyline(branches: BranchMap, startKey: number, startDirection: 
     key += KEY_STEPS[direction];
     const onwardMask: number = (branches.get(key) ?? 0) & ~(1 << OPPOSITE_DIRECTIONS[direction]);
     if (!(onwardMask & (1 << direction))) {
-      points.push(decodePoint(key));
+      keys.push(key);
       const turnDirections = getBranchDirections(onwardMask);
       direction = turnDirections.length === 1 ? turnDirections[0] : undefined;
     }
     branches.set(key, direction === undefined ? onwardMask : onwardMask & ~(1 << direction));
   }
-  return points;
+  return keys;
 }
 
 /** Returns the keys of the ends, corners and junctions. */
@@ -88,8 +101,8 @@ function getVertexKeys(branches: BranchMap): number[] {
 }
 
 /** Polylines are as long as possible, so that a dash pattern continues around corners. */
-function extractPolylines(branches: BranchMap): Point[][] {
-  const polylines: Point[][] = [];
+function extractPolylines(branches: BranchMap): number[][] {
+  const polylines: number[][] = [];
   const vertexKeys = getVertexKeys(branches);
   // Free ends come first, then the stems of tees. Whatever still has a corner after that is a closed loop.
   for (const branchCounts of [[1], [1, 3], [2]]) {
@@ -105,17 +118,19 @@ function extractPolylines(branches: BranchMap): Point[][] {
 
 /** `routes` are the valid routes of one net. */
 export function mergeRoutes(routes: readonly LinePolyline[]): MergedRoutes {
+  const lattice = createLattice(routes.flatMap(({ points }) => points));
+  const decodePoints = (keys: readonly number[]) => keys.map((key) => decodePoint(lattice, key));
   const netBranches: BranchMap = new Map();
   // LINE_TYPES is ordered heaviest first, so the heaviest type claims a shared stretch.
   const polylines = LINE_TYPES.flatMap((lineType) => {
     const typeRoutes = routes.filter((route) => route.lineType === lineType);
     if (typeRoutes.length === 0) return [];
     const typeBranches: BranchMap = new Map();
-    addNewSteps(typeRoutes, netBranches, typeBranches);
-    return extractPolylines(typeBranches).map((points) => ({ lineType, points }));
+    addNewSteps(lattice, typeRoutes, netBranches, typeBranches);
+    return extractPolylines(typeBranches).map((keys) => ({ lineType, points: decodePoints(keys) }));
   });
-  const junctions = getVertexKeys(netBranches)
-    .filter((key) => getBranchDirections(netBranches.get(key) ?? 0).length >= 3)
-    .map(decodePoint);
-  return { polylines, junctions };
+  const junctionKeys = getVertexKeys(netBranches).filter(
+    (key) => getBranchDirections(netBranches.get(key) ?? 0).length >= 3,
+  );
+  return { polylines, junctions: decodePoints(junctionKeys) };
 }
