@@ -16,11 +16,12 @@ interface SegmentedControlProps<Value> {
   readonly options: readonly SegmentOption<Value>[];
   readonly value: Value;
   readonly onChange: (value: Value) => void;
+  /** Takes the width of the labels. Required in a row, where Yoga gives growing segments the whole row. */
+  readonly isInline?: boolean;
 }
 
-/** Fills the width of a column, and takes the width of its labels in a row. */
 export function SegmentedControl<Value extends string | number>(props: SegmentedControlProps<Value>) {
-  const { label, options, value, onChange } = props;
+  const { label, options, value, onChange, isInline = false } = props;
   return (
     <View
       role="radiogroup"
@@ -36,7 +37,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 min-w-11 shrink grow px-px py-[3px] active:opacity-70"
+            className={`min-h-11 min-w-11 shrink px-px py-[3px] active:opacity-70 ${isInline ? "grow-0" : "grow"}`}
           >
             <View
               className={`grow items-center justify-center gap-1 rounded-[9px] px-2 py-1.5 ${isSelected ? "bg-accent" : "bg-transparent"}`}
