@@ -27,7 +27,9 @@ function ScenePathView({ path, color }: { path: ScenePath; color: string }) {
     <Path
       testID={testID}
       d={pathData}
-      fill="none"
+      // Without a fill, iOS also clips the stroke to its own outline, which is slower and fades thin lines.
+      fill={color}
+      fillOpacity={0}
       stroke={color}
       strokeWidth={stroke.width}
       strokeDasharray={stroke.dashArray}

@@ -17,3 +17,10 @@ test("strokes, fills and letters use the color prop", () => {
   expect(screen.getByTestId("scene-path-symbol-solid").props.fill).toMatchObject(expectedBrush);
   expect(screen.getByTestId("scene-text-letter").props.fill).toMatchObject(expectedBrush);
 });
+
+test("a stroked path has a transparent fill, so iOS draws it without a clip mask", () => {
+  expect(screen.getByTestId("scene-path-symbol-outline").props).toMatchObject({
+    fill: expect.anything(),
+    fillOpacity: 0,
+  });
+});
