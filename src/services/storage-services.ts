@@ -49,7 +49,8 @@ function createFileStore(directoryName: string): FileStore {
 
 async function pickFile(): Promise<PickedFile | undefined> {
   // Mail and messaging apps often save JSON under a generic media type, so the picker does not filter by type.
-  const { assets } = await getDocumentAsync();
+  // Android would copy a file of any size on the UI thread, and neither platform deletes the copy.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   if (!assets?.[0]) return undefined;
   const file = new File(assets[0].uri);
   return { size: file.size, readText: () => file.text() };
