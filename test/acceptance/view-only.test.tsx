@@ -86,6 +86,18 @@ describe("in the Editor, the Paywall opens from", () => {
     await expectPaywall(app, () => pressControl("menuitem", "Link to sheet"));
   });
 
+  test("unlinking an off-sheet connector", async () => {
+    const connectors = [
+      buildSymbol({ id: "out", defKey: "off-sheet-connector-outgoing", designator: "MF1", linkedSymbolId: "in" }),
+      buildSymbol({ id: "in", defKey: "off-sheet-connector-incoming", designator: "MF2", linkedSymbolId: "out" }),
+    ];
+    const sheets = connectors.map((symbol, index) => buildSheet({ id: `sheet-${index}`, symbols: [symbol] }));
+    const app = await openLapsedEditor(buildProject({ sheets }));
+    await longPressSymbol(connectors[0]);
+
+    await expectPaywall(app, () => pressControl("menuitem", "Unlink"));
+  });
+
   test("tapping a palette tile", async () => {
     const app = await openLapsedEditor();
     await pressButton("Symbols");
@@ -117,6 +129,14 @@ describe("in the Editor, the Paywall opens from", () => {
     await tapCanvas(RETRACT_BEND);
 
     await expectPaywall(app, attemptEdit);
+  });
+
+  test("removing a bend", async () => {
+    const app = await openLapsedEditor();
+    await tapCanvas(RETRACT_BEND);
+    await tapCanvas(RETRACT_BEND);
+
+    await expectPaywall(app, () => pressButton("Remove bend"));
   });
 
   test.each(["Rename", "Reorder", "Delete"])("%s in a sheet's menu", async (name) => {
