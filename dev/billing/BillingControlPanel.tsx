@@ -43,7 +43,7 @@ export function BillingControlPanel() {
   if (!isOpen) return null;
 
   return (
-    <View aria-modal className="absolute inset-0 bg-background">
+    <View accessibilityViewIsModal className="absolute inset-0 bg-background">
       {/* The panel is outside the router's safe area provider, so fixed padding clears the system bars. */}
       <ScrollView contentContainerClassName="w-full max-w-form gap-4 self-center px-5 py-16">
         <Typography variant="title" role="heading">

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
+import { useLiveAnnouncement } from "@/hooks/use-live-announcement";
 import { Typography } from "./Typography";
 
 interface FormFieldProps extends PropsWithChildren {
@@ -10,6 +11,7 @@ interface FormFieldProps extends PropsWithChildren {
 
 /** A control with its label above and its validation message below. */
 export function FormField({ label, errorMessage, className = "", children }: FormFieldProps) {
+  useLiveAnnouncement(errorMessage);
   return (
     <View className={`gap-2 ${className}`}>
       <Typography variant="label" color="foregroundSecondary">

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
@@ -16,6 +17,8 @@ interface ListRowProps {
   readonly value?: string;
   /** Replaces the chevron of a pressable row; null removes it. */
   readonly accessory?: ReactNode;
+  /** The text of `accessory`, for screen readers. */
+  readonly accessoryLabel?: string;
   readonly onPress?: () => void;
   readonly isDestructive?: boolean;
   readonly isDisabled?: boolean;
@@ -53,7 +56,7 @@ export function ListRow(props: ListRowProps) {
     <Pressable
       role="button"
       aria-label={label}
-      aria-valuetext={value ?? description}
+      aria-valuetext={compact([description, value, props.accessoryLabel]).join(", ") || undefined}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={`${ROW_CLASS} active:bg-inputBackground ${isDisabled ? "opacity-40" : "opacity-100"}`}

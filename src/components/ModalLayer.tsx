@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from "react";
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "@/hooks/use-back-button";
@@ -8,7 +8,7 @@ import { useEntranceProgress } from "@/hooks/use-entrance-progress";
 interface ModalLayerProps extends PropsWithChildren {
   /** Called for a tap on the backdrop, Android's back button and the screen reader's escape gesture. */
   readonly onDismiss: () => void;
-  /** Aligns `children` in the area between the top inset and the keyboard. */
+  /** Aligns `children` in the safe area, which extends to the bottom of the window. */
   readonly className: string;
 }
 
@@ -23,7 +23,11 @@ export function ModalLayer({ onDismiss, className, children }: ModalLayerProps) 
   useBackButton(onDismiss);
 
   return (
-    <Animated.View aria-modal onAccessibilityEscape={onDismiss} style={[StyleSheet.absoluteFill, fadeStyle]}>
+    <Animated.View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, fadeStyle]}
+    >
       <Pressable
         aria-hidden
         accessible={false}
@@ -31,16 +35,13 @@ export function ModalLayer({ onDismiss, className, children }: ModalLayerProps) 
         onPress={() => onDismiss()}
         className="absolute inset-0 bg-background/80"
       />
-      {/* With edge-to-edge, the Android window does not resize for the keyboard, so both platforms need `behavior`. */}
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
-        <View
-          pointerEvents="box-none"
-          className={`flex-1 items-center ${className}`}
-          style={{ marginTop: top, marginLeft: left, marginRight: right }}
-        >
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      <View
+        pointerEvents="box-none"
+        className={`flex-1 items-center ${className}`}
+        style={{ marginTop: top, marginLeft: left, marginRight: right }}
+      >
+        {children}
+      </View>
     </Animated.View>
   );
 }

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useEntranceProgress } from "@/hooks/use-entrance-progress";
-import { useIsKeyboardVisible } from "@/hooks/use-is-keyboard-visible";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { formMaxWidth, motionDuration } from "@/theme/tokens";
 import { FormScrollView } from "./FormScrollView";
@@ -16,6 +16,7 @@ import { Typography } from "./Typography";
 const ENTRANCE_DISTANCE = 48;
 const DISMISS_DISTANCE = 80;
 const DRAG_ACTIVATION_DISTANCE = 10;
+const MAX_FULL_HEIGHT = 760;
 
 interface ModalSheetProps extends PropsWithChildren {
   readonly title: string;
@@ -30,12 +31,14 @@ interface ModalSheetProps extends PropsWithChildren {
 export function ModalSheet({ title, onDismiss, footer, isFullHeight = false, children }: ModalSheetProps) {
   const insets = useSafeAreaInsets();
   const { isLandscape, isTablet } = useScreenLayout();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const keyboardHeight = useKeyboardHeight();
   const progress = useEntranceProgress();
   const dragDistance = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * ENTRANCE_DISTANCE + dragDistance.get() }],
   }));
+  const bottomInset = Math.max(keyboardHeight, insets.bottom);
+  const bottomSpacerStyle = useAnimatedStyle(() => ({ height: withTiming(bottomInset, { duration: motionDuration }) }));
   const dismissGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
@@ -46,17 +49,17 @@ export function ModalSheet({ title, onDismiss, footer, isFullHeight = false, chi
     });
 
   // A phone's landscape keyboard leaves about 150 points: the header is omitted and the footer moves beside the field.
-  const isSingleRow = isKeyboardVisible && isLandscape && !isTablet;
+  const isSingleRow = keyboardHeight > 0 && isLandscape && !isTablet;
   const heightClass = isFullHeight ? "flex-1" : "shrink";
+  const heightStyle = isFullHeight && { flexGrow: 1, maxHeight: MAX_FULL_HEIGHT + keyboardHeight };
 
   return (
     <ModalLayer onDismiss={onDismiss} className="justify-end pt-3">
-      <Animated.View style={[styles.sheet, isFullHeight && styles.fullHeight, slideStyle]}>
+      <Animated.View style={[styles.sheet, heightStyle, slideStyle]}>
         <View
           role="dialog"
           aria-label={title}
           className={`rounded-t-sheet border border-b-0 border-outline bg-cardBackground ${heightClass}`}
-          style={{ paddingBottom: isKeyboardVisible ? 0 : insets.bottom }}
         >
           {!isSingleRow && (
             <GestureDetector gesture={dismissGesture}>
@@ -75,6 +78,7 @@ export function ModalSheet({ title, onDismiss, footer, isFullHeight = false, chi
             {isFullHeight ? <View className="flex-1">{children}</View> : <FormScrollView>{children}</FormScrollView>}
             {footer !== undefined && <View className="justify-end gap-2 px-5 pb-4 pt-2">{footer}</View>}
           </View>
+          <Animated.View testID="sheet-bottom-spacer" style={bottomSpacerStyle} />
         </View>
       </Animated.View>
     </ModalLayer>
@@ -84,5 +88,4 @@ export function ModalSheet({ title, onDismiss, footer, isFullHeight = false, chi
 // NativeWind does not apply className to Animated.View.
 const styles = StyleSheet.create({
   sheet: { width: "100%", maxWidth: formMaxWidth, flexShrink: 1 },
-  fullHeight: { flexGrow: 1, maxHeight: 760 },
 });

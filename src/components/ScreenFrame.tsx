@@ -2,11 +2,19 @@ import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+interface ScreenFrameProps extends PropsWithChildren {
+  /** Hides the screen from screen readers while a sheet or dialog covers it. Android has no modal view that does so. */
+  readonly hasOverlay?: boolean;
+}
+
 /** A screen's background, padded by the safe area. Render ModalSheet and ModalDialog after it, as siblings. */
-export function ScreenFrame({ children }: PropsWithChildren) {
+export function ScreenFrame({ hasOverlay = false, children }: ScreenFrameProps) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <View
+      aria-hidden={hasOverlay}
+      // A change of aria-hidden would otherwise move the native children to another parent.
+      collapsable={false}
       className="flex-1 bg-background"
       style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
     >

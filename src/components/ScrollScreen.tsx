@@ -7,12 +7,13 @@ import { TitleBar } from "./TitleBar";
 interface ScrollScreenProps extends PropsWithChildren {
   readonly title: string;
   readonly parentHref?: Href;
+  readonly hasOverlay?: boolean;
 }
 
 /** A title bar above one scrolling column, which is centered on wide screens. */
-export function ScrollScreen({ title, parentHref, children }: ScrollScreenProps) {
+export function ScrollScreen({ title, parentHref, hasOverlay, children }: ScrollScreenProps) {
   return (
-    <ScreenFrame>
+    <ScreenFrame hasOverlay={hasOverlay}>
       <TitleBar title={title} parentHref={parentHref} />
       <ScrollView contentContainerClassName="items-center px-5 pb-6 pt-2">
         <View className="w-full max-w-form gap-5">{children}</View>

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import type { ComponentType } from "react";
 import { BackHandler } from "react-native";
+import { createKeyboardStore, type KeyboardStore } from "./keyboard-store";
 import { type DatePickerProps, NativeDatePicker } from "./NativeDatePicker";
 
 export type HapticEvent = "snap" | "connect" | "rotate";
@@ -12,6 +13,7 @@ export interface DeviceServices {
   readonly playHaptic: (event: HapticEvent) => void;
   /** The latest subscriber alone receives each press. Returns a function that unsubscribes. */
   readonly subscribeToBackButton: (onBack: () => void) => () => void;
+  readonly keyboardStore: KeyboardStore;
   readonly DatePicker: ComponentType<DatePickerProps>;
 }
 
@@ -35,6 +37,7 @@ export function createDeviceServices(): DeviceServices {
       });
       return () => subscription.remove();
     },
+    keyboardStore: createKeyboardStore(),
     DatePicker: NativeDatePicker,
   };
 }

@@ -1,5 +1,6 @@
 import { act } from "@testing-library/react-native";
 import { pull } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
 import { NativeDatePicker } from "@/services/NativeDatePicker";
 
 // Shared by all instances, so that an app restarted within a test creates no id twice.
@@ -10,6 +11,7 @@ export function createFakeDeviceServices() {
   return {
     createId: () => `11111111-1111-4111-8111-${String(++idCount).padStart(12, "0")}`,
     playHaptic: jest.fn(),
+    keyboardStore: createStore(() => ({ height: 0 })),
     DatePicker: NativeDatePicker,
     subscribeToBackButton(onBack) {
       backHandlers.push(onBack);

@@ -109,6 +109,10 @@ const STATE_OPENERS: Record<string, ScreenState["openState"]> = {
     await openList(page);
     await tapControls({ page, touch }, "Actions for Log splitter", "Delete");
   },
+  async "projects-importing"({ page, touch }) {
+    await page.goto("/");
+    await Promise.all([page.waitForEvent("filechooser"), tapControls({ page, touch }, "Import project")]);
+  },
   async "projects-import-refused"({ page }) {
     await page.goto("/");
     await importFile(page, '{"schemaVersion":2}');

@@ -41,7 +41,7 @@ export function AboutScreen() {
   const [areTermsVisible, setAreTermsVisible] = useState(false);
   return (
     <>
-      <ScrollScreen title="About" parentHref="/settings">
+      <ScrollScreen title="About" parentHref="/settings" hasOverlay={areTermsVisible}>
         <View className="items-center gap-1">
           <AppMark size={72} />
           <Typography variant="title" className="mt-2">

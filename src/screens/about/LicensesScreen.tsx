@@ -10,7 +10,7 @@ export function LicensesScreen() {
   const [selectedPackage, setSelectedPackage] = useState<(typeof licenses)[number]>();
   return (
     <>
-      <ScrollScreen title="Licenses" parentHref="/about">
+      <ScrollScreen title="Licenses" parentHref="/about" hasOverlay={selectedPackage !== undefined}>
         <Typography color="foregroundSecondary">
           Portline is built with these open-source fonts and libraries.
         </Typography>

@@ -47,7 +47,7 @@ export function ExportForm({ titleBar }: { readonly titleBar: ReactNode }) {
 
   return (
     <>
-      <ScreenFrame>
+      <ScreenFrame hasOverlay={zoomedSheet !== undefined || isPaperSheetOpen || actions.job !== undefined}>
         <ExportLayout
           titleBar={titleBar}
           formatPicker={

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from "react-native";
 import { ActionButton } from "@/components/ActionButton";
 import { ModalDialog } from "@/components/ModalDialog";
 import { Typography } from "@/components/Typography";
+import { useBackButton } from "@/hooks/use-back-button";
 import { colors } from "@/theme/tokens";
 import type { ExportJob, ExportProgress } from "./use-export-job";
 
@@ -13,6 +14,7 @@ interface ExportProgressDialogProps {
 
 export function ExportProgressDialog({ job: { fileLabel, progress }, onCancel }: ExportProgressDialogProps) {
   const title = `Creating the ${fileLabel}`;
+  useBackButton(onCancel);
   return (
     // The backdrop does not cancel, because the second tap of a double tap lands on it.
     <ModalDialog label={title} onDismiss={noop}>

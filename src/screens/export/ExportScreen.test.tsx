@@ -148,6 +148,17 @@ describe("export job", () => {
     expect(services.shareFile).not.toHaveBeenCalled();
   });
 
+  test("the back button cancels the export", async () => {
+    const services = await openExportScreen();
+    const completeRender = deferPdfRender(services);
+    await pressControl("Share");
+
+    await services.pressBackButton();
+    await completeRender();
+
+    expect(services.shareFile).not.toHaveBeenCalled();
+  });
+
   test("another export can start after a cancellation", async () => {
     const services = await openExportScreen();
     deferPdfRender(services);

@@ -53,8 +53,8 @@ export function PaywallScreen() {
   const layoutClasses = isLandscape ? LAYOUT_CLASSES.landscape : portraitClasses;
   return (
     <>
-      <ScreenFrame>
-        <View aria-hidden={openDocument !== undefined} className="flex-1">
+      <ScreenFrame hasOverlay={openDocument !== undefined}>
+        <View className="flex-1">
           <View className="absolute right-3 top-2 z-10">
             <IconButton icon={X} label="Close" variant="filled" onPress={navigateBack} />
           </View>

@@ -27,6 +27,7 @@ export function SubscriptionRows() {
         icon={BadgeCheck}
         label="Your plan"
         accessory={pill && <Pill {...pill} />}
+        accessoryLabel={pill?.label}
         onPress={() => router.navigate("/paywall")}
       />
       {/* A lapsed user needs this row too: the store's page is where a declined card is replaced. */}

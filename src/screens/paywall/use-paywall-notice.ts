@@ -1,6 +1,5 @@
 import { useNavigation } from "expo-router";
 import { useState } from "react";
-import { AccessibilityInfo, Platform } from "react-native";
 import { useEntitlementStore, useNotificationStore } from "@/store/AppStoresProvider";
 import type { Toast } from "@/store/notification-store";
 import { PURCHASE_MESSAGES } from "./outcome-messages";
@@ -22,13 +21,8 @@ export function usePaywallNotice(paywallState: PaywallState) {
 
   function showOutcome(outcome: Toast) {
     // A success can close the Paywall, and the user can close it before the store answers.
-    if (outcome.tone === "success" || !navigation.isFocused()) {
-      showToast(outcome);
-      return;
-    }
-    setOutcomeMessage(outcome);
-    // iOS has no live regions.
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(outcome.message);
+    if (outcome.tone === "success" || !navigation.isFocused()) showToast(outcome);
+    else setOutcomeMessage(outcome);
   }
 
   function getNotice(): Toast | undefined {

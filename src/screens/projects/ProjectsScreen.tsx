@@ -39,17 +39,15 @@ export function ProjectsScreen() {
   const newProjectButton = <ActionButton label="New project" icon={Plus} onPress={openNewProjectSheet} />;
   return (
     <>
-      <View aria-hidden={overlay !== undefined} className="flex-1">
-        <ScreenFrame>
-          <ProjectsTopBar>{isListVisible && !isPortraitPhone && newProjectButton}</ProjectsTopBar>
-          {isListVisible ? (
-            <ProjectList onOpen={openProject} onOpenMenu={openMenu} />
-          ) : (
-            <ProjectsPlaceholder newProjectButton={newProjectButton} />
-          )}
-          {isListVisible && isPortraitPhone && <View className="px-5 py-3">{newProjectButton}</View>}
-        </ScreenFrame>
-      </View>
+      <ScreenFrame hasOverlay={overlay !== undefined}>
+        <ProjectsTopBar>{isListVisible && !isPortraitPhone && newProjectButton}</ProjectsTopBar>
+        {isListVisible ? (
+          <ProjectList onOpen={openProject} onOpenMenu={openMenu} />
+        ) : (
+          <ProjectsPlaceholder newProjectButton={newProjectButton} />
+        )}
+        {isListVisible && isPortraitPhone && <View className="px-5 py-3">{newProjectButton}</View>}
+      </ScreenFrame>
       {overlay?.kind === "newProject" && <NewProjectSheet onCreated={openProject} onClose={closeOverlay} />}
       {overlay?.kind === "menu" && (
         <ProjectMenuSheet

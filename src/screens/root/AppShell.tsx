@@ -8,10 +8,16 @@ import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { NotificationHost } from "@/components/NotificationHost";
 import { PaywallHost } from "@/screens/paywall/PaywallHost";
-import { AppStoresProvider, useEntitlementStore, useSettingsStore } from "@/store/AppStoresProvider";
+import {
+  AppStoresProvider,
+  useEntitlementStore,
+  useNotificationStore,
+  useSettingsStore,
+} from "@/store/AppStoresProvider";
 import { colors, fontFamilies } from "@/theme/tokens";
 import { RenderErrorBoundary } from "./RenderErrorBoundary";
 import { NO_BACK_SWIPE_OPTIONS, STACK_OPTIONS } from "./stack-options";
@@ -40,6 +46,7 @@ function AppNavigator() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const areSettingsLoaded = useSettingsStore((state) => state.isLoaded);
   const isEntitlementLoaded = useEntitlementStore((state) => state.isLoaded);
+  const hasDialog = useNotificationStore((state) => state.dialog !== undefined);
   const isReady = (areFontsLoaded || fontError !== null) && areSettingsLoaded && isEntitlementLoaded;
 
   useEffect(() => {
@@ -49,12 +56,14 @@ function AppNavigator() {
   if (!isReady) return null;
   return (
     <RenderErrorBoundary>
-      <Stack screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="index" />
-        <Stack.Screen name="project/[projectId]" options={NO_BACK_SWIPE_OPTIONS} />
-        {/* A native modal presentation would cover NotificationHost. */}
-        <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
-      </Stack>
+      <View aria-hidden={hasDialog} collapsable={false} className="flex-1">
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="index" />
+          <Stack.Screen name="project/[projectId]" options={NO_BACK_SWIPE_OPTIONS} />
+          {/* A native modal presentation would cover NotificationHost. */}
+          <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
+        </Stack>
+      </View>
       <PaywallHost />
       <NotificationHost />
     </RenderErrorBoundary>
