@@ -21,12 +21,13 @@ import {
 import { getRotateHandle } from "./selection-geometry";
 import { getTouchRadii } from "./touch-radii";
 
-type TapAction =
+export type TapAction =
   | { readonly kind: "select"; readonly selection: Selection }
   | { readonly kind: "rotate"; readonly symbolId: string }
   | { readonly kind: "connect"; readonly event: ConnectEvent }
   /** The connect tool hit a symbol but none of its ports. */
   | { readonly kind: "promptForPort"; readonly symbol: SymbolInstance }
+  | { readonly kind: "zoomIn" }
   | { readonly kind: "openTitleBlock" }
   | { readonly kind: "openLegend" };
 

@@ -12,6 +12,8 @@ const TOUCH_RADII = {
   line: 16,
   /** Smaller than `line`, so that a bend can be added beside a line. */
   tee: 10,
+  /** From the previous tap. */
+  repeatedTap: 24,
 };
 
 /** Returns the radii in sheet units. */

@@ -2,19 +2,15 @@ import { getZoomedInCamera } from "@/editor/camera-framing";
 import { createDrag, type Drag } from "@/editor/drag-state";
 import { findDragTarget } from "@/editor/drag-target";
 import type { TouchContext } from "@/editor/interaction";
+import { findRepeatedTapAction, type HandledTap } from "@/editor/repeated-tap";
 import { selectSymbols } from "@/editor/selection";
-import { findLongPressSymbolId, findPressedSymbolId, getTapAction } from "@/editor/tap-action";
-import { getDistance, type Point } from "@/geometry/point";
+import { findLongPressSymbolId, findPressedSymbolId, getTapAction, type TapAction } from "@/editor/tap-action";
+import type { Point } from "@/geometry/point";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
 import { getActiveSheet } from "@/store/editor-store";
 import { getActiveScene } from "./canvas-dependencies";
 import type { CanvasModel } from "./use-canvas-model";
-
-/** In milliseconds. */
-const DOUBLE_TAP_INTERVAL = 300;
-/** In screen points. */
-const DOUBLE_TAP_DISTANCE = 24;
 
 interface TouchCallbacks {
   readonly onOpenSymbolMenu: (symbolId: string) => void;
@@ -36,7 +32,7 @@ export function createTouchHandlers(model: CanvasModel) {
   const { startDrag, updateDrag, commitDrag, cancelDrag } = dragStore.getState();
   /** Undefined once a second finger or the context menu has taken over the touch. */
   let touch: { startPoint: Point; drag?: Drag; isDragging?: boolean } | undefined;
-  let previousTap: { point: Point; time: number } | undefined;
+  let previousTap: HandledTap | undefined;
   let callbacks: TouchCallbacks | undefined;
 
   /** The callbacks change with each render, and the handlers must outlive a render that occurs during a touch. */
@@ -76,25 +72,13 @@ export function createTouchHandlers(model: CanvasModel) {
     if (touch?.isDragging) commitDrag();
   }
 
-  /** A recognizer for two taps would delay every single tap. */
-  function zoomOnDoubleTap(point: Point, { interaction: { tool, isMultiSelect }, zoom }: TouchContext) {
-    const isDoubleTap =
-      previousTap &&
-      Date.now() - previousTap.time <= DOUBLE_TAP_INTERVAL &&
-      getDistance(point, previousTap.point) * zoom <= DOUBLE_TAP_DISTANCE;
-    previousTap = isDoubleTap ? undefined : { point, time: Date.now() };
-    if (!isDoubleTap || tool !== "select" || isMultiSelect) return;
-    cameraStore.getState().animateCamera(({ camera, viewport }) => getZoomedInCamera(camera, point, viewport));
-  }
-
-  function handleTap() {
-    if (!touch) return;
-    const context = getTouchContext();
-    const action = getTapAction(context, touch.startPoint);
+  function applyTapAction(action: TapAction, sheetPoint: Point) {
     switch (action.kind) {
       case "select":
         interaction.getState().setSelection(action.selection);
-        zoomOnDoubleTap(touch.startPoint, context);
+        break;
+      case "zoomIn":
+        cameraStore.getState().animateCamera(({ camera, viewport }) => getZoomedInCamera(camera, sheetPoint, viewport));
         break;
       case "rotate":
         edits.applyRotation(action.symbolId);
@@ -111,6 +95,16 @@ export function createTouchHandlers(model: CanvasModel) {
       case "openLegend":
         callbacks?.onOpenLegend();
     }
+  }
+
+  function handleTap() {
+    if (!touch) return;
+    const context = getTouchContext();
+    const tap = { point: touch.startPoint, time: Date.now() };
+    const repeatedAction = previousTap && findRepeatedTapAction(context, tap, previousTap);
+    const action = repeatedAction ?? getTapAction(context, tap.point);
+    previousTap = { ...tap, action };
+    applyTapAction(action, tap.point);
   }
 
   function openSymbolMenu(symbolId: string | undefined) {
