@@ -4,8 +4,9 @@ import { GRID_STEP } from "@/geometry/units";
 import { formatPolyline } from "@/scene/path-data";
 import type { Stroke } from "@/symbols/strokes";
 
+/** In screen points. A device paints every dot on the UI thread in each render, so density costs frames. */
+const MIN_DOT_SPACING = 12;
 /** In screen points. */
-const MIN_DOT_SPACING = 7;
 const DOT_SIZE = 1.5;
 
 /**

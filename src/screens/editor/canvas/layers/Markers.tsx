@@ -29,6 +29,9 @@ function formatRoundedBox(box: Box, cornerRadius: number): string {
   ].join("");
 }
 
+/** With fill="none", iOS rasterizes a stroke twice, first as a clip mask. */
+export const INVISIBLE_FILL = { fill: colors.sheetBackground, fillOpacity: 0 };
+
 const SHAPE_FILLS = {
   tinted: { fill: colors.accent, fillOpacity: 0.09 },
   hollow: { fill: colors.sheetBackground },
@@ -81,7 +84,7 @@ export function LineHighlight({ testID, zoom, polylines, color, opacity }: LineH
     <Path
       testID={testID}
       d={polylines.map(formatPolyline).join("")}
-      fill="none"
+      {...INVISIBLE_FILL}
       stroke={color}
       strokeOpacity={opacity}
       strokeWidth={LINE_HIGHLIGHT_WIDTH / Math.min(zoom, 1)}

@@ -16,7 +16,7 @@ import { useEditorStore } from "@/store/EditorStoreProvider";
 import { colors } from "@/theme/tokens";
 import { getActiveScene } from "../canvas-dependencies";
 import type { DragStore } from "../drag-store";
-import { LineHighlight } from "./Markers";
+import { INVISIBLE_FILL, LineHighlight } from "./Markers";
 
 function Grid({ scene, view }: { readonly scene: Scene; readonly view: RenderedView }) {
   const isGridVisible = useSettingsStore((state) => state.isGridVisible);
@@ -29,7 +29,7 @@ function Grid({ scene, view }: { readonly scene: Scene; readonly view: RenderedV
       <Path
         testID="canvas-grid"
         d={pathData}
-        fill="none"
+        {...INVISIBLE_FILL}
         stroke={colors.sheetGrid}
         strokeWidth={stroke.width}
         strokeDasharray={stroke.dashArray}
