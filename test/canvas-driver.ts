@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { PointerType } from "react-native-gesture-handler";
 import { G } from "react-native-svg";
 import { type Camera, toScreenPoint } from "@/editor/camera";
@@ -7,7 +7,7 @@ import { getPaletteGrabPoint } from "@/editor/new-symbol-position";
 import type { Size } from "@/geometry/box";
 import { addPoints, type Point } from "@/geometry/point";
 import type { SymbolPlacement } from "@/project/symbol-geometry";
-import { emitStateChanges, emitTouches, emitUpdate } from "./gesture-events";
+import { emitStateChanges, emitTouchesDown, emitUpdate } from "./gesture-events";
 import { advanceTime } from "./render-app";
 import { getPortPoint, getSymbolCenter } from "./symbol-points";
 
@@ -46,14 +46,20 @@ function getScreenPoint(point: Point): Point {
   return toScreenPoint(getRenderedCamera(), point);
 }
 
-/** Puts one finger down, and returns the functions that continue the touch. */
-export async function pressCanvas(point: Point) {
+/** The last of `screenPoints` is the finger that lands. */
+async function emitFingerDown(screenPoints: Point[]) {
+  await emitTouchesDown("canvas-pinch", screenPoints);
+  await emitStateChanges("canvas-drag", ["UNDETERMINED", "BEGAN"], screenPoints.at(-1));
+}
+
+/** Puts one finger down, and returns the functions that continue the touch. `otherFingers` are in screen points. */
+export async function pressCanvas(point: Point, otherFingers: Point[] = []) {
   // Any camera animation ends first, so that the live camera equals the rendered one.
   await advanceTime(SETTLE_DURATION);
   const camera = getRenderedCamera();
   let screenPoint = toScreenPoint(camera, point);
   let isDragging = false;
-  await emitStateChanges("canvas-drag", ["UNDETERMINED", "BEGAN"], screenPoint);
+  await emitFingerDown([...otherFingers, screenPoint]);
 
   async function moveToScreenPoint(nextScreenPoint: Point) {
     screenPoint = nextScreenPoint;
@@ -82,7 +88,7 @@ export async function tapCanvas(point: Point) {
 export async function doubleTapCanvas(point: Point) {
   const finger = await pressCanvas(point);
   await emitStateChanges("canvas-tap", ["BEGAN", "ACTIVE", "END"], getScreenPoint(point));
-  await emitStateChanges("canvas-drag", ["UNDETERMINED", "BEGAN"], getScreenPoint(point));
+  await emitFingerDown([getScreenPoint(point)]);
   await finger.releaseFinger();
 }
 
@@ -114,18 +120,19 @@ export async function dragOnCanvas(startPoint: Point, endPoint: Point) {
 
 /** Puts two fingers down around `screenCenter`, and returns the functions that continue the gesture. */
 export async function pressTwoFingers(screenCenter: Point) {
-  const getFingers = ({ x, y }: Point, scale: number) => [-1, 1].map((sign) => ({ x: x + sign * 40 * scale, y }));
+  const fingers = [-40, 40].map((x) => addPoints(screenCenter, { x, y: 0 }));
   const startPayload = { ...screenCenter, numberOfPointers: 2, scale: 1, translationX: 0, translationY: 0 };
-  await emitTouches("canvas-pinch", "down", getFingers(screenCenter, 1));
+  await emitTouchesDown("canvas-pinch", fingers);
   await emitStateChanges("canvas-pinch", ["BEGAN", "ACTIVE"], startPayload);
   await emitStateChanges("canvas-pan", ["BEGAN", "ACTIVE"], startPayload);
 
   return {
     /** `scale` and `translation` are totals since the fingers landed. */
     async moveFingers({ scale = 1, translation = { x: 0, y: 0 } }) {
-      await emitUpdate("canvas-pan", { numberOfPointers: 2, translationX: translation.x, translationY: translation.y });
-      await emitTouches("canvas-pinch", "move", getFingers(addPoints(screenCenter, translation), scale));
-      await emitUpdate("canvas-pinch", { numberOfPointers: 2, scale });
+      const payload = { numberOfPointers: 2, scale, translationX: translation.x, translationY: translation.y };
+      // Android delivers an event first to the recognizer that activated last.
+      const testIds = Platform.OS === "android" ? ["canvas-pinch", "canvas-pan"] : ["canvas-pan", "canvas-pinch"];
+      for (const testId of testIds) await emitUpdate(testId, payload);
       await advanceTime();
     },
     async releaseFingers() {

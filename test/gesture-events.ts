@@ -7,7 +7,7 @@ import type { Point } from "@/geometry/point";
 // Sends the events of the native recognizers one at a time. fireGestureHandler always sends a complete gesture, so it
 // cannot interleave two gestures or stop during one.
 
-const TOUCH_EVENT_TYPES = { down: 1, move: 2 };
+const TOUCHES_DOWN_EVENT_TYPE = 1;
 
 async function emitEvent(eventName: string, testId: string, payload: object) {
   const { handlerTag, config } = getByGestureTestId(testId);
@@ -32,6 +32,6 @@ export function emitUpdate(testId: string, payload: object) {
   return emitEvent("onGestureHandlerEvent", testId, { state: State.ACTIVE, ...payload });
 }
 
-export function emitTouches(testId: string, type: keyof typeof TOUCH_EVENT_TYPES, allTouches: Point[]) {
-  return emitEvent("onGestureHandlerEvent", testId, { eventType: TOUCH_EVENT_TYPES[type], allTouches });
+export function emitTouchesDown(testId: string, allTouches: Point[]) {
+  return emitEvent("onGestureHandlerEvent", testId, { eventType: TOUCHES_DOWN_EVENT_TYPE, allTouches });
 }

@@ -22,13 +22,16 @@ export function getLiveCamera(page: Page): Promise<Camera> {
   });
 }
 
-/** Waits until the layers have had no transform for a few frames, which means that no animation is running. */
+/** Waits until the layers have coincided with the canvas for a few frames, which means that no animation is running. */
 export async function getSettledCamera(page: Page): Promise<Camera> {
   await page.evaluate(async () => {
     for (let stillFrameCount = 0; stillFrameCount < 3;) {
       await new Promise(requestAnimationFrame);
-      const layer = document.querySelector('[data-testid="editor-canvas"] [data-testid="camera-layer"]');
-      stillFrameCount = layer && new DOMMatrix(getComputedStyle(layer).transform).isIdentity ? stillFrameCount + 1 : 0;
+      const canvas = document.querySelector('[data-testid="editor-canvas"]');
+      const canvasBox = canvas?.getBoundingClientRect();
+      const box = canvas?.querySelector('[data-testid="camera-content"]')?.getBoundingClientRect();
+      const isStill = box && ["x", "y", "width"].every((key) => Math.abs(box[key] - canvasBox[key]) < 0.02);
+      stillFrameCount = isStill ? stillFrameCount + 1 : 0;
     }
   });
   return getLiveCamera(page);

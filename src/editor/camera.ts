@@ -33,10 +33,12 @@ export function toSheetBox(camera: Camera, screenBox: Box): Box {
 }
 
 export function toScreenPoint(camera: Camera, sheetPoint: Point): Point {
+  "worklet";
   return { x: sheetPoint.x * camera.zoom + camera.x, y: sheetPoint.y * camera.zoom + camera.y };
 }
 
 export function toScreenBox(camera: Camera, sheetBox: Box): Box {
+  "worklet";
   const { x, y } = toScreenPoint(camera, sheetBox);
   return { x, y, width: sheetBox.width * camera.zoom, height: sheetBox.height * camera.zoom };
 }
@@ -71,11 +73,4 @@ export function zoomCamera(camera: Camera, focalPoint: Point, factor: number, li
   const zoom = Math.min(Math.max(camera.zoom * factor, minZoom), MAX_ZOOM);
   const anchor = toSheetPoint(camera, focalPoint);
   return clampCamera({ x: focalPoint.x - anchor.x * zoom, y: focalPoint.y - anchor.y * zoom, zoom }, limits);
-}
-
-/** Returns the transform that makes a layer drawn with `renderedCamera` appear as if drawn with `liveCamera`. */
-export function getRelativeCamera(liveCamera: Camera, renderedCamera: Camera): Camera {
-  "worklet";
-  const zoom = liveCamera.zoom / renderedCamera.zoom;
-  return { x: liveCamera.x - renderedCamera.x * zoom, y: liveCamera.y - renderedCamera.y * zoom, zoom };
 }

@@ -1,6 +1,6 @@
 import { clamp } from "es-toolkit";
 import { type Box, expandBox, type Size } from "@/geometry/box";
-import { type Camera, getRelativeCamera, toSheetBox } from "./camera";
+import { type Camera, toScreenBox, toSheetBox } from "./camera";
 
 /** Android rasterizes an `<Svg>` into one bitmap of 4 bytes per pixel, and crashes at about 100 MB. */
 const MAX_RENDER_PIXEL_COUNT = 10_000_000;
@@ -46,7 +46,7 @@ export function getRenderBounds({ camera, viewport }: RenderedView): Box {
 export function isWithinOverscan(liveCamera: Camera, renderedCamera: Camera, viewport: Viewport): boolean {
   "worklet";
   const { width, height, overscan } = viewport;
-  const shownArea = toSheetBox(getRelativeCamera(liveCamera, renderedCamera), { x: 0, y: 0, width, height });
+  const shownArea = toScreenBox(renderedCamera, toSheetBox(liveCamera, { x: 0, y: 0, width, height }));
   return (
     shownArea.x >= -overscan &&
     shownArea.y >= -overscan &&

@@ -1,37 +1,51 @@
 import type { PropsWithChildren } from "react";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
-import { type Camera, getRelativeCamera } from "@/editor/camera";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { useStore } from "zustand";
 import type { RenderedView } from "@/editor/viewport";
+import type { CameraStore } from "./camera-store";
 
 interface CameraLayerProps extends PropsWithChildren {
   readonly view: RenderedView;
-  readonly liveCamera: SharedValue<Camera>;
+  readonly cameraStore: CameraStore;
 }
 
-function TransformedView({ view, liveCamera, children }: CameraLayerProps) {
+/**
+ * The UI thread adds the live camera's position, and React subtracts the rendered camera's in the commit that changes
+ * the content. A render during a pan therefore neither moves the drawing nor recreates its native views.
+ */
+function TransformedView({ view, cameraStore, resetCount, children }: CameraLayerProps & { resetCount: number }) {
   const { camera } = view;
   const { width, height } = view.viewport;
-  const transformStyle = useAnimatedStyle(() => {
-    const { x, y, zoom } = getRelativeCamera(liveCamera.get(), camera);
+  const { liveCamera, liveResetCount } = cameraStore.getState().values;
+  const liveStyle = useAnimatedStyle(() => {
+    const { x, y, zoom } = liveResetCount.get() === resetCount ? liveCamera.get() : camera;
+    const scale = zoom / camera.zoom;
     // A view scales around its center, and a camera around the top-left corner.
-    const translateX = x + ((zoom - 1) * width) / 2;
-    const translateY = y + ((zoom - 1) * height) / 2;
-    return { transform: [{ translateX }, { translateY }, { scale: zoom }] };
+    const translateX = x + ((scale - 1) * width) / 2;
+    const translateY = y + ((scale - 1) * height) / 2;
+    return { transform: [{ translateX }, { translateY }, { scale }] };
   });
 
   return (
     <Animated.View
       testID="camera-layer"
-      style={[{ position: "absolute", width, height, pointerEvents: "none" }, transformStyle]}
+      style={[{ position: "absolute", width, height, pointerEvents: "none" }, liveStyle]}
     >
-      {children}
+      <View
+        testID="camera-content"
+        style={{ width, height, transform: [{ translateX: -camera.x }, { translateY: -camera.y }] }}
+      >
+        {children}
+      </View>
     </Animated.View>
   );
 }
 
 /** Moves content that was drawn for `view` to where the live camera shows it, without a React render. */
 export function CameraLayer(props: CameraLayerProps) {
-  // The key replaces the content and its transform in one commit. An update in place would apply them in different
-  // frames, and the drawing would jump.
-  return <TransformedView key={JSON.stringify(props.view.camera)} {...props} />;
+  const resetCount = useStore(props.cameraStore, (state) => state.resetCount);
+  // The key replaces the content and its animated scale in one commit. An update in place would apply them in
+  // different frames, and the drawing would jump.
+  return <TransformedView key={`${resetCount} ${props.view.camera.zoom}`} resetCount={resetCount} {...props} />;
 }

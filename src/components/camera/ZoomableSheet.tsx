@@ -40,7 +40,7 @@ export function ZoomableSheet({ scene, label }: ZoomableSheetProps) {
         onLayout={handleLayout}
       >
         {view && (
-          <CameraLayer view={view} liveCamera={values.liveCamera}>
+          <CameraLayer view={view} cameraStore={cameraStore}>
             <PageBackground page={scene.page} camera={view.camera} />
             <SheetSvg testID="zoomable-sheet" view={view} contentBoxes={[scene.frame]}>
               <SceneItems items={scene.items} view={view} minFontSize={0} />

@@ -9,17 +9,21 @@ import type { Point } from "@/geometry/point";
 import { motionDuration } from "@/theme/tokens";
 import type { CameraValues } from "./use-camera-values";
 
-type Transition = "animated" | "immediate";
-
 interface CameraState {
   /** Undefined until the canvas has a layout. */
   readonly view?: RenderedView;
+  /**
+   * A reset reaches React and the UI thread in different frames. While this differs from `values.liveResetCount`, the
+   * live camera belongs to another sheet than the layers do, and they ignore it.
+   */
+  readonly resetCount: number;
   readonly values: CameraValues;
   readonly getLiveCamera: () => Camera;
   readonly setViewport: (viewport: Viewport) => void;
-  /** Draws the layers for `camera` without moving the live camera. */
-  readonly renderCamera: (camera: Camera) => void;
-  readonly fitCamera: (transition: Transition) => void;
+  /** Draws the layers for the latest camera that a gesture has requested, so queued calls cost one render. */
+  readonly renderRequestedCamera: () => void;
+  /** Fits a scene that has just replaced another, without animation. */
+  readonly resetCamera: () => void;
   /** The target is limited so that part of the page stays in view. */
   readonly animateCamera: (getTargetCamera: (view: RenderedView) => Camera) => void;
   /** Pans by `offset` screen points, and renders only on leaving the overscan. */
@@ -37,64 +41,83 @@ interface CameraSubject {
 }
 
 export function createCameraStore(values: CameraValues, { getScene, getFocusBounds }: CameraSubject): CameraStore {
-  const { liveCamera, requestedCamera, constraints } = values;
+  const { liveCamera, liveResetCount, requestedCamera, constraints } = values;
   // A shared value is set asynchronously, so reading liveCamera back during a scroll could return an earlier camera.
   let scrolledCamera: Camera | undefined;
 
   return createStore<CameraState>()((set, get) => {
-    function showCamera(targetCamera: Camera, viewport: Viewport, transition: Transition) {
+    function updateLimits(viewport: Viewport) {
       const limits = getCameraLimits(getScene(), viewport);
-      const camera = clampCamera(targetCamera, limits);
       constraints.set({ limits, viewport });
-      if (isEqual({ camera, viewport }, get().view)) return;
+      return limits;
+    }
 
-      const { x, y, zoom } = camera;
-      liveCamera.set(transition === "animated" ? withTiming({ x, y, zoom }, { duration: motionDuration }) : camera);
-      requestedCamera.set(camera);
-      set({ view: { camera, viewport } });
+    function renderView(view: RenderedView) {
+      requestedCamera.set(view.camera);
+      set({ view });
+    }
+
+    function resetView(viewport: Viewport) {
+      const camera = getFitCamera(getScene(), viewport);
+      const resetCount = get().resetCount + 1;
+      updateLimits(viewport);
+      liveCamera.set(camera);
+      liveResetCount.set(resetCount);
+      set({ resetCount });
+      renderView({ camera, viewport });
+    }
+
+    function animateView(targetCamera: Camera, viewport: Viewport) {
+      const camera = clampCamera(targetCamera, updateLimits(viewport));
+      if (isEqual({ camera, viewport }, get().view)) return;
+      liveCamera.set(withTiming({ ...camera }, { duration: motionDuration }));
+      renderView({ camera, viewport });
     }
 
     return {
+      resetCount: 0,
       values,
       getLiveCamera: () => scrolledCamera ?? liveCamera.get(),
 
       setViewport(viewport) {
         const { view } = get();
-        const scene = getScene();
         if (!view) {
-          showCamera(getFitCamera(scene, viewport), viewport, "immediate");
+          resetView(viewport);
         } else if (!isEqual(viewport, view.viewport)) {
+          const scene = getScene();
           const change = { previousViewport: view.viewport, viewport, scene, focusBounds: getFocusBounds?.() };
-          showCamera(getResizedCamera(view.camera, change), viewport, "animated");
+          animateView(getResizedCamera(view.camera, change), viewport);
         }
       },
 
-      renderCamera(camera) {
+      renderRequestedCamera() {
         const { view } = get();
+        const camera = requestedCamera.get();
         if (view && !isEqual(camera, view.camera)) set({ view: { ...view, camera } });
       },
 
-      fitCamera(transition) {
+      resetCamera() {
         const { view } = get();
-        if (view) showCamera(getFitCamera(getScene(), view.viewport), view.viewport, transition);
+        if (view) resetView(view.viewport);
       },
 
       animateCamera(getTargetCamera) {
         const { view } = get();
-        if (view) showCamera(getTargetCamera(view), view.viewport, "animated");
+        if (view) animateView(getTargetCamera(view), view.viewport);
       },
 
       scrollCamera(offset) {
         const { view, getLiveCamera } = get();
         if (!view) return;
-        scrolledCamera = panCamera(getLiveCamera(), offset, getCameraLimits(getScene(), view.viewport));
-        if (isWithinOverscan(scrolledCamera, view.camera, view.viewport)) liveCamera.set(scrolledCamera);
-        else showCamera(scrolledCamera, view.viewport, "immediate");
+        const camera = panCamera(getLiveCamera(), offset, getCameraLimits(getScene(), view.viewport));
+        scrolledCamera = camera;
+        liveCamera.set(camera);
+        if (!isWithinOverscan(camera, view.camera, view.viewport)) renderView({ ...view, camera });
       },
 
       endScroll() {
         const { view } = get();
-        if (view && scrolledCamera) showCamera(scrolledCamera, view.viewport, "immediate");
+        if (view && scrolledCamera) renderView({ ...view, camera: scrolledCamera });
         scrolledCamera = undefined;
       },
     };

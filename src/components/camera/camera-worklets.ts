@@ -6,13 +6,13 @@ import type { CameraStore } from "./camera-store";
 
 /** Moves the live camera on the UI thread. */
 export function createCameraWorklets(cameraStore: CameraStore) {
-  const { values, renderCamera } = cameraStore.getState();
+  const { values, renderRequestedCamera } = cameraStore.getState();
   const { liveCamera, requestedCamera, constraints } = values;
 
   function requestRender() {
     "worklet";
     requestedCamera.set(liveCamera.get());
-    scheduleOnRN(renderCamera, liveCamera.get());
+    scheduleOnRN(renderRequestedCamera);
   }
 
   function setLiveCamera(camera: Camera, viewport: Viewport) {

@@ -12,13 +12,13 @@ export function useCameraValues() {
   return {
     /** The camera that the user sees. */
     liveCamera: useSharedValue(INITIAL_CAMERA),
+    /** The camera store's `resetCount`, once the reset has reached `liveCamera`. */
+    liveResetCount: useSharedValue(0),
     /** The camera of the latest render, which may still be pending. */
     requestedCamera: useSharedValue(INITIAL_CAMERA),
     /** Undefined until the canvas has a layout. */
     constraints: useSharedValue<{ limits: CameraLimits; viewport: Viewport } | undefined>(undefined),
-    /** The point between two fingers when the second one landed. */
-    initialFocalPoint: useSharedValue<Point>({ x: 0, y: 0 }),
-    /** The point between the fingers of a pinch. */
+    /** The point between the fingers of a pinch, as far as the pan has followed them. */
     focalPoint: useSharedValue<Point>({ x: 0, y: 0 }),
   };
 }

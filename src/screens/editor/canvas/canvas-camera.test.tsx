@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { toScreenBox, toScreenPoint, toSheetPoint } from "@/editor/camera";
 import { containsBox, getBoxCenter } from "@/geometry/box";
@@ -19,16 +20,19 @@ import {
 import { openEditor, pressButton, pressControl } from "@test/editor-driver";
 import { createFakeBillingServices } from "@test/fakes/billing-services";
 import { PUMP } from "@test/pump-circuit";
+import { advanceTime } from "@test/render-app";
 import { buildTouchContext, EMPTY_POINT } from "@test/touch-context";
 
 const CANVAS_BOX = { x: 0, y: 0, ...CANVAS_SIZE };
 const FOCAL_POINT = { x: 120, y: 400 };
 const { page: PAGE, drawingBounds: DRAWING_BOUNDS } = buildTouchContext().scene;
 
-/** Applies the layer's animated transform to the rendered position, as the native view does. */
+/** Applies the layer's transforms to the rendered position, as the native views do. */
 function getShownPoint(sheetPoint) {
   const [{ translateX }, { translateY }, { scale }] = getAnimatedStyle(screen.getByTestId("camera-layer")).transform;
-  const { x, y } = toScreenPoint(getRenderedCamera(), sheetPoint);
+  const [horizontal, vertical] = screen.getByTestId("camera-content").props.style.transform;
+  const contentOffset = { x: horizontal.translateX, y: vertical.translateY };
+  const { x, y } = addPoints(toScreenPoint(getRenderedCamera(), sheetPoint), contentOffset);
   const center = getBoxCenter(CANVAS_BOX);
   return { x: center.x + translateX + (x - center.x) * scale, y: center.y + translateY + (y - center.y) * scale };
 }
@@ -97,6 +101,31 @@ test("a pinch that starts on a symbol, with a late second finger, changes neithe
   expect((await readSavedSheet()).symbols).toContainEqual(PUMP);
   expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
   expect(screen.queryByTestId("canvas-drag-layer")).toBeNull();
+});
+
+test("a finger that lands again during a pinch does not tap", async () => {
+  await openEditor();
+  await pressTwoFingers(FOCAL_POINT);
+
+  const finger = await pressCanvas(PUMP, [FOCAL_POINT]);
+  await finger.releaseFinger();
+
+  expect(screen.queryByTestId("canvas-selected-symbols")).toBeNull();
+});
+
+test("a swipe pans even if it ends before the JavaScript thread has run its hit test", async () => {
+  await openEditor();
+  const camera = getRenderedCamera();
+  const start = toScreenPoint(camera, EMPTY_POINT);
+  const { onUpdate, onEnd } = getByGestureTestId("canvas-drag").handlers;
+
+  // Without an await between the worklets, no call that they schedule can run.
+  getByGestureTestId("canvas-pinch").handlers.onTouchesDown({ allTouches: [start] });
+  onUpdate(addPoints(start, { x: 50, y: 0 }));
+  onEnd({}, true);
+  await advanceTime();
+
+  expect(getRenderedCamera().x).toBeCloseTo(camera.x + 50);
 });
 
 test("a double tap zooms in around the finger", async () => {

@@ -1,5 +1,5 @@
 import { toScreenBox, toSheetBox } from "@/editor/camera";
-import { getCenteredCamera } from "@/editor/camera-framing";
+import { getCenteredCamera, getFitCamera } from "@/editor/camera-framing";
 import { createDrag } from "@/editor/drag-state";
 import { findPositionInView, getPaletteGrabPoint } from "@/editor/new-symbol-position";
 import { selectSymbols } from "@/editor/selection";
@@ -31,11 +31,11 @@ export interface CanvasController {
 /** `getWindowOrigin` returns the canvas's top-left corner in window coordinates. */
 export function createCanvasController(model: CanvasModel, getWindowOrigin: () => Point): CanvasController {
   const { editor, interaction, cameraStore, dragStore, edits } = model;
-  const { animateCamera, fitCamera } = cameraStore.getState();
+  const { animateCamera } = cameraStore.getState();
   const { startDrag, updateDrag, commitDrag, cancelDrag } = dragStore.getState();
 
   return {
-    fitToDrawing: () => fitCamera("animated"),
+    fitToDrawing: () => animateCamera(({ viewport }) => getFitCamera(getActiveScene(editor.getState()), viewport)),
 
     revealSymbol(symbolId) {
       const location = findSymbolLocation(editor.getState().project, symbolId);

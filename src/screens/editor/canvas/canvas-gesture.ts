@@ -23,9 +23,19 @@ export function createCanvasGesture({ cameraStore, touchValues }: CanvasModel, h
   const { beginTouch, moveTouch, endTouch, cancelTouch, handleTap, handleLongPress, handleRightClick } = handlers;
   const { requestRender, panLiveCamera } = createCameraWorklets(cameraStore);
 
-  function trackPointerCount(pointerCount: number) {
+  function handleFirstTouch(screenPoint: Point) {
     "worklet";
-    if (pointerCount < 2 || isMultiTouch.get()) return;
+    // The hit test can wait behind the render of the previous swipe, so a touch pans until it finds a target. A pan
+    // keeps the target under the finger, and the drag continues from there.
+    isPanTouch.set(true);
+    isMultiTouch.set(false);
+    panPoint.set(screenPoint);
+    scheduleOnRN(beginTouch, toSheetPoint(liveCamera.get(), screenPoint));
+  }
+
+  function handleMultiTouch() {
+    "worklet";
+    if (isMultiTouch.get()) return;
     isMultiTouch.set(true);
     scheduleOnRN(cancelTouch);
   }
@@ -33,19 +43,14 @@ export function createCanvasGesture({ cameraStore, touchValues }: CanvasModel, h
   const cameraGestures = createCameraGestures(cameraStore, {
     testIdPrefix: "canvas",
     minPanPointerCount: 2,
-    onPointerCount: trackPointerCount,
+    onFirstTouch: handleFirstTouch,
+    onMultiTouch: handleMultiTouch,
   });
 
   const drag = Gesture.Pan()
     .withTestId("canvas-drag")
     .maxPointers(1)
     .minDistance(TOUCH_SLOP)
-    .onBegin(({ x, y }) => {
-      isPanTouch.set(false);
-      isMultiTouch.set(false);
-      panPoint.set({ x, y });
-      scheduleOnRN(beginTouch, toSheetPoint(liveCamera.get(), { x, y }));
-    })
     .onUpdate(({ x, y }) => {
       // On iOS, a second finger does not cancel a Pan with maxPointers(1).
       if (isMultiTouch.get()) return;
@@ -57,7 +62,7 @@ export function createCanvasGesture({ cameraStore, touchValues }: CanvasModel, h
       }
     })
     .onEnd((_event, isReleased) => {
-      if (isPanTouch.get()) requestRender();
+      requestRender();
       scheduleOnRN(isReleased ? endTouch : cancelTouch);
     });
 
@@ -65,8 +70,6 @@ export function createCanvasGesture({ cameraStore, touchValues }: CanvasModel, h
     .withTestId("canvas-tap")
     .maxDistance(TOUCH_SLOP)
     .maxDuration(MAX_TAP_DURATION)
-    // When two fingers land in one event, the drag's onBegin can reset isMultiTouch after the pinch has set it.
-    .onTouchesUp(({ allTouches }) => trackPointerCount(allTouches.length))
     .onStart(() => scheduleOnRN(handleTap));
 
   const longPress = Gesture.LongPress()

@@ -27,12 +27,12 @@ function createCanvasModel(dependencies: CanvasDependencies, cameraValues: Camer
 
 /** Fits a sheet that has just opened, and keeps a page that has changed size in view. */
 function followEditorChange(cameraStore: CameraStore, state: EditorState, previousState: EditorState) {
-  const { fitCamera, animateCamera } = cameraStore.getState();
+  const { resetCamera, animateCamera } = cameraStore.getState();
   const hasSheetChanged = state.activeSheetId !== previousState.activeSheetId;
   const hasPaperChanged =
     state.project.paperSize !== previousState.project.paperSize ||
     state.project.orientation !== previousState.project.orientation;
-  if (hasSheetChanged || (hasPaperChanged && getActiveSheet(state).symbols.length === 0)) fitCamera("immediate");
+  if (hasSheetChanged || (hasPaperChanged && getActiveSheet(state).symbols.length === 0)) resetCamera();
   else animateCamera(({ camera }) => camera);
 }
 

@@ -6,8 +6,8 @@ export type TouchValues = ReturnType<typeof useTouchValues>;
 /** State of the current touch that gestures read on the UI thread. */
 export function useTouchValues() {
   return {
-    /** True once the hit test has found nothing to drag under the finger. */
-    isPanTouch: useSharedValue(false),
+    /** False once the hit test has found a drag target, or the context menu has opened. */
+    isPanTouch: useSharedValue(true),
     /** True from the time that a second finger lands until the next touch begins. */
     isMultiTouch: useSharedValue(false),
     /** The finger position up to which a one-finger pan has been applied. */

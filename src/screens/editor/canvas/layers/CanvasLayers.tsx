@@ -16,7 +16,7 @@ export const CanvasLayers = memo(function CanvasLayers({ model }: { readonly mod
   if (!view) return null;
 
   return (
-    <CameraLayer view={view} liveCamera={cameraStore.getState().values.liveCamera}>
+    <CameraLayer view={view} cameraStore={cameraStore}>
       <StaticLayer view={view} dragStore={dragStore} />
       {isSelectionVisible && <SelectionLayer view={view} />}
       {tool === "connect" && <ConnectLayer view={view} />}
