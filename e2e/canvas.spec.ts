@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import { toScreenPoint, toSheetPoint } from "@/editor/camera";
 import { hasOverlap } from "@/geometry/box";
-import { addPoints, getDistance, type Point } from "@/geometry/point";
+import { addPoints, getDistance } from "@/geometry/point";
 import { buildPumpCircuit, CYLINDER, PUMP, VALVE } from "@test/pump-circuit";
 import { getPortPoint } from "@test/symbol-points";
 import { EMPTY_POINT } from "@test/touch-context";
@@ -9,15 +9,9 @@ import { getLiveCamera, getSettledCamera, getWindowPoint, openProjectCanvas } fr
 import { getControl, tapControls } from "./support/editor-controls";
 import { test } from "./support/fixtures";
 import { readBrowserProjects } from "./support/saved-projects";
+import { getFingerPair } from "./support/touch";
 
 test.beforeEach(({ page }) => openProjectCanvas(page, buildPumpCircuit()));
-
-function getFingerPair({ x, y }: Point, span: number): [Point, Point] {
-  return [
-    { x, y: y - span / 2 },
-    { x, y: y + span / 2 },
-  ];
-}
 
 async function readSavedSheet(page: Page) {
   const [project] = await readBrowserProjects(page);

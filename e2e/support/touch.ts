@@ -2,7 +2,7 @@ import type { Locator, Page } from "@playwright/test";
 import { getBoxCenter } from "@/geometry/box";
 import { addPoints, type Point } from "@/geometry/point";
 
-const MOVE_STEP_COUNT = 12;
+export const MOVE_STEP_COUNT = 12;
 const LONG_PRESS_DURATION = 700;
 /** After a release with velocity, Chromium emits no click for the next tap. */
 const RELEASE_DELAY = 150;
@@ -10,6 +10,13 @@ const RELEASE_DELAY = 150;
 type TouchTarget = Point | Locator;
 
 export type TouchScreen = Awaited<ReturnType<typeof createTouchScreen>>;
+
+export function getFingerPair({ x, y }: Point, span: number): [Point, Point] {
+  return [
+    { x, y: y - span / 2 },
+    { x, y: y + span / 2 },
+  ];
+}
 
 function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };

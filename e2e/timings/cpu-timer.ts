@@ -1,0 +1,54 @@
+import type { Page } from "@playwright/test";
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+
+// Durations are in milliseconds.
+/** Longer than the autosave delay, so that an action is not charged for the previous one. */
+const SETTLE_DURATION = 1200;
+const POLL_INTERVAL = 100;
+/** The main thread is idle when it uses less CPU time than this in one POLL_INTERVAL. */
+const MAX_IDLE_CPU_TIME = 3;
+
+export interface Timing {
+  name: string;
+  cpuTime: number;
+}
+
+export interface TimerOptions {
+  onTiming: (timing: Timing) => void;
+  /** Receives one .cpuprofile file per action name. Profiling inflates the timings. */
+  profileDirectory?: string;
+}
+
+export type TimeAction = Awaited<ReturnType<typeof createCpuTimer>>;
+
+/** Returns a function that reports the main thread's CPU time from the start of an action until the thread is idle. */
+export async function createCpuTimer(page: Page, { onTiming, profileDirectory }: TimerOptions) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Performance.enable", { timeDomain: "threadTicks" });
+  await session.send("Profiler.enable");
+
+  async function readCpuTime() {
+    const { metrics } = await session.send("Performance.getMetrics");
+    return 1000 * metrics.find(({ name }) => name === "TaskDuration").value;
+  }
+
+  async function readCpuTimeWhenIdle() {
+    const previousCpuTime = await readCpuTime();
+    await page.waitForTimeout(POLL_INTERVAL);
+    const cpuTime = await readCpuTime();
+    return cpuTime - previousCpuTime < MAX_IDLE_CPU_TIME ? cpuTime : readCpuTimeWhenIdle();
+  }
+
+  /** Locators run on the page's main thread, so resolve them before `runAction`. */
+  return async function timeAction(name: string, runAction: () => Promise<unknown>, stepCount = 1) {
+    await page.waitForTimeout(SETTLE_DURATION);
+    if (profileDirectory) await session.send("Profiler.start");
+    const startCpuTime = await readCpuTimeWhenIdle();
+    await runAction();
+    onTiming({ name, cpuTime: ((await readCpuTimeWhenIdle()) - startCpuTime) / stepCount });
+    if (!profileDirectory) return;
+    const { profile } = await session.send("Profiler.stop");
+    writeFileSync(join(profileDirectory, `${name}.cpuprofile`), JSON.stringify(profile));
+  };
+}
