@@ -113,8 +113,8 @@ export function createTurnLines({ columnCount, rowCount }: RoutingGrid, plan: Se
     rows[range.lastRow + margin] = 1;
   }
   for (const range of [origin, ...goals]) addOutline(range, 0);
-  // A turn one step outside the port can save a jog.
-  addOutline(origin, 1);
+  // A turn one step outside the port can save a jog on the way to a line or a bend.
+  if (goals.every(({ entryDirection }) => entryDirection === undefined)) addOutline(origin, 1);
   for (const range of [origin, ...goals, ...barriers]) addOutline(range, CLEARANCE_STEP_COUNT);
   return { columns, rows };
 }
