@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Box } from "@/geometry/box";
 import type { EntitlementStore } from "@/store/entitlement-store";
@@ -47,6 +48,8 @@ export function createWorkspaceStore(entitlement: EntitlementStore, initialPanel
     closePanel: () => set({ panel: undefined, isDrawerExpanded: false }),
     setDrawerExpanded: (isDrawerExpanded) => set({ isDrawerExpanded }),
     openOverlay(overlay) {
+      // The palette's search field may still have the focus.
+      Keyboard.dismiss();
       const showOverlay = () => set({ overlay });
       if (VIEW_ONLY_OVERLAY_KINDS.includes(overlay.kind) || entitlement.getState().requireAccess(showOverlay)) {
         showOverlay();

@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import { toScreenPoint } from "@/editor/camera";
+import { colors } from "@/theme/tokens";
 import { CANVAS_SIZE, getRenderedCamera } from "@test/canvas-driver";
 import { fillField, openEditor, pressButton, pressControl } from "@test/editor-driver";
 import { PUMP } from "@test/pump-circuit";
@@ -53,4 +54,10 @@ test("the back button collapses the drawer, then closes it", async () => {
   await services.pressBackButton();
 
   expect(screen.queryByTestId("legend-panel")).toBeNull();
+});
+
+test("the drawer's content has a background, which keeps Android's touches from the canvas", async () => {
+  await openLegend();
+
+  expect(screen.getByTestId("drawer-content")).toHaveStyle({ backgroundColor: colors.panelBackground });
 });

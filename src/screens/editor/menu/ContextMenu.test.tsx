@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { colors } from "@/theme/tokens";
 import { longPressSymbol, tapSymbol } from "@test/canvas-driver";
 import { chooseMenuItem, openEditor, pressButton } from "@test/editor-driver";
 import { CYLINDER, PUMP, VALVE } from "@test/pump-circuit";
@@ -87,4 +88,14 @@ test("a replacement that loses one line says so in the singular", async () => {
   await pressButton("cylinder, single acting");
 
   expect(screen.getByText("1 connection removed")).toBeOnTheScreen();
+});
+
+test("the backdrop has a background, which keeps Android's touches from the canvas", async () => {
+  await openEditor();
+
+  await longPressSymbol(PUMP);
+
+  expect(screen.getByTestId("menu-backdrop", { includeHiddenElements: true })).toHaveStyle({
+    backgroundColor: colors.background,
+  });
 });

@@ -45,13 +45,18 @@ export function ContextMenu({ symbol, anchorBox, onClose }: ContextMenuProps) {
   ));
 
   return (
-    <Animated.View aria-modal onAccessibilityEscape={onClose} style={[StyleSheet.absoluteFill, fadeStyle]}>
+    <Animated.View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, fadeStyle]}
+    >
       <Pressable
         aria-hidden
         accessible={false}
         testID="menu-backdrop"
         onPress={() => onClose()}
         className="absolute inset-0"
+        style={styles.backdrop}
       />
       <View
         role="menu"
@@ -115,4 +120,8 @@ function ContextMenuItem({ item, layout, onClose }: ContextMenuItemProps) {
   );
 }
 
-const styles = StyleSheet.create({ menu: { boxShadow: "0 6px 20px rgba(0, 10, 20, 0.35)" } });
+const styles = StyleSheet.create({
+  // On Android, gesture-handler passes a touch through a view that has no background, here to the canvas.
+  backdrop: { backgroundColor: colors.background, opacity: 0.15 },
+  menu: { boxShadow: "0 6px 20px rgba(0, 10, 20, 0.35)" },
+});

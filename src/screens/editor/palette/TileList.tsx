@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import { Keyboard, View } from "react-native";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import type { SymbolDefinition } from "@/symbols/types";
 import { EmptyPaletteMessage } from "./EmptyPaletteMessage";
 import { SymbolTile, TILE_MARGIN, useMinTileSize } from "./SymbolTile";
 import type { TileHandlers } from "./tile-gesture";
 
 const LIST_PADDING = 8;
-const CONTENT_STYLE = { paddingHorizontal: LIST_PADDING };
 const NO_POSITION_MAINTENANCE = { disabled: true };
 /** A row ends with this fraction of a tile, which shows that it scrolls. */
 const PARTIAL_TILE_FRACTION = 0.5;
@@ -22,6 +22,7 @@ interface TileListProps {
 }
 
 export function TileList({ definitions, query, layout, width, handlers, selectedKey }: TileListProps) {
+  const keyboardHeight = useKeyboardHeight();
   const minTileSize = useMinTileSize();
   if (definitions.length === 0) return <EmptyPaletteMessage query={query} />;
 
@@ -51,7 +52,7 @@ export function TileList({ definitions, query, layout, width, handlers, selected
             isSelected={item.key === selectedKey}
           />
         )}
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: isRow ? 0 : keyboardHeight }}
         maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -54,9 +54,12 @@ export function Drawer({ collapsedHeight, isContentExpanded = false, children }:
       onChange={handleChange}
     >
       <View
-        style={
-          isExpanded || isContentExpanded ? styles.expandedContent : { height: collapsedHeight - DRAWER_HANDLE_HEIGHT }
-        }
+        testID="drawer-content"
+        collapsable={false}
+        style={[
+          styles.content,
+          isExpanded || isContentExpanded ? styles.expandedContent : { height: collapsedHeight - DRAWER_HANDLE_HEIGHT },
+        ]}
       >
         {children}
       </View>
@@ -87,6 +90,8 @@ function DrawerBackground() {
 
 const styles = StyleSheet.create({
   handle: { height: HANDLE_OVERHANG + DRAWER_HANDLE_HEIGHT },
+  // On Android, gesture-handler passes a touch through a view that has no background, here to the canvas.
+  content: { backgroundColor: colors.panelBackground },
   expandedContent: { flex: 1 },
   background: {
     position: "absolute",
