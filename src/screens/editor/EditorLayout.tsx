@@ -18,18 +18,15 @@ export function EditorLayout() {
   useEmptySheetPalette();
 
   return (
-    // Android ignores an overlay's aria-modal, so its screen reader would reach the controls beneath.
-    <View aria-hidden={hasOverlay} collapsable={false} className="flex-1">
-      <ScreenFrame>
-        <EditorHeader />
-        <ViewOnlyBanner />
-        <View className="flex-1 flex-row">
-          {isLandscape && <ToolBar isVertical />}
-          {hasSidePanel && <SidePanel />}
-          <CanvasArea />
-        </View>
-        {!isLandscape && <ToolBar isVertical={false} />}
-      </ScreenFrame>
-    </View>
+    <ScreenFrame hasOverlay={hasOverlay}>
+      <EditorHeader />
+      <ViewOnlyBanner />
+      <View className="flex-1 flex-row">
+        {isLandscape && <ToolBar isVertical />}
+        {hasSidePanel && <SidePanel />}
+        <CanvasArea />
+      </View>
+      {!isLandscape && <ToolBar isVertical={false} />}
+    </ScreenFrame>
   );
 }

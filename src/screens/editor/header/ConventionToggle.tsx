@@ -17,6 +17,7 @@ export function ConventionToggle() {
   return (
     <SegmentedControl
       label="Convention"
+      isInline
       options={isTablet ? CONVENTION_OPTIONS : SHORT_OPTIONS}
       value={convention}
       onChange={(value) => applyEdit("changeConvention", (project) => setConvention(project, value))}
