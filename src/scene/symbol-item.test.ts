@@ -23,7 +23,7 @@ describe.each(ORIENTATIONS)("at rotation $rotation with isMirrored $isMirrored",
     for (const symbol of symbols) {
       const { artwork } = getSymbolDefinition(symbol.defKey);
       const expectedPaths = ARTWORK_STYLES.filter((style) => artwork[style]).map(
-        (style) => `M-130 70${svgpath(artwork[style]).transform(transform).round(1)}`,
+        (style) => `M-130 70${svgpath(artwork[style]).abs().transform(transform).round(1)}`,
       );
 
       const paths = buildSymbolItem(symbol, "ISO", 1).paths.filter((path) => path.styleName !== "symbol-junction");

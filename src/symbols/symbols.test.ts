@@ -111,8 +111,8 @@ describe.each(SYMBOL_LIBRARY.symbols)("$key", ({ key, bounds, ports, artwork }) 
     expect(ports.filter((port) => !hasStub(port))).toEqual([]);
   });
 
-  test("paths have only absolute M, L, C and Z commands with finite numbers", () => {
-    expect(ARTWORK_STYLES.map((style) => artwork[style] ?? "").join("")).toMatch(/^M[MLCZ\d .-]+$/);
+  test("paths have only relative m, l, c and z commands with finite numbers", () => {
+    expect(ARTWORK_STYLES.map((style) => artwork[style] ?? "").join("")).toMatch(/^m[mlcz\d .-]+$/);
   });
 
   test("artwork is inside the bounds", () => {

@@ -42,7 +42,7 @@ export interface ArtworkLetter extends Point {
   readonly fontSize: number;
 }
 
-/** One SVG path string per style, with absolute M, L, C and Z commands only. */
+/** One SVG path string per style, with only the relative commands m, l, c and z, so a leading move positions it. */
 export interface Artwork extends Readonly<Partial<Record<ArtworkStyle, string>>> {
   readonly letters: readonly ArtworkLetter[];
   /** Centers of junction dots. The scene draws them at the size of the dots on connection lines. */

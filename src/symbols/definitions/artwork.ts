@@ -11,7 +11,13 @@ import {
 } from "@/symbols/types";
 import { CAP_HEIGHT_RATIO, measureText } from "@/text/measure-text";
 import { type Drawing, flattenDrawing } from "./drawing/elements";
-import { convertPathToSegments, normalizePathData, roundCoordinate, type Segment } from "./path-data";
+import {
+  convertPathToSegments,
+  convertToRelativePathData,
+  normalizePathData,
+  roundCoordinate,
+  type Segment,
+} from "./path-data";
 
 /** Direction of upright text in symbol coordinates: `vertical` when the symbol is rotated by 90 or 270 degrees. */
 export type TextOrientation = keyof PortLabelBounds;
@@ -36,6 +42,9 @@ export function buildArtwork(drawing: Drawing): Artwork {
       case "junction":
         junctions.push(roundPoint(element));
     }
+  }
+  for (const style of ARTWORK_STYLES) {
+    if (paths[style]) paths[style] = convertToRelativePathData(paths[style]);
   }
   return { ...paths, letters, junctions };
 }

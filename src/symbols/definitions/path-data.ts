@@ -32,6 +32,18 @@ export function normalizePathData(data: string): string {
   return commands.join("");
 }
 
+/** Rewrites normalized path data with relative commands, of which the first starts at (0, 0). */
+export function convertToRelativePathData(data: string): string {
+  const commands: string[] = [];
+  svgpath(data)
+    .rel()
+    .iterate(([name, ...values]) => {
+      // svgpath leaves the first M absolute.
+      commands.push(name.toLowerCase() + values.map(roundCoordinate).join(" "));
+    });
+  return commands.join("");
+}
+
 function evaluateCubic(start: number, control1: number, control2: number, end: number, fraction: number): number {
   const remainder = 1 - fraction;
   return (
@@ -45,25 +57,28 @@ function evaluateCubic(start: number, control1: number, control2: number, end: n
 function convertPathToPolylines(data: string): Point[][] {
   const polylines: Point[][] = [];
   let polyline: Point[] = [];
-  svgpath(data).iterate((segment, _index, startX, startY) => {
-    if (segment[0] === "M") {
-      polyline = [{ x: segment[1], y: segment[2] }];
-      polylines.push(polyline);
-    } else if (segment[0] === "L") {
-      polyline.push({ x: segment[1], y: segment[2] });
-    } else if (segment[0] === "C") {
-      for (const step of range(1, SEGMENTS_PER_CURVE + 1)) {
-        polyline.push({
-          x: evaluateCubic(startX, segment[1], segment[3], segment[5], step / SEGMENTS_PER_CURVE),
-          y: evaluateCubic(startY, segment[2], segment[4], segment[6], step / SEGMENTS_PER_CURVE),
-        });
+  svgpath(data)
+    .abs()
+    .round(COORDINATE_PRECISION)
+    .iterate((segment, _index, startX, startY) => {
+      if (segment[0] === "M") {
+        polyline = [{ x: segment[1], y: segment[2] }];
+        polylines.push(polyline);
+      } else if (segment[0] === "L") {
+        polyline.push({ x: segment[1], y: segment[2] });
+      } else if (segment[0] === "C") {
+        for (const step of range(1, SEGMENTS_PER_CURVE + 1)) {
+          polyline.push({
+            x: evaluateCubic(startX, segment[1], segment[3], segment[5], step / SEGMENTS_PER_CURVE),
+            y: evaluateCubic(startY, segment[2], segment[4], segment[6], step / SEGMENTS_PER_CURVE),
+          });
+        }
+      } else if (segment[0] === "Z") {
+        polyline.push(...polyline.slice(0, 1));
+      } else {
+        throw new Error(`Path command ${segment[0]} is not one of M, L, C and Z.`);
       }
-    } else if (segment[0] === "Z") {
-      polyline.push(...polyline.slice(0, 1));
-    } else {
-      throw new Error(`Path command ${segment[0]} is not one of M, L, C and Z.`);
-    }
-  });
+    });
   return polylines;
 }
 
