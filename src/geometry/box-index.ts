@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit";
-import { type Box, hasOverlap } from "./box";
+import type { Box } from "./box";
 
 const CELL_SIZE = 160;
 /** A cell key is `row * KEY_ROW_LENGTH + column`. A row of this many cells exceeds the coordinate limits. */
@@ -38,12 +38,19 @@ export class BoxIndex<Entry extends Box> {
 
   /** Returns each entry that overlaps `area` once, in no specified order. */
   search(area: Box): Entry[] {
+    const { x: left, y: top } = area;
+    const right = left + area.width;
+    const bottom = top + area.height;
     const keys = getCellKeys(area);
     const entries: Entry[] = [];
     for (const key of keys) {
       const cell = this.cells.get(key);
       if (!cell) continue;
-      for (const entry of cell) if (hasOverlap(entry, area)) entries.push(entry);
+      for (const entry of cell) {
+        // Equivalent to hasOverlap, whose call would take half the time of a search in an interpreter.
+        const { x, y } = entry;
+        if (x < right && y < bottom && left < x + entry.width && top < y + entry.height) entries.push(entry);
+      }
     }
     return keys.length > 1 && entries.length > 1 ? uniq(entries) : entries;
   }

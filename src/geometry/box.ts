@@ -63,3 +63,21 @@ export function getUnionBox(boxes: readonly Box[]): Box | undefined {
   }
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
+
+/** Returns the area that both boxes cover, or undefined when they do not overlap. */
+export function getIntersectionBox(first: Box, second: Box): Box | undefined {
+  if (!hasOverlap(first, second)) return undefined;
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const right = Math.min(first.x + first.width, second.x + second.width);
+  const bottom = Math.min(first.y + first.height, second.y + second.height);
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+/** The distance is 0 for a point inside `box`. */
+export function getDistanceToBox(point: Point, box: Box): number {
+  return Math.hypot(
+    Math.max(box.x - point.x, 0, point.x - box.x - box.width),
+    Math.max(box.y - point.y, 0, point.y - box.y - box.height),
+  );
+}

@@ -1,5 +1,5 @@
 import { clamp } from "es-toolkit";
-import type { Box } from "./box";
+import { type Box, getBoxFromCorners } from "./box";
 import { getDistance, isSamePoint, type Point } from "./point";
 
 export interface Segment {
@@ -23,6 +23,10 @@ export function getSegments(polyline: readonly Point[]): Segment[] {
     start = end;
   }
   return segments;
+}
+
+export function getSegmentBoxes(polyline: readonly Point[]): Box[] {
+  return getSegments(polyline).map(({ start, end }) => getBoxFromCorners(start, end));
 }
 
 export function getPolylineLength(polyline: readonly Point[]): number {

@@ -1,10 +1,11 @@
 import type { Box } from "@/geometry/box";
+import { getSegmentBoxes } from "@/geometry/polyline";
 import { formatLinkDestination, getLinkDestination } from "@/project/sheet-links";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection, Convention, Project, Sheet, SymbolInstance } from "@/project/types";
 import { getNetGeometries, type NetGeometry } from "@/routing/net-geometry";
-import { buildLabelItem, layOutLabelTexts, type PlacedLabel } from "./labels/label-text";
-import { getNetArea, getSegmentBoxes, getSymbolArea } from "./labels/obstacles";
+import { buildLabelItem, type PlacedLabel } from "./labels/label-text";
+import { getNetArea, getSymbolArea } from "./labels/obstacles";
 import { createLabelPlacer } from "./labels/place-labels";
 import { buildBlockedConnectionItem, buildNetItem, getBlockedCurve } from "./line-items";
 import { memoizeByKey } from "./memoize-by-key";
@@ -33,7 +34,7 @@ function measureSymbol(symbol: SymbolInstance, labelNote: string) {
   for (const { labelBounds } of getSymbolGeometry(symbol).ports) {
     if (labelBounds) portLabels.push({ symbolId: symbol.id, kind: "port", bounds: labelBounds });
   }
-  return { symbol, texts: layOutLabelTexts(symbol.designator, labelNote), area: getSymbolArea(symbol), portLabels };
+  return { symbol, note: labelNote, area: getSymbolArea(symbol), portLabels };
 }
 
 function getNetKey(net: NetGeometry): string {

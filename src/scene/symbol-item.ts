@@ -2,6 +2,7 @@ import { clamp, memoize } from "es-toolkit";
 import { type Box, getUnionBox } from "@/geometry/box";
 import { SIDE_DIRECTIONS, transformPoint } from "@/geometry/placement";
 import { GRID_STEP } from "@/geometry/units";
+import { getPortLabel } from "@/project/port-label";
 import { getSymbolGeometry, type PortGeometry, type SymbolPlacement } from "@/project/symbol-geometry";
 import type { Convention } from "@/project/types";
 import { getSymbolDefinition } from "@/symbols/library";
@@ -68,7 +69,7 @@ export function buildSymbolItem(
   for (const port of ports) {
     if (!port.labelBounds) continue;
     boxes.push(port.labelBounds);
-    const label = convention === "ISO" ? port.definition.isoLabel : port.definition.ansiLabel;
+    const label = getPortLabel(port.definition, convention);
     if (label !== "") texts.push(buildPortLabelText(label, port, port.labelBounds));
   }
   return { bounds: getUnionBox(boxes) ?? bounds, symbolId: symbol.id, paths, texts };

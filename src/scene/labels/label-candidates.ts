@@ -7,7 +7,11 @@ import type { LabelText } from "./label-text";
 const SIDES = ["right", "left", "top", "bottom"] as const;
 const SIDE_COSTS: Record<Side, number> = { right: 0, left: 6, top: 8, bottom: 14 };
 const PORT_SIDE_COST = 35;
-const TEXT_COSTS: Record<LabelText["variant"], number> = { wide: 0, narrow: 20, abbreviated: 220 };
+/** Cost of each text relative to the one before it. */
+const TEXT_INDEX_COST = 20;
+/** Above a symbol, a tall note separates the designator from it. */
+const TALL_NOTE_COST = 60;
+const MAX_SHORT_NOTE_LINE_COUNT = 3;
 /** Cost per sheet unit from the symbol's origin, which is the center of its main body, to the side. */
 const ORIGIN_DISTANCE_COST = 0.3;
 
@@ -15,7 +19,7 @@ const ORIGIN_DISTANCE_COST = 0.3;
 const MIN_ADJACENT_LENGTH = 10;
 const STUB_LENGTH = 20;
 
-export interface LabelCandidate {
+interface LabelCandidate {
   readonly side: Side;
   readonly text: LabelText;
   readonly cost: number;
@@ -25,7 +29,7 @@ function getPortSides(symbol: SymbolInstance): Side[] {
   return getSymbolGeometry(symbol).ports.map((port) => port.side);
 }
 
-/** Returns each pair of a side and a text, ordered by cost. */
+/** Returns each pair of a side and a text, ordered by cost. `texts` is in order of preference. */
 export function listLabelCandidates(symbol: SymbolInstance, texts: readonly LabelText[]): LabelCandidate[] {
   const { x, y, width, height } = getSymbolGeometry(symbol).bounds;
   const originDistances = {
@@ -39,7 +43,10 @@ export function listLabelCandidates(symbol: SymbolInstance, texts: readonly Labe
   for (const side of SIDES) {
     const portCost = portSides.includes(side) ? PORT_SIDE_COST : 0;
     const sideCost = SIDE_COSTS[side] + originDistances[side] * ORIGIN_DISTANCE_COST + portCost;
-    for (const text of texts) candidates.push({ side, text, cost: sideCost + TEXT_COSTS[text.variant] });
+    texts.forEach((text, index) => {
+      const tallNoteCost = side === "top" && text.noteLines.length > MAX_SHORT_NOTE_LINE_COUNT ? TALL_NOTE_COST : 0;
+      candidates.push({ side, text, cost: sideCost + index * TEXT_INDEX_COST + tallNoteCost });
+    });
   }
   return candidates.sort((first, second) => first.cost - second.cost);
 }

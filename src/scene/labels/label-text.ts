@@ -16,7 +16,6 @@ const NARROW_NOTE_WIDTH = 85;
 
 /** A designator above the lines of its note. */
 export interface LabelText extends Size {
-  readonly variant: "wide" | "narrow" | "abbreviated";
   readonly designator: MeasuredText;
   readonly noteLines: readonly MeasuredText[];
 }
@@ -27,38 +26,35 @@ export interface PlacedLabel {
   readonly bounds: Box;
 }
 
-function createLabelText(
-  variant: LabelText["variant"],
-  designator: MeasuredText,
-  noteLines: readonly MeasuredText[],
-): LabelText {
+function createLabelText(designator: MeasuredText, noteLines: readonly MeasuredText[]): LabelText {
   const width = Math.ceil(noteLines.reduce((maxWidth, line) => Math.max(maxWidth, line.width), designator.width));
-  return {
-    variant,
-    designator,
-    noteLines,
-    width,
-    height: DESIGNATOR_BASELINE + noteLines.length * NOTE_LINE_HEIGHT + DESCENT,
-  };
+  return { designator, noteLines, width, height: DESIGNATOR_BASELINE + noteLines.length * NOTE_LINE_HEIGHT + DESCENT };
+}
+
+/** Returns the label with its whole note, then a narrower layout of it if there is one. */
+export function layOutFullTexts(symbol: SymbolInstance, note: string): [LabelText, ...LabelText[]] {
+  const designator = createMeasuredText(symbol.designator, DESIGNATOR_STYLE);
+  const paragraphs = measureParagraphs(note, NOTE_STYLE);
+  const wideText = createLabelText(designator, wrapParagraphs(paragraphs, NOTE_STYLE, WIDE_NOTE_WIDTH));
+  if (wideText.width <= NARROW_NOTE_WIDTH) return [wideText];
+  return [wideText, createLabelText(designator, wrapParagraphs(paragraphs, NOTE_STYLE, NARROW_NOTE_WIDTH))];
 }
 
 /**
- * Returns the layouts of a label in order of preference: wide, narrow and abbreviated.
- * The last is for a note that would otherwise cover the drawing; the legend always has the whole note.
+ * Returns ever shorter labels for a note that would otherwise cover the drawing: its first two lines and an ellipsis,
+ * then only an ellipsis. The legend always has the whole note.
  */
-export function layOutLabelTexts(designatorText: string, note: string): LabelText[] {
-  const designator = createMeasuredText(designatorText, DESIGNATOR_STYLE);
-  const paragraphs = measureParagraphs(note, NOTE_STYLE);
-  const wideText = createLabelText("wide", designator, wrapParagraphs(paragraphs, NOTE_STYLE, WIDE_NOTE_WIDTH));
-  const texts = [wideText];
-
-  const narrowLines = wrapParagraphs(paragraphs, NOTE_STYLE, NARROW_NOTE_WIDTH);
-  if (wideText.width > NARROW_NOTE_WIDTH) texts.push(createLabelText("narrow", designator, narrowLines));
-
-  const [firstLine, secondLine, thirdLine] = narrowLines;
+export function layOutTruncatedTexts(symbol: SymbolInstance, note: string): LabelText[] {
+  const designator = createMeasuredText(symbol.designator, DESIGNATOR_STYLE);
+  const noteLines = wrapParagraphs(measureParagraphs(note, NOTE_STYLE), NOTE_STYLE, NARROW_NOTE_WIDTH);
+  const [firstLine, secondLine, thirdLine] = noteLines;
+  const texts: LabelText[] = [];
   if (firstLine && secondLine && thirdLine) {
-    const abbreviatedLines = [firstLine, createMeasuredText(`${secondLine.text} …`, NOTE_STYLE)];
-    texts.push(createLabelText("abbreviated", designator, abbreviatedLines));
+    texts.push(createLabelText(designator, [firstLine, createMeasuredText(`${secondLine.text} …`, NOTE_STYLE)]));
+  }
+  // The first line of a linked connector is its destination, which the legend lacks.
+  if (firstLine && symbol.linkedSymbolId === undefined) {
+    texts.push(createLabelText(createMeasuredText(`${symbol.designator} …`, DESIGNATOR_STYLE), []));
   }
   return texts;
 }

@@ -1,7 +1,6 @@
 import { type Box, containsBox, expandBox, getBoxFromCorners } from "@/geometry/box";
 import { SIDE_DIRECTIONS } from "@/geometry/placement";
-import type { Point } from "@/geometry/point";
-import { getSegments } from "@/geometry/polyline";
+import { getSegmentBoxes } from "@/geometry/polyline";
 import { GRID_STEP } from "@/geometry/units";
 import { getSymbolGeometry, type PortGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
@@ -24,10 +23,6 @@ export interface OccupiedArea {
   /** Boxes that must be on the page. */
   readonly boxes: readonly Box[];
   readonly obstacles: readonly Obstacle[];
-}
-
-export function getSegmentBoxes(points: readonly Point[]): Box[] {
-  return getSegments(points).map(({ start, end }) => getBoxFromCorners(start, end));
 }
 
 /** A label stays out of the first grid step of a line from `port`, even before the port is connected. */

@@ -4,13 +4,14 @@ import { BoxIndex } from "@/geometry/box-index";
 import { addPoints } from "@/geometry/point";
 import type { SymbolInstance } from "@/project/types";
 import { haveSameElements } from "../memoize-by-key";
-import type { LabelText, PlacedLabel } from "./label-text";
+import { layOutFullTexts, type PlacedLabel } from "./label-text";
 import { getLabelObstacle, type Obstacle, type OccupiedArea } from "./obstacles";
 import { type FindObstacles, searchLabelPosition } from "./search-label-position";
 
 interface LabelRequest {
   readonly symbol: SymbolInstance;
-  readonly texts: readonly LabelText[];
+  /** The text beneath the designator. */
+  readonly note: string;
 }
 
 interface LabelResult {
@@ -20,14 +21,14 @@ interface LabelResult {
   readonly searchBounds?: Box;
 }
 
-function placeLabel({ symbol, texts }: LabelRequest, findObstacles: FindObstacles): LabelResult {
-  const text = texts[0];
-  if (symbol.labelOffset && text) {
+function placeLabel({ symbol, note }: LabelRequest, findObstacles: FindObstacles): LabelResult {
+  if (symbol.labelOffset) {
+    const [text] = layOutFullTexts(symbol, note);
     const bounds = { ...addPoints(symbol, symbol.labelOffset), width: text.width, height: text.height };
     return { label: { symbol, text, bounds }, obstacle: getLabelObstacle(bounds) };
   }
   const searchedAreas: Box[] = [];
-  const label = searchLabelPosition(symbol, texts, (area) => {
+  const label = searchLabelPosition(symbol, note, (area) => {
     searchedAreas.push(area);
     return findObstacles(area);
   });

@@ -1,9 +1,9 @@
-import { minBy, sumBy } from "es-toolkit";
-import { type Box, expandBox, hasOverlap } from "@/geometry/box";
+import { sortBy, sumBy } from "es-toolkit";
+import { type Box, expandBox, getIntersectionBox, hasOverlap } from "@/geometry/box";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
-import { getBodyAnchorBox, type LabelCandidate, listLabelCandidates } from "./label-candidates";
-import type { LabelText, PlacedLabel } from "./label-text";
+import { getBodyAnchorBox, listLabelCandidates } from "./label-candidates";
+import { type LabelText, layOutFullTexts, layOutTruncatedTexts, type PlacedLabel } from "./label-text";
 import { getPortExitObstacle, LABEL_CLEARANCE, type Obstacle } from "./obstacles";
 import { createPositionRange, findFreePosition, type PositionRange } from "./position-range";
 
@@ -15,52 +15,70 @@ const AMBIGUITY_COST = 70;
 
 const MIN_GAP = 5;
 /** Lines lie on the grid, so each gap after the first starts just beyond a possible line. */
-const GAPS = [MIN_GAP, 15, 25, 35, 45, 65, 85, 115, 155];
-const MAX_UNAMBIGUOUS_GAP = 45;
+const NEAR_GAPS = [MIN_GAP, 15, 25, 35, 45];
+/** A designator at these gaps can be taken for that of another symbol, so its note is truncated first. */
+const FAR_GAPS = [65, 85, 115, 155];
 /** An unambiguous label is at least this much nearer to its own symbol than to any other. */
 const AMBIGUITY_MARGIN = 5;
 
 /** A search ends after this many obstacles, which bounds the time for a sheet of overlapping symbols. */
-const MAX_OBSTACLE_COUNT = 600;
+const MAX_OBSTACLE_COUNT = 1000;
 
-/** Ordered by cost. `symbolMargin` widens the obstacles of other symbols. */
-const SEARCH_PASSES = [
-  ...GAPS.filter((gap) => gap <= MAX_UNAMBIGUOUS_GAP).map((gap) => ({
-    gap,
-    symbolMargin: gap + AMBIGUITY_MARGIN - LABEL_CLEARANCE,
-    cost: gap * GAP_COST,
-  })),
-  ...GAPS.map((gap) => ({ gap, symbolMargin: 0, cost: gap * GAP_COST + AMBIGUITY_COST })),
-].sort((first, second) => first.cost - second.cost);
+interface SearchPass {
+  readonly gap: number;
+  /** Widens the obstacles of other symbols. */
+  readonly symbolMargin: number;
+  readonly cost: number;
+}
+
+function createUnambiguousPass(gap: number): SearchPass {
+  return { gap, symbolMargin: gap + AMBIGUITY_MARGIN - LABEL_CLEARANCE, cost: gap * GAP_COST };
+}
+
+function createAmbiguousPass(gap: number): SearchPass {
+  return { gap, symbolMargin: 0, cost: gap * GAP_COST + AMBIGUITY_COST };
+}
+
+const NEAR_PASSES = sortBy([...NEAR_GAPS.map(createUnambiguousPass), ...NEAR_GAPS.map(createAmbiguousPass)], ["cost"]);
+const FAR_PASSES = FAR_GAPS.map(createAmbiguousPass);
 
 /** Returns the obstacles that overlap `area`. */
 export type FindObstacles = (area: Box) => readonly Obstacle[];
 
 interface LabelSearch {
   readonly symbol: SymbolInstance;
-  readonly candidates: readonly LabelCandidate[];
   readonly findObstacles: FindObstacles;
 }
 
 function findRangeObstacles({ symbol, findObstacles }: LabelSearch, range: PositionRange, symbolMargin: number): Box[] {
-  const obstacles = findObstacles(expandBox(range.area, symbolMargin)).map((obstacle) => {
+  const obstacles: Box[] = [];
+  for (const obstacle of findObstacles(expandBox(range.area, symbolMargin))) {
     const isOtherSymbol = obstacle.symbolId !== undefined && obstacle.symbolId !== symbol.id;
-    return isOtherSymbol ? expandBox(obstacle, symbolMargin) : obstacle;
-  });
-  for (const port of getSymbolGeometry(symbol).ports) {
-    if (port.side === range.side) obstacles.push(getPortExitObstacle(port));
+    const box = isOtherSymbol ? expandBox(obstacle, symbolMargin) : obstacle;
+    if (hasOverlap(box, range.area)) obstacles.push(box);
   }
-  return obstacles.filter((obstacle) => hasOverlap(obstacle, range.area));
+  for (const port of getSymbolGeometry(symbol).ports) {
+    if (port.side !== range.side) continue;
+    const box = getPortExitObstacle(port);
+    if (hasOverlap(box, range.area)) obstacles.push(box);
+  }
+  return obstacles;
 }
 
-function findFreeLabel(search: LabelSearch): PlacedLabel | undefined {
-  const { symbol, candidates } = search;
+/** `passes` is ordered by cost. */
+function findFreeLabel(
+  search: LabelSearch,
+  texts: readonly LabelText[],
+  passes: readonly SearchPass[],
+): PlacedLabel | undefined {
+  const { symbol } = search;
+  const candidates = listLabelCandidates(symbol, texts);
   const symbolBounds = getSymbolGeometry(symbol).bounds;
   const bodyAnchorBox = getBodyAnchorBox(symbol);
   let bestLabel: PlacedLabel | undefined;
   let bestCost = Infinity;
   let obstacleCount = 0;
-  for (const { gap, symbolMargin, cost: passCost } of SEARCH_PASSES) {
+  for (const { gap, symbolMargin, cost: passCost } of passes) {
     if (passCost >= bestCost) break;
     const anchorBox = symbolMargin > 0 ? bodyAnchorBox : expandBox(symbolBounds, gap);
     for (const { side, text, cost: candidateCost } of candidates) {
@@ -82,35 +100,38 @@ function findFreeLabel(search: LabelSearch): PlacedLabel | undefined {
 }
 
 function getOverlapArea(first: Box, second: Box): number {
-  const width = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
-  const height = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
+  const overlap = getIntersectionBox(first, second);
   // A sum of integers does not depend on the order in which an index returns the obstacles.
-  return Math.round(width * height);
+  return overlap ? Math.round(overlap.width * overlap.height) : 0;
 }
 
-function findLeastCoveredLabel({ symbol, candidates, findObstacles }: LabelSearch): PlacedLabel | undefined {
+function findLeastCoveredLabel({ symbol, findObstacles }: LabelSearch, text: LabelText): PlacedLabel {
   const symbolBounds = getSymbolGeometry(symbol).bounds;
-  const smallestText = minBy(candidates, ({ text }) => text.width * text.height)?.text;
-  const labels = candidates
-    .filter(({ text }) => text === smallestText)
-    .map(({ side, text }) => {
-      const range = createPositionRange(symbolBounds, symbol, text, { side, gap: MIN_GAP, anchorBox: symbolBounds });
-      return { symbol, text, bounds: range.preferredBounds };
-    });
-  return minBy(labels, ({ bounds }) => sumBy(findObstacles(bounds), (obstacle) => getOverlapArea(obstacle, bounds)));
+  const positions = listLabelCandidates(symbol, [text]).map(({ side }) => {
+    const range = createPositionRange(symbolBounds, symbol, text, { side, gap: MIN_GAP, anchorBox: symbolBounds });
+    const bounds = range.preferredBounds;
+    return { bounds, coveredArea: sumBy(findObstacles(bounds), (obstacle) => getOverlapArea(obstacle, bounds)) };
+  });
+  const { bounds } = positions.reduce((best, position) => (position.coveredArea < best.coveredArea ? position : best));
+  return { symbol, text, bounds };
 }
 
 /**
- * Returns the free position of lowest cost for one of `texts`, or the least covered one when none is free.
- * The result depends only on `symbol`, `texts` and the results of `findObstacles`.
+ * Returns the free position of lowest cost. Truncates `note` only when no position near the symbol is free for all of
+ * it, and returns the least covered position when none is free even then. The result depends only on `symbol`, `note`
+ * and the results of `findObstacles`.
  */
-export function searchLabelPosition(
-  symbol: SymbolInstance,
-  texts: readonly LabelText[],
-  findObstacles: FindObstacles,
-): PlacedLabel {
-  const search = { symbol, candidates: listLabelCandidates(symbol, texts), findObstacles };
-  const label = findFreeLabel(search) ?? findLeastCoveredLabel(search);
-  if (!label) throw new Error(`texts is empty for the symbol with the id "${symbol.id}".`);
-  return label;
+export function searchLabelPosition(symbol: SymbolInstance, note: string, findObstacles: FindObstacles): PlacedLabel {
+  const search = { symbol, findObstacles };
+  const fullTexts = layOutFullTexts(symbol, note);
+  const fullLabel = findFreeLabel(search, fullTexts, NEAR_PASSES);
+  if (fullLabel) return fullLabel;
+
+  const truncatedTexts = layOutTruncatedTexts(symbol, note);
+  for (const text of truncatedTexts) {
+    const truncatedLabel = findFreeLabel(search, [text], NEAR_PASSES);
+    if (truncatedLabel) return truncatedLabel;
+  }
+  const shortestText = truncatedTexts.at(-1) ?? fullTexts[0];
+  return findFreeLabel(search, [shortestText], FAR_PASSES) ?? findLeastCoveredLabel(search, shortestText);
 }
