@@ -12,6 +12,8 @@ test.each([
   ["", "../../index", "-..-index.pdf"],
   ["", ".hidden.", "hidden.pdf"],
   ["", "two\nlines\u0000", "two lines.pdf"],
+  ["\u0001", ".hidden", "hidden.pdf"],
+  ["", "unpaired \ud83d surrogate", "unpaired surrogate.pdf"],
   ["", "???", "Schematic.pdf"],
   ["", "AUX", "Schematic.pdf"],
 ])("job number %j and name %j give %j", (jobNumber, name, expectedFileName) => {

@@ -1,5 +1,6 @@
 import sanitizeFileName from "sanitize-filename";
 import type { Project } from "@/project/types";
+import { normalizeSpaces } from "@/text/wrap-text";
 
 const FALLBACK_STEM = "Schematic";
 
@@ -11,7 +12,7 @@ const RESERVED_CHARACTERS = /[:*?"<>|#%[\]{}^`]/g;
 
 /** Returns "<job number> <project name>.<extension>", valid on iOS, Android and Windows. */
 export function getExportFileName(project: Pick<Project, "name" | "titleBlock">, extension: string): string {
-  const title = `${project.titleBlock.jobNumber} ${project.name}`
+  const title = normalizeSpaces(`${project.titleBlock.jobNumber} ${project.name}`)
     .replace(/[\\/]/g, "-")
     .replace(RESERVED_CHARACTERS, " ")
     .replace(/\s+/g, " ")

@@ -24,6 +24,10 @@ test("notes that differ only in case and spacing are grouped", () => {
   expect(parseRows(buildCsv([{ note: "6 GPM" }, { designator: "P2", note: "6  gpm" }]))).toHaveLength(1);
 });
 
+test("notes that differ only in Unicode normalization form are grouped", () => {
+  expect(parseRows(buildCsv([{ note: "\u00d6l" }, { designator: "P2", note: "O\u0308l" }]))).toHaveLength(1);
+});
+
 test("equal parts with different notes are separate rows", () => {
   expect(parseRows(buildCsv([{ note: "6 GPM" }, { designator: "P2", note: "9 GPM" }]))).toHaveLength(2);
 });

@@ -28,7 +28,7 @@ export interface PartsListRow {
   readonly sheetNumbers: readonly number[];
 }
 
-/** Groups parts with the same symbol and note, ignoring the note's case and repeated spaces. */
+/** Groups parts with the same symbol and note, ignoring the note's case, Unicode normalization form and repeated spaces. */
 export function buildPartsList(project: Project): PartsListRow[] {
   const parts = project.sheets.flatMap((sheet, index) =>
     sheet.symbols
@@ -37,7 +37,7 @@ export function buildPartsList(project: Project): PartsListRow[] {
   );
   const groups = groupBy(
     sortByDesignator(parts),
-    ({ defKey, note }) => `${defKey} ${note.toLowerCase().replace(/\s+/g, " ")}`,
+    ({ defKey, note }) => `${defKey} ${note.normalize().toLowerCase().replace(/\s+/g, " ")}`,
   );
 
   return Object.values(groups).flatMap((group) => {

@@ -1,5 +1,6 @@
 import { type Box, containsBox, expandBox, getBoxFromCorners, translateBox } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
+import { getSegmentBoxes } from "@/geometry/polyline";
 import { GRID_STEP } from "@/geometry/units";
 import { MAX_COORDINATE, MIN_COORDINATE } from "./limits";
 import { getSymbolGeometry } from "./symbol-geometry";
@@ -26,14 +27,9 @@ export function findFreeOffset(sheet: Sheet, bounds: Box, preferredArea?: Box): 
 }
 
 function getObstacles(sheet: Sheet): Box[] {
-  const obstacles = sheet.symbols.map((symbol) => expandBox(getSymbolGeometry(symbol).bounds, SYMBOL_CLEARANCE));
-  for (const { route = [] } of sheet.connections) {
-    route.forEach((start, index) => {
-      const end = route[index + 1];
-      if (end) obstacles.push(expandBox(getBoxFromCorners(start, end), LINE_CLEARANCE));
-    });
-  }
-  return obstacles;
+  const symbolBoxes = sheet.symbols.map((symbol) => expandBox(getSymbolGeometry(symbol).bounds, SYMBOL_CLEARANCE));
+  const segmentBoxes = sheet.connections.flatMap(({ route = [] }) => getSegmentBoxes(route));
+  return symbolBoxes.concat(segmentBoxes.map((box) => expandBox(box, LINE_CLEARANCE)));
 }
 
 function searchRows(obstacles: readonly Box[], bounds: Box, area: Box): Point | undefined {

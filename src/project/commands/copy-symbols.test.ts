@@ -47,3 +47,12 @@ test("copySymbols rejects a group that would exceed 300 symbols", () => {
 
   expect(copySymbols(project, parameters)).toEqual({ ok: false, errorCode: "maximumSymbolCount" });
 });
+
+test("copySymbols rejects a duplicate that has no room within the coordinate limits", () => {
+  const symbols = [buildSymbol({ id: "first", x: -1900, y: -1900 }), buildSymbol({ id: "second", x: 9900, y: 9900 })];
+  const project = buildProject({ sheets: [buildSheet({ symbols })] });
+
+  const result = copySymbols(project, { ...parameters, symbolIds: ["first", "second"], targetSheetId: "sheet-1" });
+
+  expect(result).toEqual({ ok: false, errorCode: "coordinateOutOfRange" });
+});

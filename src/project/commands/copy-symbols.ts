@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit";
+import { memoize, omit } from "es-toolkit";
 import { getUnionBox } from "@/geometry/box";
 import { addPoints } from "@/geometry/point";
 import { getSymbolDefinition } from "@/symbols/library";
@@ -38,7 +38,10 @@ export function copySymbols(project: Project, parameters: CopySymbolsParameters)
   }
 
   const offset = findFreeOffset(targetSheet, sourceBounds);
-  const getCopyId = createIdMapping(parameters.createId);
+  // Without room for the group, a duplicate would lie exactly on its source, where it cannot be seen.
+  if (targetSheet === sourceSheet && offset.x === 0 && offset.y === 0) return rejectEdit("coordinateOutOfRange");
+
+  const getCopyId = memoize<(sourceId: string) => string>(() => parameters.createId());
   let updatedProject = project;
   const symbols: SymbolInstance[] = [];
   for (const symbol of sourceSymbols) {
@@ -73,14 +76,4 @@ function getGroupBounds(symbols: readonly SymbolInstance[], connections: readonl
     ...symbols.map((symbol) => getSymbolGeometry(symbol).bounds),
     ...routePoints.map((point) => ({ ...point, width: 0, height: 0 })),
   ]);
-}
-
-/** The returned function creates one id per distinct `sourceId`. */
-function createIdMapping(createId: () => string): (sourceId: string) => string {
-  const copyIds = new Map<string, string>();
-  return (sourceId) => {
-    const copyId = copyIds.get(sourceId) ?? createId();
-    copyIds.set(sourceId, copyId);
-    return copyId;
-  };
 }

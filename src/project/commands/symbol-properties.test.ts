@@ -60,3 +60,9 @@ test("setLabelOffset rejects a position past the coordinate limits", () => {
 
   expect(result).toEqual({ ok: false, errorCode: "coordinateOutOfRange" });
 });
+
+test.each([rotateSymbol, mirrorSymbol])("%p restores automatic label placement", (runCommand) => {
+  const { project } = runCommand(buildPumpProject({ labelOffset: { x: 50, y: 0 } }), target);
+
+  expect(project.sheets[0].symbols[0]).not.toHaveProperty("labelOffset");
+});

@@ -17,10 +17,13 @@ export function rotateSymbol(project: Project, target: SymbolTarget): EditResult
   }));
 }
 
-/** Mirrors left to right as seen on the sheet. A placement mirrors before it rotates, so the rotation is inverted. */
+/**
+ * Mirrors left to right as seen on the sheet. A placement mirrors before it rotates, so the rotation is inverted.
+ * Discards `labelOffset`, as `rotateSymbol` does.
+ */
 export function mirrorSymbol(project: Project, target: SymbolTarget): EditResult {
   return updateSymbol(project, target, ({ isMirrored, ...symbol }) => ({
-    ...symbol,
+    ...omit(symbol, ["labelOffset"]),
     rotation: INVERSE_ROTATIONS[symbol.rotation],
     ...(!isMirrored && { isMirrored: true }),
   }));

@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import { expandBox, hasOverlap } from "@/geometry/box";
 import { isSamePoint } from "@/geometry/point";
 import type { LineType } from "@/symbols/types";
@@ -13,13 +14,16 @@ interface PortPair {
   readonly lineType: LineType;
 }
 
-function findTouchingPorts(fromSymbol: SymbolInstance, toSymbol: SymbolInstance): PortPair[] {
-  const fromGeometry = getSymbolGeometry(fromSymbol);
-  const toGeometry = getSymbolGeometry(toSymbol);
-  if (!hasOverlap(expandBox(fromGeometry.bounds, 1), toGeometry.bounds)) return [];
+function findTouchingSymbols(symbol: SymbolInstance, otherSymbols: readonly SymbolInstance[]): SymbolInstance[] {
+  const expandedBounds = expandBox(getSymbolGeometry(symbol).bounds, 1);
+  return otherSymbols.filter((otherSymbol) => hasOverlap(expandedBounds, getSymbolGeometry(otherSymbol).bounds));
+}
 
-  return fromGeometry.ports.flatMap((fromPort) =>
-    toGeometry.ports
+function findTouchingPorts(fromSymbol: SymbolInstance, toSymbol: SymbolInstance): PortPair[] {
+  const fromPorts = getSymbolGeometry(fromSymbol).ports;
+  const toPorts = getSymbolGeometry(toSymbol).ports;
+  return fromPorts.flatMap((fromPort) =>
+    toPorts
       .filter((toPort) => isSamePoint(fromPort, toPort))
       .map((toPort) => ({
         fromPort: { symbolId: fromSymbol.id, portId: fromPort.id },
@@ -36,10 +40,9 @@ export function completeDrop(
   droppedSymbolIds: ReadonlySet<string>,
   createId: () => string,
 ): EditResult {
-  const otherSymbols = sheet.symbols.filter((symbol) => !droppedSymbolIds.has(symbol.id));
-  const portPairs = sheet.symbols
-    .filter((symbol) => droppedSymbolIds.has(symbol.id))
-    .flatMap((droppedSymbol) => otherSymbols.flatMap((otherSymbol) => findTouchingPorts(droppedSymbol, otherSymbol)))
+  const [droppedSymbols, otherSymbols] = partition(sheet.symbols, (symbol) => droppedSymbolIds.has(symbol.id));
+  const portPairs = droppedSymbols
+    .flatMap((symbol) => findTouchingSymbols(symbol, otherSymbols).flatMap((other) => findTouchingPorts(symbol, other)))
     .filter(({ fromPort, toPort }) => !hasDirectConnection(sheet, fromPort, toPort));
 
   let updatedProject = replaceSheet(project, sheet);
