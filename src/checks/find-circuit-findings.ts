@@ -64,8 +64,8 @@ export function* checkCircuitInSteps(project: Project, cache: CheckCache): Gener
 }
 
 /** Runs every check to completion. A connection that has not been routed is not reported as blocked. */
-export function findCircuitFindings(project: Project): Finding[] {
-  const steps = checkCircuitInSteps(project, new Map());
+export function findCircuitFindings(project: Project, cache: CheckCache = new Map()): Finding[] {
+  const steps = checkCircuitInSteps(project, cache);
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;

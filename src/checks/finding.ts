@@ -1,3 +1,4 @@
+import { getPortLabel } from "@/project/port-label";
 import type { Convention, SymbolInstance } from "@/project/types";
 import type { CircuitPort } from "./sheet-graph";
 
@@ -27,7 +28,7 @@ export function createFinding(code: FindingCode, symbol: SymbolInstance, message
 
 /** Names a port as the sheet prints it, such as "A1 port ROD". A port without a label is named by its symbol. */
 export function formatPortName({ symbol, definition }: CircuitPort, convention: Convention): string {
-  const label = convention === "ISO" ? definition.isoLabel : definition.ansiLabel;
+  const label = getPortLabel(definition, convention);
   if (!label) return symbol.designator;
   const face = definition.stationNumber === undefined ? "" : ` on valve face ${definition.stationNumber}`;
   return `${symbol.designator} port ${label}${face}`;

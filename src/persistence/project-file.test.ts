@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { buildProject, buildSheet, buildSymbol } from "@test/builders";
 import { applyGeneratedEdit, editArbitrary } from "@test/project-edits";
 import { buildPumpCircuit } from "@test/pump-circuit";
-import { parseProjectFile, serializeProjectFile } from "./project-file";
+import { cacheSheetTexts, parseProjectFile, serializeProjectFile } from "./project-file";
 
 const VERSION_1_TEXT = readFileSync(join(__dirname, "../../test/fixtures/project-version-1.json"), "utf8");
 
@@ -49,4 +49,15 @@ test("a sheet that has not changed is serialized once", () => {
   serializeProjectFile({ ...project, name: "Renamed" }, 2);
 
   expect(toJSON).toHaveBeenCalledTimes(1);
+});
+
+test("the first save after cacheSheetTexts serializes no sheet", async () => {
+  const toJSON = jest.fn(() => buildSheet());
+  const project = buildProject({ sheets: [{ ...buildSheet(), toJSON }] });
+  await cacheSheetTexts(project);
+  toJSON.mockClear();
+
+  serializeProjectFile(project, 1);
+
+  expect(toJSON).not.toHaveBeenCalled();
 });

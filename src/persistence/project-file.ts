@@ -1,3 +1,4 @@
+import { delay } from "es-toolkit";
 import { z } from "zod";
 import { parseDesignator } from "@/project/designators";
 import type { Project, Sheet } from "@/project/types";
@@ -88,12 +89,21 @@ function stringifyAsAscii(value: unknown): string {
   );
 }
 
-const sheetTextCache = new WeakMap<Sheet, string>();
+let sheetTextCache = new WeakMap<Sheet, string>();
 
 function serializeSheet(sheet: Sheet): string {
   const text = sheetTextCache.get(sheet) ?? stringifyAsAscii(sheet);
   sheetTextCache.set(sheet, text);
   return text;
+}
+
+/** Caches the text of one sheet per turn of the event loop, so that the first save is as fast as later ones. */
+export async function cacheSheetTexts({ sheets }: Project): Promise<void> {
+  // The Editor opens on the first sheet, so an edit usually replaces it before any save.
+  for (const sheet of sheets.slice(1)) {
+    await delay(0);
+    serializeSheet(sheet);
+  }
 }
 
 /**
@@ -105,6 +115,8 @@ export function serializeProjectChunks({ sheets, ...properties }: Project, seque
   const closingChunk = "]}}";
   const openingChunk = stringifyAsAscii(envelope).slice(0, -closingChunk.length);
   const sheetChunks = sheets.flatMap((sheet) => [",", serializeSheet(sheet)]).slice(1);
+  // The undo history keeps replaced sheets alive, and would otherwise keep their texts alive too.
+  sheetTextCache = new WeakMap(sheets.map((sheet) => [sheet, serializeSheet(sheet)]));
   return [openingChunk, ...sheetChunks, closingChunk];
 }
 

@@ -1,6 +1,7 @@
 import { attempt } from "es-toolkit";
 import type { Project } from "@/project/types";
 import { createAutosave } from "./autosave";
+import { cacheSheetTexts } from "./project-file";
 import { createProjectIndex } from "./project-index";
 import { createProjectRepository, type LoadOptions, type LoadResult } from "./project-repository";
 import type { ProjectSummary } from "./project-summary";
@@ -72,6 +73,7 @@ export function createProjectStorage(backends: StorageBackends, listeners: Stora
     }
     if (result.isRecovered) attempt(() => repository.quarantineDamagedSlot(projectId));
     index.recordSavedProject(result.project);
+    void cacheSheetTexts(result.project);
     return result;
   }
 
