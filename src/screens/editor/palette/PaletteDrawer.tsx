@@ -28,11 +28,11 @@ export function PaletteDrawer({ collapsedHeight }: { readonly collapsedHeight: n
   const isExpanded = useWorkspaceStore((state) => state.isDrawerExpanded);
   const setExpanded = useWorkspaceStore((state) => state.setDrawerExpanded);
   const [isDragging, setIsDragging] = useState(false);
-  const handlers = usePlacementHandlers(setIsDragging);
 
   // A drag collapses the drawer, but the grid stays until the drop: unmounting the tile would cancel its gesture.
   const [isGrid, setIsGrid] = useState(isExpanded);
   if (!isDragging && isGrid !== isExpanded) setIsGrid(isExpanded);
+  const handlers = usePlacementHandlers(isGrid ? setIsDragging : undefined);
 
   // The keyboard would cover the search field of a collapsed drawer.
   useEffect(() => (isExpanded ? () => Keyboard.dismiss() : undefined), [isExpanded]);

@@ -10,8 +10,9 @@ import type { TileHandlers } from "./tile-gesture";
 export function usePaletteContents() {
   const filter = useWorkspaceStore((state) => state.paletteFilter);
   const setFilter = useWorkspaceStore((state) => state.setPaletteFilter);
-  const recentSymbolKeys = useSettingsStore((state) => state.recentSymbolKeys);
-  const contents = useMemo(() => getPaletteContents(filter, recentSymbolKeys), [filter, recentSymbolKeys]);
+  // Every placement changes `recentSymbolKeys`, which would otherwise render the other tabs again.
+  const recentSymbolKeys = useSettingsStore((state) => (filter.tab === "recent" ? state.recentSymbolKeys : undefined));
+  const contents = useMemo(() => getPaletteContents(filter, recentSymbolKeys ?? []), [filter, recentSymbolKeys]);
   return { ...contents, filter, setFilter };
 }
 
