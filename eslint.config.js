@@ -26,6 +26,10 @@ const TEST_FILES = ["**/*.test.{ts,tsx}", "{test,e2e}/**/*.{ts,tsx}"];
 const HERMES_MESSAGE = "Hermes does not implement this built-in.";
 const NETWORK_MESSAGE = "The app makes no network requests.";
 
+/** NativeWind either drops these classes on a phone, or remounts a view that gains one after its first render. */
+const UNSUPPORTED_CLASS_PATTERN =
+  /(^|[ :])-?(grid|block|inline|fixed|sticky|space|divide|whitespace|truncate|shadow|ring|transition|animate|translate|scale|rotate)($|[ -])/;
+
 function restrictImports(patterns) {
   return [
     "error",
@@ -102,6 +106,7 @@ module.exports = defineConfig([
           { property: "toSorted" },
           { property: "toArray" },
           { property: "formatToParts" },
+          { property: "throwIfAborted" },
           { object: "Object", property: "groupBy" },
           { object: "Map", property: "groupBy" },
           { object: "Array", property: "fromAsync" },
@@ -119,6 +124,19 @@ module.exports = defineConfig([
           selector:
             "MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!='next']",
           message: "Hermes does not implement iterator helper methods.",
+        },
+        {
+          selector: "JSXAttribute[name.name='aria-modal']",
+          message: "React Native's View ignores aria-modal. Use accessibilityViewIsModal.",
+        },
+        {
+          selector:
+            "JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/^(FlashList|BottomSheet|Svg)/]) > JSXAttribute[name.name=/[cC]lassName$/]",
+          message: "NativeWind does not register this component. Use style.",
+        },
+        {
+          selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(JSXAttribute > Literal, ConditionalExpression > Literal, TemplateElement):matches([value=${UNSUPPORTED_CLASS_PATTERN}], [value.raw=${UNSUPPORTED_CLASS_PATTERN}])`,
+          message: "This class behaves differently on a phone. Use style.",
         },
         {
           selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
