@@ -2,7 +2,10 @@ import type { Page } from "@playwright/test";
 
 const TEXT_SIZE_DECLARATION = /(font-size|line-height):\s*([\d.]+)px/g;
 
-/** Emulates the system text size. Call before the first navigation. Sheet text has no CSS size, so it is unchanged. */
+/**
+ * Emulates the system text size. Call before the first navigation.
+ * The window's `fontScale` stays 1, so a layout that reads it, such as a palette tile, does not grow.
+ */
 export async function scaleInterfaceText(page: Page, textScale: number) {
   await page.route("**/*.css", async (route) => {
     const response = await route.fetch();

@@ -73,9 +73,11 @@ describe("in the Editor, the Paywall opens from", () => {
   test("the rotate handle", async () => {
     const app = await openLapsedEditor();
     await tapSymbol(PUMP);
-    const { sheet, interaction } = buildTouchContext({ selection: selectSymbols([PUMP.id]) });
+    const handle = getRotateHandle(
+      buildTouchContext({ selection: selectSymbols([PUMP.id]) }, getRenderedCamera().zoom),
+    );
 
-    await expectPaywall(app, () => tapCanvas(getRotateHandle(sheet, interaction, getRenderedCamera().zoom).center));
+    await expectPaywall(app, () => tapCanvas(handle.center));
   });
 
   test("linking an off-sheet connector", async () => {

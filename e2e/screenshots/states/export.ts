@@ -21,10 +21,18 @@ function createTapState(name: string, role: "button" | "radio", label: string): 
   };
 }
 
-/** The browser services fetch the sheet fonts for each PDF, so `handleFontRequest` can stall or fail the export. */
-async function sharePdf(page: Page, handleFontRequest: Parameters<Page["route"]>[1]) {
+function stallFetch() {
+  globalThis.fetch = () => new Promise(() => {});
+}
+
+function rejectFetch() {
+  globalThis.fetch = () => Promise.reject(new Error("No space left on device"));
+}
+
+/** The browser services fetch the sheet fonts for each PDF, so replacing `fetch` stalls or fails the export. */
+async function sharePdf(page: Page, replaceFetch: () => void) {
   await openExportScreen(page);
-  await page.route("**/*.ttf", handleFontRequest);
+  await page.evaluate(replaceFetch);
   await page.getByRole("button", { name: "Share", exact: true }).tap();
 }
 
@@ -44,6 +52,6 @@ export const SCREEN_STATES: ScreenState[] = [
       await page.getByText("smaller than 5 pt").waitFor();
     },
   },
-  { name: "export-working", openState: ({ page }) => sharePdf(page, () => {}) },
-  { name: "export-failed", openState: ({ page }) => sharePdf(page, (route) => route.abort()) },
+  { name: "export-working", openState: ({ page }) => sharePdf(page, stallFetch) },
+  { name: "export-failed", openState: ({ page }) => sharePdf(page, rejectFetch) },
 ];

@@ -1,9 +1,8 @@
-import type { Page } from "@playwright/test";
 import type { Project } from "@/project/types";
 import { buildProject, buildSymbol } from "@test/builders";
 import { readReferenceCircuit } from "@test/reference-circuits";
 import { openProjectCanvas } from "../../support/canvas";
-import { tapControls } from "../../support/editor-controls";
+import { tapControls, type TouchPage } from "../../support/editor-controls";
 import type { ScreenState } from "../screen-state";
 
 const DRAWER_ANIMATION_TIMEOUT = 800;
@@ -32,15 +31,19 @@ function buildFaultyProject(): Project {
   };
 }
 
-function defineState(name: string, project: Project, showState?: (page: Page) => Promise<unknown>): ScreenState {
+function defineState(
+  name: string,
+  project: Project,
+  showState?: (context: TouchPage) => Promise<unknown>,
+): ScreenState {
   return {
     name: `findings-${name}`,
-    async openState({ page }) {
+    async openState({ page, touch }) {
       await openProjectCanvas(page, project);
       await page.getByRole("button", { name: /^Circuit check, .* finding/ }).tap();
       // A tap during the animation would make Playwright scroll the clipped canvas area.
       await page.waitForTimeout(DRAWER_ANIMATION_TIMEOUT);
-      await showState?.(page);
+      await showState?.({ page, touch });
     },
   };
 }
@@ -49,6 +52,6 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState("empty-project", buildProject()),
   defineState("none", readReferenceCircuit("log-splitter")),
   defineState("list", buildFaultyProject()),
-  defineState("revealed", buildFaultyProject(), (page) => page.getByText("P1 has no relief valve").tap()),
-  defineState("export", buildFaultyProject(), (page) => tapControls(page, "Export")),
+  defineState("revealed", buildFaultyProject(), ({ page }) => page.getByText("P1 has no relief valve").tap()),
+  defineState("export", buildFaultyProject(), (context) => tapControls(context, "Export")),
 ];
