@@ -1,102 +1,31 @@
-import { sortBy, sumBy } from "es-toolkit";
-import { type Box, expandBox, getIntersectionBox, hasOverlap } from "@/geometry/box";
+import { minBy, sumBy } from "es-toolkit";
+import { type Box, getIntersectionBox } from "@/geometry/box";
+import type { Side } from "@/geometry/placement";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
-import { getBodyAnchorBox, listLabelCandidates } from "./label-candidates";
+import {
+  FAR_PLAN,
+  findFreeLabel,
+  type FindObstacles,
+  FULL_TEXT_PLAN,
+  type LabelSearch,
+  MIN_GAP,
+  TRUNCATED_TEXT_PLAN,
+} from "./free-label";
+import { listLabelCandidates } from "./label-candidates";
 import { type LabelText, layOutFullTexts, layOutTruncatedTexts, type PlacedLabel } from "./label-text";
-import { getPortExitObstacle, LABEL_CLEARANCE, type Obstacle } from "./obstacles";
-import { createPositionRange, findFreePosition, type PositionRange } from "./position-range";
 
-/** Cost per sheet unit between the label and the symbol's bounds. */
-const GAP_COST = 2;
-/** Cost per sheet unit along a side, from the position that centers the label on the symbol. */
-const SHIFT_COST = 0.4;
-const AMBIGUITY_COST = 70;
+/** No position is searched for a symbol in a larger stack, where any label is ambiguous and each search is slow. */
+const MAX_STACKED_SYMBOL_COUNT = 4;
 
-const MIN_GAP = 5;
-/** Lines lie on the grid, so each gap after the first starts just beyond a possible line. */
-const NEAR_GAPS = [MIN_GAP, 15, 25, 35, 45];
-/** A designator at these gaps can be taken for that of another symbol, so its note is truncated first. */
-const FAR_GAPS = [65, 85, 115, 155];
-/** An unambiguous label is at least this much nearer to its own symbol than to any other. */
-const AMBIGUITY_MARGIN = 5;
-
-/** A search ends after this many obstacles, which bounds the time for a sheet of overlapping symbols. */
-const MAX_OBSTACLE_COUNT = 1000;
-
-interface SearchPass {
-  readonly gap: number;
-  /** Widens the obstacles of other symbols. */
-  readonly symbolMargin: number;
-  readonly cost: number;
+function countStackedSymbols({ symbol, findObstacles }: LabelSearch): number {
+  return findObstacles({ x: symbol.x, y: symbol.y, width: 0, height: 0 }).filter(({ symbolId }) => symbolId).length;
 }
 
-function createUnambiguousPass(gap: number): SearchPass {
-  return { gap, symbolMargin: gap + AMBIGUITY_MARGIN - LABEL_CLEARANCE, cost: gap * GAP_COST };
-}
-
-function createAmbiguousPass(gap: number): SearchPass {
-  return { gap, symbolMargin: 0, cost: gap * GAP_COST + AMBIGUITY_COST };
-}
-
-const NEAR_PASSES = sortBy([...NEAR_GAPS.map(createUnambiguousPass), ...NEAR_GAPS.map(createAmbiguousPass)], ["cost"]);
-const FAR_PASSES = FAR_GAPS.map(createAmbiguousPass);
-
-/** Returns the obstacles that overlap `area`. */
-export type FindObstacles = (area: Box) => readonly Obstacle[];
-
-interface LabelSearch {
-  readonly symbol: SymbolInstance;
-  readonly findObstacles: FindObstacles;
-}
-
-function findRangeObstacles({ symbol, findObstacles }: LabelSearch, range: PositionRange, symbolMargin: number): Box[] {
-  const obstacles: Box[] = [];
-  for (const obstacle of findObstacles(expandBox(range.area, symbolMargin))) {
-    const isOtherSymbol = obstacle.symbolId !== undefined && obstacle.symbolId !== symbol.id;
-    const box = isOtherSymbol ? expandBox(obstacle, symbolMargin) : obstacle;
-    if (hasOverlap(box, range.area)) obstacles.push(box);
-  }
-  for (const port of getSymbolGeometry(symbol).ports) {
-    if (port.side !== range.side) continue;
-    const box = getPortExitObstacle(port);
-    if (hasOverlap(box, range.area)) obstacles.push(box);
-  }
-  return obstacles;
-}
-
-/** `passes` is ordered by cost. */
-function findFreeLabel(
-  search: LabelSearch,
-  texts: readonly LabelText[],
-  passes: readonly SearchPass[],
-): PlacedLabel | undefined {
-  const { symbol } = search;
-  const candidates = listLabelCandidates(symbol, texts);
+function createAdjacentLabel(symbol: SymbolInstance, text: LabelText, side: Side): PlacedLabel {
   const symbolBounds = getSymbolGeometry(symbol).bounds;
-  const bodyAnchorBox = getBodyAnchorBox(symbol);
-  let bestLabel: PlacedLabel | undefined;
-  let bestCost = Infinity;
-  let obstacleCount = 0;
-  for (const { gap, symbolMargin, cost: passCost } of passes) {
-    if (passCost >= bestCost) break;
-    const anchorBox = symbolMargin > 0 ? bodyAnchorBox : expandBox(symbolBounds, gap);
-    for (const { side, text, cost: candidateCost } of candidates) {
-      if (passCost + candidateCost >= bestCost) break;
-      const range = createPositionRange(symbolBounds, symbol, text, { side, gap, anchorBox });
-      const obstacles = findRangeObstacles(search, range, symbolMargin);
-      obstacleCount += obstacles.length;
-      if (obstacleCount > MAX_OBSTACLE_COUNT) return bestLabel;
-
-      const position = findFreePosition(range, obstacles);
-      if (position === undefined) continue;
-      const cost = passCost + candidateCost + Math.abs(position - range.preferredBounds[range.axis]) * SHIFT_COST;
-      if (cost >= bestCost) continue;
-      bestCost = cost;
-      bestLabel = { symbol, text, bounds: { ...range.preferredBounds, [range.axis]: position } };
-    }
-  }
-  return bestLabel;
+  const range = createPositionRange(symbolBounds, symbol, text, { side, gap: MIN_GAP, anchorBox: symbolBounds });
+  return { symbol, text, bounds: range.preferredBounds };
 }
 
 function getOverlapArea(first: Box, second: Box): number {
@@ -106,14 +35,12 @@ function getOverlapArea(first: Box, second: Box): number {
 }
 
 function findLeastCoveredLabel({ symbol, findObstacles }: LabelSearch, text: LabelText): PlacedLabel {
-  const symbolBounds = getSymbolGeometry(symbol).bounds;
-  const positions = listLabelCandidates(symbol, [text]).map(({ side }) => {
-    const range = createPositionRange(symbolBounds, symbol, text, { side, gap: MIN_GAP, anchorBox: symbolBounds });
-    const bounds = range.preferredBounds;
-    return { bounds, coveredArea: sumBy(findObstacles(bounds), (obstacle) => getOverlapArea(obstacle, bounds)) };
-  });
-  const { bounds } = positions.reduce((best, position) => (position.coveredArea < best.coveredArea ? position : best));
-  return { symbol, text, bounds };
+  const labels = listLabelCandidates(symbol, [text]).map(({ side }) => createAdjacentLabel(symbol, text, side));
+  const label = minBy(labels, ({ bounds }) =>
+    sumBy(findObstacles(bounds), (obstacle) => getOverlapArea(obstacle, bounds)),
+  );
+  if (!label) throw new Error(`The symbol with the id "${symbol.id}" has no label candidate.`);
+  return label;
 }
 
 /**
@@ -124,14 +51,15 @@ function findLeastCoveredLabel({ symbol, findObstacles }: LabelSearch, text: Lab
 export function searchLabelPosition(symbol: SymbolInstance, note: string, findObstacles: FindObstacles): PlacedLabel {
   const search = { symbol, findObstacles };
   const fullTexts = layOutFullTexts(symbol, note);
-  const fullLabel = findFreeLabel(search, fullTexts, NEAR_PASSES);
+  if (countStackedSymbols(search) > MAX_STACKED_SYMBOL_COUNT) return createAdjacentLabel(symbol, fullTexts[0], "right");
+  const fullLabel = findFreeLabel(search, fullTexts, FULL_TEXT_PLAN);
   if (fullLabel) return fullLabel;
 
   const truncatedTexts = layOutTruncatedTexts(symbol, note);
   for (const text of truncatedTexts) {
-    const truncatedLabel = findFreeLabel(search, [text], NEAR_PASSES);
+    const truncatedLabel = findFreeLabel(search, [text], TRUNCATED_TEXT_PLAN);
     if (truncatedLabel) return truncatedLabel;
   }
   const shortestText = truncatedTexts.at(-1) ?? fullTexts[0];
-  return findFreeLabel(search, [shortestText], FAR_PASSES) ?? findLeastCoveredLabel(search, shortestText);
+  return findFreeLabel(search, [shortestText], FAR_PLAN) ?? findLeastCoveredLabel(search, shortestText);
 }
