@@ -14,6 +14,7 @@ import {
 } from "./free-label";
 import { listLabelCandidates } from "./label-candidates";
 import { type LabelText, layOutFullTexts, layOutTruncatedTexts, type PlacedLabel } from "./label-text";
+import { createPositionRange } from "./position-range";
 
 /** No position is searched for a symbol in a larger stack, where any label is ambiguous and each search is slow. */
 const MAX_STACKED_SYMBOL_COUNT = 4;
