@@ -4,6 +4,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { createCameraGestures } from "@/components/camera/camera-gestures";
 import { createCameraWorklets } from "@/components/camera/camera-worklets";
 import { toSheetPoint } from "@/editor/camera";
+import type { Point } from "@/geometry/point";
 import type { TouchHandlers } from "./touch-handlers";
 import type { CanvasModel } from "./use-canvas-model";
 
