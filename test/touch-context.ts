@@ -22,7 +22,8 @@ export function buildTouchContext(overrides: Partial<Interaction> = {}, zoom = 1
     connectState: IDLE_CONNECT_STATE,
     ...overrides,
   };
-  return { sheet, scene: buildScene({ ...project, sheets: [sheet] }, sheet.id), interaction, zoom };
+  const scene = buildScene({ ...project, sheets: [sheet] }, sheet.id);
+  return { sheet, scene, interaction, zoom, visibleBounds: scene.page };
 }
 
 export function getDesignatorBounds(symbolId: string) {

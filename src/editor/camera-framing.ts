@@ -3,14 +3,12 @@ import { type Box, expandBox, getBoxCenter } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
 import type { Scene } from "@/scene/types";
 import { type Camera, type CameraLimits, MAX_ZOOM, toScreenBox, toScreenPoint, toSheetPoint } from "./camera";
-import { getVisibleArea, type Viewport } from "./viewport";
+import { BUTTON_CLEARANCE, getVisibleArea, type Viewport } from "./viewport";
 
 export type SceneBounds = Pick<Scene, "page" | "drawingBounds">;
 
 /** In screen points. */
 const FRAMING_PADDING = 24;
-/** Further bottom padding for the floating buttons. A short viewport gives up at most a tenth of its height. */
-const BUTTON_CLEARANCE = 44;
 /** Sheet units across the canvas's shorter side at working zoom. */
 const WORKING_SPAN = 500;
 /** Ports 20 units apart are then 15 points apart, and port labels are legible. */
@@ -19,6 +17,7 @@ const MAX_WORKING_ZOOM = 1.25;
 /** At minZoom, the page fills this fraction of the visible area. */
 const MIN_PAGE_FRACTION = 0.7;
 
+/** A short viewport gives up at most a tenth of its height for the floating buttons. */
 function getFramingArea(viewport: Viewport): Box {
   const visibleArea = getVisibleArea(viewport);
   const area = expandBox(visibleArea, -FRAMING_PADDING);

@@ -1,3 +1,4 @@
+import type { Box } from "@/geometry/box";
 import type { Sheet } from "@/project/types";
 import type { Scene } from "@/scene/types";
 import type { LineType } from "@/symbols/types";
@@ -24,4 +25,6 @@ export interface TouchContext {
   readonly interaction: Interaction;
   /** Screen points per sheet unit. */
   readonly zoom: number;
+  /** The part of the sheet that is on screen and not under a panel, in sheet units. */
+  readonly visibleBounds: Box;
 }

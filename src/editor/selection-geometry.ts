@@ -1,4 +1,4 @@
-import { type Box, expandBox, getUnionBox, hasOverlap } from "@/geometry/box";
+import { type Box, containsPoint, expandBox, getUnionBox, hasOverlap } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
 import { findPort } from "@/project/lookup";
@@ -7,11 +7,14 @@ import type { Sheet, SymbolInstance } from "@/project/types";
 import type { Scene } from "@/scene/types";
 import type { Interaction, TouchContext } from "./interaction";
 import { getSelectedConnection, getSelectedSymbols } from "./selection";
+import { BUTTON_CLEARANCE } from "./viewport";
 
 /** In screen points. */
 const SELECTION_PADDING = 8;
 /** Distance of the handle's center from the selection box's corner on each axis, in screen points. */
 const ROTATE_HANDLE_OFFSET = 7;
+/** Least distance of the handle's center from the edge of the canvas, in screen points. */
+const HANDLE_EDGE_MARGIN = 16;
 /** In sheet units. */
 const MAX_ADJACENT_LABEL_GAP = 20;
 
@@ -31,20 +34,26 @@ export function getSelectionBox(bounds: Box, zoom: number): Box {
   return expandBox(bounds, SELECTION_PADDING / zoom);
 }
 
+/** Prefers the top right corner. */
+function findReachableCorner(box: Box, { visibleBounds, zoom }: TouchContext): Point {
+  const area = expandBox(visibleBounds, -HANDLE_EDGE_MARGIN / zoom);
+  const clearance = BUTTON_CLEARANCE / zoom;
+  const reachableArea = { ...area, y: area.y + clearance, height: area.height - 2 * clearance };
+  const right = box.x + box.width;
+  const corners = [box.y, box.y + box.height].flatMap((y) => [right, box.x].map((x) => ({ x, y })));
+  return corners.find((corner) => containsPoint(reachableArea, corner)) ?? { x: right, y: box.y };
+}
+
 /** The handle exists while the select tool has one symbol selected. */
-export function getRotateHandle({
-  sheet,
-  scene,
-  interaction,
-  zoom,
-}: TouchContext): { symbolId: string; center: Point } | undefined {
+export function getRotateHandle(context: TouchContext): { symbolId: string; center: Point } | undefined {
+  const { sheet, scene, interaction, zoom } = context;
   const symbols = getSelectedSymbols(sheet, interaction.selection);
   if (interaction.tool !== "select" || interaction.isMultiSelect || symbols.length > 1) return undefined;
   const [symbol] = symbols;
   const [bounds] = getLabeledBounds(scene, symbols);
   if (!symbol || !bounds) return undefined;
   const box = expandBox(getSelectionBox(bounds, zoom), ROTATE_HANDLE_OFFSET / zoom);
-  return { symbolId: symbol.id, center: { x: box.x + box.width, y: box.y } };
+  return { symbolId: symbol.id, center: findReachableCorner(box, context) };
 }
 
 /** Returns the bounds of the end of the connection in progress, or else of the selection. */

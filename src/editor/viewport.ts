@@ -7,6 +7,8 @@ const MAX_RENDER_PIXEL_COUNT = 10_000_000;
 const MAX_OVERSCAN = 200;
 /** Keeps the camera arithmetic finite when a panel covers the whole canvas. */
 const MIN_VISIBLE_HEIGHT = 96;
+/** Height of the buttons that float over the top and bottom of the visible area. */
+export const BUTTON_CLEARANCE = 44;
 
 /** The size of the canvas. All lengths are in screen points. */
 export interface Viewport extends Size {
@@ -31,6 +33,11 @@ export function createViewport({ width, height }: Size, bottomInset: number, pix
 
 export function getVisibleArea({ width, height, bottomInset }: Viewport): Box {
   return { x: 0, y: 0, width, height: Math.max(height - bottomInset, MIN_VISIBLE_HEIGHT) };
+}
+
+/** Returns the visible area in sheet units. */
+export function getVisibleBounds({ camera, viewport }: RenderedView): Box {
+  return toSheetBox(camera, getVisibleArea(viewport));
 }
 
 export function getRenderArea({ width, height, overscan }: Viewport): Box {

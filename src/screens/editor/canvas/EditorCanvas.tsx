@@ -64,7 +64,7 @@ export function EditorCanvas({ ref, bottomInset, onOpenContextMenu, ...pageCallb
           <CanvasLayers model={model} />
         </View>
       </GestureDetector>
-      {isSheetEmpty && <EmptySheetHint bottomInset={bottomInset} />}
+      {isSheetEmpty && <EmptySheetHint dragStore={model.dragStore} bottomInset={bottomInset} />}
     </View>
   );
 }

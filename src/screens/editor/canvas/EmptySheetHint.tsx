@@ -1,9 +1,20 @@
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { Typography } from "@/components/Typography";
 import { useEntitlementStore } from "@/store/AppStoresProvider";
+import type { DragStore } from "./drag-store";
 
-export function EmptySheetHint({ bottomInset }: { readonly bottomInset: number }) {
+interface EmptySheetHintProps {
+  readonly dragStore: DragStore;
+  readonly bottomInset: number;
+}
+
+export function EmptySheetHint({ dragStore, bottomInset }: EmptySheetHintProps) {
   const hasAccess = useEntitlementStore((state) => state.hasAccess);
+  const isDragging = useStore(dragStore, ({ drag }) => drag !== undefined);
+  // The hint would cover the preview of a symbol that is dragged to it.
+  if (isDragging) return null;
+
   return (
     <View
       className="absolute inset-x-0 top-0 items-center justify-center px-3"

@@ -11,6 +11,7 @@ import {
   dragOnCanvas,
   dropPaletteSymbol,
   getRenderedCamera,
+  hoverPaletteSymbol,
   layOutCanvas,
   pressCanvas,
   pressTwoFingers,
@@ -67,6 +68,14 @@ test("an empty sheet shows the whole page and a hint until the first drop zooms 
   await dropPaletteSymbol("pump-fixed", { x: 300, y: 300 });
 
   expect(getRenderedCamera().zoom).toBeGreaterThanOrEqual(0.75);
+  expect(screen.queryByText("Drag a symbol here to start")).toBeNull();
+});
+
+test("the hint does not cover the first symbol while it is dragged", async () => {
+  await openEditor({ project: buildProject() });
+
+  await hoverPaletteSymbol("pump-fixed", { x: 550, y: 380 });
+
   expect(screen.queryByText("Drag a symbol here to start")).toBeNull();
 });
 

@@ -1,10 +1,10 @@
-import { toScreenBox, toSheetBox } from "@/editor/camera";
+import { toScreenBox } from "@/editor/camera";
 import { getCenteredCamera, getFitCamera } from "@/editor/camera-framing";
 import { createDrag } from "@/editor/drag-state";
 import { findPositionInView, getPaletteGrabPoint } from "@/editor/new-symbol-position";
 import { selectSymbols } from "@/editor/selection";
 import { getLabeledBounds, getSelectionBox } from "@/editor/selection-geometry";
-import { getVisibleArea } from "@/editor/viewport";
+import { getVisibleArea, getVisibleBounds } from "@/editor/viewport";
 import { type Box, containsPoint, translateBox } from "@/geometry/box";
 import { getIntersectionBox } from "@/geometry/box-operations";
 import { type Point, subtractPoints } from "@/geometry/point";
@@ -60,8 +60,7 @@ export function createCanvasController(model: CanvasModel, getWindowOrigin: () =
       const { view } = cameraStore.getState();
       if (!view) return;
       const state = editor.getState();
-      const visibleBounds = toSheetBox(view.camera, getVisibleArea(view.viewport));
-      const position = findPositionInView(getActiveSheet(state), getActiveScene(state), defKey, visibleBounds);
+      const position = findPositionInView(getActiveSheet(state), getActiveScene(state), defKey, getVisibleBounds(view));
       edits.applyPlacement(defKey, position);
     },
 

@@ -5,6 +5,7 @@ import type { TouchContext } from "@/editor/interaction";
 import { findRepeatedTapAction, type HandledTap } from "@/editor/repeated-tap";
 import { selectSymbols } from "@/editor/selection";
 import { findLongPressSymbolId, findPressedSymbolId, getTapAction, type TapAction } from "@/editor/tap-action";
+import { getVisibleBounds } from "@/editor/viewport";
 import type { Point } from "@/geometry/point";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
@@ -41,11 +42,14 @@ export function createTouchHandlers(model: CanvasModel) {
   }
 
   function getTouchContext(): TouchContext {
+    const { view, getLiveCamera } = cameraStore.getState();
+    const scene = getActiveScene(editor.getState());
     return {
       sheet: getActiveSheet(editor.getState()),
-      scene: getActiveScene(editor.getState()),
+      scene,
       interaction: interaction.getState(),
-      zoom: cameraStore.getState().getLiveCamera().zoom,
+      zoom: getLiveCamera().zoom,
+      visibleBounds: view ? getVisibleBounds(view) : scene.page,
     };
   }
 

@@ -5,7 +5,7 @@ import { toScreenPoint } from "@/editor/camera";
 import { getConnectionPolyline } from "@/editor/hit-test";
 import { getSelectedConnection, getSelectedSymbols } from "@/editor/selection";
 import { getLabeledBounds, getRotateHandle } from "@/editor/selection-geometry";
-import type { RenderedView } from "@/editor/viewport";
+import { getVisibleBounds, type RenderedView } from "@/editor/viewport";
 import type { Point } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
 import type { Connection } from "@/project/types";
@@ -73,7 +73,8 @@ export function SelectionLayer({ view }: { readonly view: RenderedView }) {
   }
 
   const boxes = getLabeledBounds(scene, getSelectedSymbols(sheet, selection));
-  const rotateHandle = getRotateHandle({ sheet, scene, interaction, zoom: camera.zoom });
+  const visibleBounds = getVisibleBounds(view);
+  const rotateHandle = getRotateHandle({ sheet, scene, interaction, zoom: camera.zoom, visibleBounds });
   return (
     <>
       <SheetSvg testID="canvas-selection-layer" view={view} contentBoxes={boxes}>
