@@ -1,4 +1,5 @@
 import { findPort, findSymbol } from "@/project/lookup";
+import { getPortLabel } from "@/project/port-label";
 import type { PortReference } from "@/project/types";
 import { type EditorState, getActiveSheet } from "@/store/editor-store";
 
@@ -6,6 +7,6 @@ import { type EditorState, getActiveSheet } from "@/store/editor-store";
 export function formatPortName(state: EditorState, port: PortReference): string {
   const sheet = getActiveSheet(state);
   const definition = findPort(sheet, port)?.definition;
-  const label = state.project.convention === "ISO" ? definition?.isoLabel : definition?.ansiLabel;
+  const label = definition && getPortLabel(definition, state.project.convention);
   return [findSymbol(sheet, port.symbolId)?.designator, label].filter(Boolean).join(" · ");
 }
