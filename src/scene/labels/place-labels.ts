@@ -4,9 +4,10 @@ import { BoxIndex } from "@/geometry/box-index";
 import { addPoints } from "@/geometry/point";
 import type { SymbolInstance } from "@/project/types";
 import { haveSameElements } from "../memoize-by-key";
+import type { FindObstacles } from "./free-label";
 import { layOutFullTexts, type PlacedLabel } from "./label-text";
 import { getLabelObstacle, type Obstacle, type OccupiedArea } from "./obstacles";
-import { type FindObstacles, searchLabelPosition } from "./search-label-position";
+import { searchLabelPosition } from "./search-label-position";
 
 interface LabelRequest {
   readonly symbol: SymbolInstance;
