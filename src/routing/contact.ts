@@ -11,7 +11,13 @@ export function getSegmentBoxes(route: readonly Point[]): Box[] {
 
 /** A route that only touches the edge of a box does not enter it. */
 export function entersAnyBox(route: readonly Point[], boxes: readonly Box[]): boolean {
-  return boxes.length > 0 && getSegmentBoxes(route).some((segment) => boxes.some((box) => hasOverlap(box, segment)));
+  let start: Point | undefined;
+  for (const end of route) {
+    const segment = start && getBoxFromCorners(start, end);
+    if (segment && boxes.some((box) => hasOverlap(box, segment))) return true;
+    start = end;
+  }
+  return false;
 }
 
 /** Returns boxes that another route enters exactly when it touches `route`. */

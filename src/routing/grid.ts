@@ -5,6 +5,7 @@ import {
   AXES,
   type Direction,
   getDirection,
+  HORIZONTAL,
   HORIZONTAL_BRANCHES,
   OPPOSITE_DIRECTIONS,
   VERTICAL_BRANCHES,
@@ -32,7 +33,7 @@ export interface RoutingGrid {
   /** By cell: the branch mask of the lines of all nets. */
   readonly branches: Uint8Array;
   /** The cells that each symbol covers. */
-  readonly symbolRanges: CellRange[];
+  readonly symbolRanges: readonly CellRange[];
 }
 
 /** A rectangle of cells. All four limits are inclusive. */
@@ -51,9 +52,9 @@ export interface CellSegment {
 }
 
 /** The outermost cells are obstacles, so every cell that a line can reach has four neighbors. */
-export function createEmptyGrid(bounds: Box): RoutingGrid {
-  const columnCount = Math.ceil(bounds.width / GRID_STEP) + 2;
-  const rowCount = Math.ceil(bounds.height / GRID_STEP) + 2;
+export function createEmptyGrid(area: Box): RoutingGrid {
+  const columnCount = Math.round(area.width / GRID_STEP) + 1;
+  const rowCount = Math.round(area.height / GRID_STEP) + 1;
   const tracksPerRow = 2 * columnCount;
   const owners = new Uint16Array(tracksPerRow * rowCount);
   owners.fill(OBSTACLE, 0, tracksPerRow).fill(OBSTACLE, -tracksPerRow);
@@ -61,12 +62,7 @@ export function createEmptyGrid(bounds: Box): RoutingGrid {
     owners.fill(OBSTACLE, rowStart - 2, rowStart + 2);
   }
   return {
-    area: {
-      x: Math.floor(bounds.x / GRID_STEP) * GRID_STEP,
-      y: Math.floor(bounds.y / GRID_STEP) * GRID_STEP,
-      width: (columnCount - 1) * GRID_STEP,
-      height: (rowCount - 1) * GRID_STEP,
-    },
+    area,
     columnCount,
     rowCount,
     cellSteps: [1, columnCount, -1, -columnCount],
@@ -75,6 +71,15 @@ export function createEmptyGrid(bounds: Box): RoutingGrid {
     branches: new Uint8Array(columnCount * rowCount),
     symbolRanges: [],
   };
+}
+
+/** Returns a copy of `source` in the buffers of `target`, which must have the same area. */
+export function copyGrid(source: RoutingGrid, target: RoutingGrid): RoutingGrid {
+  const { owners, penalties, branches } = target;
+  owners.set(source.owners);
+  penalties.set(source.penalties);
+  branches.set(source.branches);
+  return { ...source, owners, penalties, branches };
 }
 
 /** `point` must be a grid point inside the grid's area. */
@@ -157,6 +162,20 @@ export function occupyPathReversibly(grid: RoutingGrid, netId: number, path: rea
       branches[track >> 1] = branchMask;
     }
   };
+}
+
+/** Frees every track of `path`, including those that it shares with other lines of its net. */
+export function clearPath(grid: RoutingGrid, path: readonly Point[]): void {
+  const { owners, branches, cellSteps } = grid;
+  for (const { startCell, endCell, direction } of getCellSegments(grid, path)) {
+    const axis = AXES[direction];
+    const cellStep = cellSteps[direction];
+    const perpendicularMask = axis === HORIZONTAL ? VERTICAL_BRANCHES : HORIZONTAL_BRANCHES;
+    for (let cell = startCell; cell !== endCell + cellStep; cell += cellStep) {
+      owners[2 * cell + axis] = FREE;
+      branches[cell] = (branches[cell] ?? 0) & perpendicularMask;
+    }
+  }
 }
 
 function removeBranch({ owners, branches }: RoutingGrid, cell: number, direction: Direction): void {

@@ -3,16 +3,11 @@ import { type Box, expandBox, hasOverlap } from "@/geometry/box";
 import { getPolylineBounds } from "@/geometry/polyline";
 import { entersAnyBox, getContactBoxes } from "./contact";
 import type { Net } from "./nets";
-import { getWaypoints, type RouteTask } from "./route-task";
-import type { SheetChanges } from "./sheet-changes";
+import { getWaypoints, replaceStoredRoute, type RouteTask } from "./route-task";
+import { isTranslated, type SheetChanges } from "./sheet-changes";
 
 /** An edit within this distance of the box around a blocked connection may have made room for it. */
 const RETRY_DISTANCE = 400;
-
-/** Returns whether the edit carried the route along with both of its symbols. */
-function isTranslated({ connection }: RouteTask, { placedSymbols }: SheetChanges): boolean {
-  return placedSymbols.has(connection.fromSymbolId) && placedSymbols.has(connection.toSymbolId);
-}
 
 /**
  * Returns the tasks of one net whose routes meet by accident: two nets that crossed were joined, or a translated route
@@ -24,7 +19,7 @@ function findAccidentalContacts(netTasks: readonly RouteTask[], changes: SheetCh
   for (const task of netTasks) {
     const { connection, storedRoute } = task;
     const previousNet = changes.previousNets.get(connection.id);
-    const isMoved = isTranslated(task, changes);
+    const isMoved = isTranslated(connection, changes);
     const isNewRoute = changes.changedConnections.has(connection) && !isMoved;
     if (!storedRoute || !previousNet || isNewRoute) continue;
     const hasContact = keptRoutes.some(
@@ -60,6 +55,6 @@ export function invalidateTasks(tasks: readonly RouteTask[], changes: SheetChang
     Object.values(tasksByChangedNet).flatMap((netTasks) => findAccidentalContacts(netTasks, changes)),
   );
   return [...unchangedTasks, ...changedTasks].map((task) =>
-    invalidTasks.has(task) ? { ...task, storedRoute: undefined } : task,
+    invalidTasks.has(task) ? replaceStoredRoute(task, undefined) : task,
   );
 }

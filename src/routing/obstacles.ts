@@ -1,22 +1,23 @@
-import { type Box, expandBox } from "@/geometry/box";
+import type { Box } from "@/geometry/box";
 import { GRID_STEP } from "@/geometry/units";
 import type { PortGeometry, SymbolGeometry } from "@/project/symbol-geometry";
 import type { PortPair } from "./connection-ports";
 import { EXIT_CROSSING_COST, EXIT_RESERVATION_COSTS } from "./costs";
 import { EXIT_DIRECTIONS } from "./directions";
 import { createGoal } from "./goal";
-import { type CellRange, getCell, getTrack, OBSTACLE, type RoutingGrid } from "./grid";
+import { type CellRange, FREE, getCell, getTrack, isTrackAvailable, OBSTACLE, type RoutingGrid } from "./grid";
+import type { RouteTask } from "./route-task";
 
 /** Half the width of a working line. A line nearer than this to a symbol would touch it. */
 const CONTACT_MARGIN = 1;
 
-/** Returns the cells whose grid points `box` contains. */
-function getCellRange({ area }: RoutingGrid, box: Box): CellRange {
+/** Port labels need no cells of their own: each ends short of the first grid line outside its symbol. */
+export function getSymbolRange({ area }: RoutingGrid, { x, y, width, height }: Box): CellRange {
   return {
-    firstColumn: Math.ceil((box.x - area.x) / GRID_STEP),
-    lastColumn: Math.floor((box.x + box.width - area.x) / GRID_STEP),
-    firstRow: Math.ceil((box.y - area.y) / GRID_STEP),
-    lastRow: Math.floor((box.y + box.height - area.y) / GRID_STEP),
+    firstColumn: Math.ceil((x - CONTACT_MARGIN - area.x) / GRID_STEP),
+    lastColumn: Math.floor((x + width + CONTACT_MARGIN - area.x) / GRID_STEP),
+    firstRow: Math.ceil((y - CONTACT_MARGIN - area.y) / GRID_STEP),
+    lastRow: Math.floor((y + height + CONTACT_MARGIN - area.y) / GRID_STEP),
   };
 }
 
@@ -30,15 +31,20 @@ function getExitTrack(grid: RoutingGrid, port: PortGeometry, stepCount: number):
   return getTrack(getCell(grid, port) + stepCount * grid.cellSteps[direction], direction);
 }
 
-/** Port labels need no cells of their own: each ends short of the first grid line outside its symbol. */
-export function addSymbolObstacle(grid: RoutingGrid, bounds: Box): void {
+function fillSymbolRange(grid: RoutingGrid, bounds: Box, owner: number): void {
   const { owners, columnCount } = grid;
-  const range = getCellRange(grid, expandBox(bounds, CONTACT_MARGIN));
-  const { firstColumn, lastColumn, firstRow, lastRow } = range;
-  grid.symbolRanges.push(range);
+  const { firstColumn, lastColumn, firstRow, lastRow } = getSymbolRange(grid, bounds);
   for (let row = firstRow; row <= lastRow; row++) {
-    owners.fill(OBSTACLE, 2 * (row * columnCount + firstColumn), 2 * (row * columnCount + lastColumn + 1));
+    owners.fill(owner, 2 * (row * columnCount + firstColumn), 2 * (row * columnCount + lastColumn + 1));
   }
+}
+
+export function addSymbolObstacle(grid: RoutingGrid, bounds: Box): void {
+  fillSymbolRange(grid, bounds, OBSTACLE);
+}
+
+export function removeSymbolObstacle(grid: RoutingGrid, bounds: Box): void {
+  fillSymbolRange(grid, bounds, FREE);
 }
 
 function isInsideOneSymbol({ symbolRanges }: RoutingGrid, inner: CellRange): boolean {
@@ -52,7 +58,7 @@ function isInsideOneSymbol({ symbolRanges }: RoutingGrid, inner: CellRange): boo
 }
 
 /** Gives the track of the port's stub to its net, unless the first step from the port lies in another symbol. */
-export function openPort(grid: RoutingGrid, port: PortGeometry, netId: number): void {
+function openPort(grid: RoutingGrid, port: PortGeometry, netId: number): void {
   const direction = EXIT_DIRECTIONS[port.side];
   const cell = getCell(grid, port);
   const exitCell = cell + grid.cellSteps[direction];
@@ -60,6 +66,19 @@ export function openPort(grid: RoutingGrid, port: PortGeometry, netId: number): 
   const track = getTrack(cell, direction);
   const isUnclaimed = grid.owners[track] === OBSTACLE && grid.owners[track ^ 1] === OBSTACLE;
   if (isUnclaimed && !isStepCovered) grid.owners[track] = netId;
+}
+
+export function openPorts(grid: RoutingGrid, { netId, from, to }: RouteTask): void {
+  openPort(grid, from, netId);
+  openPort(grid, to, netId);
+}
+
+/** A port stays open while it has a line, and so does a port of another net on the same cell. */
+export function closePorts(grid: RoutingGrid, { netId, from, to }: RouteTask): void {
+  for (const port of [from, to]) {
+    const track = getExitTrack(grid, port, 0);
+    if (grid.branches[track >> 1] === 0 && isTrackAvailable(grid, netId, track)) grid.owners[track] = OBSTACLE;
+  }
 }
 
 /** Returns whether a symbol covers the port or the grid point in front of it. */

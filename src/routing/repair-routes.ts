@@ -3,12 +3,13 @@ import type { Point } from "@/geometry/point";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection, Sheet } from "@/project/types";
 import { invalidateTasks, shouldRetryBlockedTask } from "./invalidation";
+import { findRetainedPaths } from "./retained-paths";
 import { routeWithRipUp } from "./rip-up";
 import type { RoutingJob } from "./route-stages";
-import { createRouteTasks, type RouteTask } from "./route-task";
+import { getRouteTasks, type RouteTask } from "./route-task";
 import { endsOnPorts } from "./route-validation";
 import { createSearchBudget } from "./search-budget";
-import { getSheetChanges } from "./sheet-changes";
+import { getSheetChanges, type SheetChanges } from "./sheet-changes";
 
 /** Asks that the new route of a connection joins the lines of its `to` port at `point`. */
 interface TeeRequest {
@@ -22,10 +23,14 @@ function isKnownBlocked(task: RouteTask): boolean {
   return isRouteBlocked && route?.length === 2 && endsOnPorts(route, task);
 }
 
-function createJob(sheet: Sheet, tasks: readonly RouteTask[], isEdit: boolean): RoutingJob {
+function createJob(sheet: Sheet, tasks: readonly RouteTask[], changes: SheetChanges | undefined): RoutingJob {
   const newRouteCount = tasks.filter((task) => !task.storedRoute && !task.connection.isRouteBlocked).length;
-  const budget = createSearchBudget({ isEdit, connectionCount: tasks.length, newRouteCount });
-  return { symbols: sheet.symbols.map(getSymbolGeometry), budget };
+  const budget = createSearchBudget({ isEdit: changes !== undefined, connectionCount: tasks.length, newRouteCount });
+  return {
+    symbols: sheet.symbols.map(getSymbolGeometry),
+    budget,
+    getRetainedPaths: changes && ((task) => findRetainedPaths(task, tasks, changes)),
+  };
 }
 
 /** Returns the task's connection with `route`, or flagged as blocked when `route` is undefined. */
@@ -50,11 +55,11 @@ export function repairRoutes(sheet: Sheet, previousSheet?: Sheet, tee?: TeeReque
   if (changes && changes.placedSymbols.size + changes.changedConnections.size + changes.vacatedAreas.length === 0)
     return sheet;
 
-  const activeTasks = createRouteTasks(sheet)
+  const activeTasks = getRouteTasks(sheet)
     .filter((task) => !isKnownBlocked(task) || (changes && shouldRetryBlockedTask(task, changes)))
     .map((task) => (task.connection.id === tee?.connectionId ? { ...task, teePoint: tee.point } : task));
   const tasks = changes ? invalidateTasks(activeTasks, changes) : activeTasks;
-  const routes = routeWithRipUp(createJob(sheet, tasks, changes !== undefined), tasks);
+  const routes = routeWithRipUp(createJob(sheet, tasks, changes), tasks);
 
   const replacements = new Map<Connection, Connection>();
   for (const task of tasks) {

@@ -3,13 +3,13 @@ import { expandBox, getBoxFromCorners } from "@/geometry/box";
 import { GRID_STEP } from "@/geometry/units";
 import { entersAnyBox } from "./contact";
 import { routeStages, type RoutingJob, type RoutingResult } from "./route-stages";
-import { getWaypoints, type RouteMap, type RouteTask } from "./route-task";
+import { getWaypoints, replaceStoredRoute, type RouteMap, type RouteTask } from "./route-task";
 
 /** For each retry, the distance from a blocked port or bend within which other lines give way. */
 const RIP_UP_RADII = [3 * GRID_STEP, 10 * GRID_STEP];
 
 function retryFailedTasks(
-  job: RoutingJob,
+  { symbols, budget }: RoutingJob,
   tasks: readonly RouteTask[],
   result: RoutingResult,
   radius: number,
@@ -25,12 +25,12 @@ function retryFailedTasks(
     // The first stage adds links to the failed nets, and a route that is restored after them could close a loop.
     // A failed net therefore keeps its stored routes in the first stage, and its new routes are not restored.
     const canGiveWay = route && entersAnyBox(route, areas) && !(isInFailedNet && route === task.storedRoute);
-    if (canGiveWay) secondStage.push({ ...task, storedRoute: isInFailedNet ? undefined : route });
-    else firstStage.push({ ...task, storedRoute: route });
+    if (canGiveWay) secondStage.push(replaceStoredRoute(task, isInFailedNet ? undefined : route));
+    else firstStage.push(replaceStoredRoute(task, route));
   }
   if (secondStage.length === 0) return result;
 
-  const newResult = routeStages(job, [firstStage, secondStage]);
+  const newResult = routeStages({ symbols, budget }, firstStage, secondStage);
   return newResult.routes.size > routes.size ? newResult : result;
 }
 
@@ -40,10 +40,8 @@ function retryFailedTasks(
  */
 export function routeWithRipUp(job: RoutingJob, tasks: readonly RouteTask[]): RouteMap {
   // A line that was blocked before is likely to fail again, so it must not spend the budget ahead of the others.
-  let result = routeStages(
-    job,
-    partition(tasks, ({ connection }) => !connection.isRouteBlocked),
-  );
+  const [blockedTasks, otherTasks] = partition(tasks, ({ connection }) => connection.isRouteBlocked === true);
+  let result = routeStages(job, otherTasks, blockedTasks);
   for (const radius of RIP_UP_RADII) {
     if (result.failedTasks.length === 0 || job.budget.expansionCount >= job.budget.searchLimit) break;
     result = retryFailedTasks(job, tasks, result, radius);

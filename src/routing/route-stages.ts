@@ -1,11 +1,10 @@
-import { groupBy, partition, sortBy, sumBy } from "es-toolkit";
-import { expandBox, getUnionBox } from "@/geometry/box";
-import { getDistance, isSamePoint } from "@/geometry/point";
-import { getPolylineBounds } from "@/geometry/polyline";
+import { partition, sortBy, sumBy } from "es-toolkit";
+import { getDistance, isSamePoint, type Point } from "@/geometry/point";
 import type { SymbolGeometry } from "@/project/symbol-geometry";
-import { createEmptyGrid, type RoutingGrid } from "./grid";
+import type { RoutingGrid } from "./grid";
+import { getGridArea, loadGrid, loadStoredRoutes } from "./grid-snapshot";
 import { linkNet, type PendingNet } from "./link-net";
-import { addSymbolObstacle, isPortCovered, isSymbolCell, openPort, releaseExits, reserveExits } from "./obstacles";
+import { isPortCovered, isSymbolCell, openPorts, releaseExits, reserveExits } from "./obstacles";
 import { optimizeNets } from "./optimize-nets";
 import { getBendCells, routeThroughBends } from "./route-bends";
 import type { RouteMap, RouteTask } from "./route-task";
@@ -16,31 +15,14 @@ import type { SearchBudget } from "./search-budget";
 export interface RoutingJob {
   readonly symbols: readonly SymbolGeometry[];
   readonly budget: SearchBudget;
+  /** Returns the parts of its previous route that a task which needs a new route starts from. */
+  readonly getRetainedPaths?: (task: RouteTask) => (readonly Point[])[];
 }
 
 export interface RoutingResult {
   readonly routes: RouteMap;
   /** Tasks for which a search failed. A task whose port or bend is under a symbol is blocked without a search. */
   readonly failedTasks: readonly RouteTask[];
-}
-
-/** Room for lines around the outermost symbols and lines. */
-const GRID_MARGIN = 200;
-
-function createGrid(symbols: readonly SymbolGeometry[], tasks: readonly RouteTask[]): RoutingGrid | undefined {
-  const boxes = symbols.map(({ bounds }) => bounds);
-  for (const { connection, storedRoute = connection.bends } of tasks) {
-    if (storedRoute.length > 0) boxes.push(getPolylineBounds(storedRoute));
-  }
-  const bounds = getUnionBox(boxes);
-  if (!bounds) return undefined;
-  const grid = createEmptyGrid(expandBox(bounds, GRID_MARGIN));
-  for (const symbol of symbols) addSymbolObstacle(grid, symbol.bounds);
-  for (const { netId, from, to } of tasks) {
-    openPort(grid, from, netId);
-    openPort(grid, to, netId);
-  }
-  return grid;
 }
 
 /** Detects, without a search, a task whose port or bend lies under a symbol. */
@@ -52,8 +34,10 @@ function isCovered(grid: RoutingGrid, task: RouteTask): boolean {
 
 /** Working lines come first. Short nets precede long ones, which have more routes of equal cost to choose from. */
 function orderNets(tasks: readonly RouteTask[]): PendingNet[] {
-  const nets = Object.entries(groupBy(tasks, ({ netId }) => netId)).map(([netId, netTasks]) => ({
-    netId: Number(netId),
+  const tasksByNetId = new Map<number, RouteTask[]>();
+  for (const task of tasks) tasksByNetId.set(task.netId, [...(tasksByNetId.get(task.netId) ?? []), task]);
+  const nets = [...tasksByNetId].map(([netId, netTasks]) => ({
+    netId,
     tasks: netTasks,
     hasNoWorkingLine: netTasks.every(({ connection }) => connection.lineType !== "working"),
     meanDistance: sumBy(netTasks, ({ from, to }) => getDistance(from, to)) / netTasks.length,
@@ -80,24 +64,30 @@ function routePendingTasks(context: SearchContext, pendingTasks: readonly RouteT
 
 /**
  * Each stage keeps its stored routes that are still valid, in task order, and then routes its other tasks.
- * An earlier stage therefore has priority over the stored routes of a later one.
+ * The new routes of `firstStage` therefore have priority over the stored routes of `secondStage`.
  */
-export function routeStages({ symbols, budget }: RoutingJob, stages: readonly (readonly RouteTask[])[]): RoutingResult {
-  const routes: RouteMap = new Map();
+export function routeStages(
+  { symbols, budget, getRetainedPaths }: RoutingJob,
+  firstStage: readonly RouteTask[],
+  secondStage: readonly RouteTask[],
+): RoutingResult {
+  const area = getGridArea([...symbols, ...firstStage, ...secondStage].map(({ bounds }) => bounds));
+  const { grid, routes } = loadGrid(area, symbols, firstStage);
+  for (const task of secondStage) openPorts(grid, task);
   const failedTasks: RouteTask[] = [];
-  const grid = createGrid(symbols, stages.flat());
-  if (!grid) return { routes, failedTasks };
 
-  for (const tasks of stages) {
-    const tryOccupyRoute = createRouteLoader(grid);
-    for (const { connection, netId, storedRoute } of tasks) {
-      if (storedRoute && tryOccupyRoute(netId, storedRoute)) routes.set(connection, storedRoute);
-    }
+  function routeStage(tasks: readonly RouteTask[]): void {
     const pendingTasks = tasks.filter((task) => !routes.has(task.connection) && !isCovered(grid, task));
-    if (pendingTasks.length === 0) continue;
+    if (pendingTasks.length === 0) return;
+    const tryOccupyRoute = createRouteLoader(grid);
+    for (const task of pendingTasks) getRetainedPaths?.(task).forEach((path) => tryOccupyRoute(task.netId, path));
     reserveExits(grid, symbols);
     routePendingTasks({ grid, budget }, pendingTasks, routes);
     failedTasks.push(...pendingTasks.filter(({ connection }) => !routes.has(connection)));
   }
+
+  routeStage(firstStage);
+  loadStoredRoutes(grid, secondStage, routes);
+  routeStage(secondStage);
   return { routes, failedTasks };
 }

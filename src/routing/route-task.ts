@@ -1,16 +1,20 @@
+import type { Box } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
+import { getPolylineBounds } from "@/geometry/polyline";
 import type { Connection, Sheet } from "@/project/types";
 import { getConnectionPorts, type PortPair } from "./connection-ports";
-import { findNets } from "./nets";
+import { findNets, type Net } from "./nets";
 import { isWellFormedRoute } from "./route-validation";
 
 /** A connection as the router sees it. */
 export interface RouteTask extends PortPair {
   readonly connection: Connection;
-  /** A positive integer that the connections of one net share. */
+  /** A positive integer that the connections of one net share. It depends on earlier calls, so no route may. */
   readonly netId: number;
   /** A well-formed route, which is kept unless it meets a symbol or another net. */
   readonly storedRoute: readonly Point[] | undefined;
+  /** Contains the ports, the bends and `storedRoute`. */
+  readonly bounds: Box;
   /** The grid point at which a new route should join the lines of its `to` port. */
   readonly teePoint?: Point;
 }
@@ -18,20 +22,55 @@ export interface RouteTask extends PortPair {
 /** Valid routes. A task without an entry is blocked or not yet routed. */
 export type RouteMap = Map<Connection, readonly Point[]>;
 
-export function createRouteTasks(sheet: Sheet): RouteTask[] {
+const taskCache = new WeakMap<Connection, RouteTask>();
+
+/** A net keeps the id that its oldest connection last had, so that an edit does not renumber the other nets. */
+function assignNetIds(nets: readonly Net[]): Map<number, Net> {
+  const netsById = new Map<number, Net>();
+  const newNets: Net[] = [];
+  for (const net of nets) {
+    const oldestConnection = net.connections[0];
+    const previousId = oldestConnection && taskCache.get(oldestConnection)?.netId;
+    if (previousId === undefined || netsById.has(previousId)) newNets.push(net);
+    else netsById.set(previousId, net);
+  }
+  let unusedId = 1;
+  for (const net of newNets) {
+    while (netsById.has(unusedId)) unusedId++;
+    netsById.set(unusedId, net);
+  }
+  return netsById;
+}
+
+function getRouteTask(sheet: Sheet, connection: Connection, netId: number): RouteTask {
+  const { from, to } = getConnectionPorts(sheet, connection);
+  const cachedTask = taskCache.get(connection);
+  if (cachedTask?.netId === netId && cachedTask.from === from && cachedTask.to === to) return cachedTask;
+
+  const { route, isRouteBlocked, bends } = connection;
+  const storedRoute = route && !isRouteBlocked && isWellFormedRoute(route, { from, to }, bends) ? route : undefined;
+  const bounds = getPolylineBounds(storedRoute ?? [from, ...bends, to]);
+  const task = { connection, netId, from, to, storedRoute, bounds };
+  taskCache.set(connection, task);
+  return task;
+}
+
+/** A task keeps its identity while its connection, its ports and its net id are unchanged. */
+export function getRouteTasks(sheet: Sheet): RouteTask[] {
   const netIds = new Map<Connection, number>();
-  findNets(sheet).forEach(({ connections }, index) => {
-    for (const connection of connections) netIds.set(connection, index + 1);
+  assignNetIds(findNets(sheet)).forEach(({ connections }, netId) => {
+    for (const connection of connections) netIds.set(connection, netId);
   });
-  return sheet.connections.map((connection) => {
-    const { route, isRouteBlocked, bends } = connection;
-    const ports = getConnectionPorts(sheet, connection);
-    const storedRoute = route && !isRouteBlocked && isWellFormedRoute(route, ports, bends) ? route : undefined;
-    return { connection, netId: netIds.get(connection) ?? 0, from: ports.from, to: ports.to, storedRoute };
-  });
+  return sheet.connections.map((connection) => getRouteTask(sheet, connection, netIds.get(connection) ?? 0));
 }
 
 /** Returns the points that the route must pass through, in order. */
 export function getWaypoints({ from, to, connection }: RouteTask): Point[] {
   return [from, ...connection.bends, to];
+}
+
+/** Returns `task` itself when it already has `storedRoute`. */
+export function replaceStoredRoute(task: RouteTask, storedRoute: readonly Point[] | undefined): RouteTask {
+  if (storedRoute === task.storedRoute) return task;
+  return { ...task, storedRoute, bounds: getPolylineBounds(storedRoute ?? getWaypoints(task)) };
 }

@@ -50,16 +50,10 @@ function passesBendsInOrder(route: readonly Point[], start: Point, bends: readon
   return true;
 }
 
-/** The bends that each route is known to pass. Routes are immutable, and every edit validates all of them. */
-const checkedBendsByRoute = new WeakMap<readonly Point[], readonly Point[]>();
-
 /** Checks the rules that do not depend on other symbols and lines. `route` may come from an untrusted file. */
 export function isWellFormedRoute(route: readonly Point[], ports: PortPair, bends: readonly Point[]): boolean {
   if (route.length < 2 || !endsOnPorts(route, ports)) return false;
-  if (checkedBendsByRoute.get(route) === bends) return true;
-  const isWellFormed = isGridPolyline(route, ports.from) && passesBendsInOrder(route, ports.from, bends);
-  if (isWellFormed) checkedBendsByRoute.set(route, bends);
-  return isWellFormed;
+  return isGridPolyline(route, ports.from) && passesBendsInOrder(route, ports.from, bends);
 }
 
 function isSegmentAvailable({ owners, cellSteps }: RoutingGrid, netId: number, segment: CellSegment): boolean {

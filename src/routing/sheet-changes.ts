@@ -42,6 +42,11 @@ function getDifferentConnections(sheet: Sheet, otherSheet: Sheet): Set<Connectio
   return new Set(sheet.connections.filter(({ route }) => !route || !otherRoutes.has(route)));
 }
 
+/** Returns whether the edit carried the route of `connection` along with both of its symbols. */
+export function isTranslated({ fromSymbolId, toSymbolId }: Connection, { placedSymbols }: SheetChanges): boolean {
+  return placedSymbols.has(fromSymbolId) && placedSymbols.has(toSymbolId);
+}
+
 export function getSheetChanges(sheet: Sheet, previousSheet: Sheet): SheetChanges {
   const removedSymbols = getDifferentSymbols(previousSheet, sheet);
   const removedConnections = getDifferentConnections(previousSheet, sheet);
