@@ -18,11 +18,13 @@ const CROSSING_COST = 100;
 /** For a crossing one grid step away from a port, corner, junction or other crossing of the crossed line. */
 const CROWDED_CROSSING_COST = 160;
 /** For each step one grid step away from a symbol or a parallel line. */
-const ADJACENCY_COST = 7;
+const ADJACENCY_COST = 9;
 /** For a corner, junction or crossing one grid step outside a port. */
 export const EXIT_CROSSING_COST = 40;
 /** For the tracks one, two and three grid steps outside a port of another net. */
 export const EXIT_RESERVATION_COSTS = [200, 60, 20];
+/** For a line across the tracks two and three grid steps outside such a port, where the port's line would turn. */
+export const EXIT_CLEARANCE_COST = 16;
 /** Exceeds the two bends of the jog that turns a four-way junction into two three-way junctions. */
 const FOUR_WAY_JUNCTION_COST = 230;
 /** For a junction one grid step away from a corner, crossing or other junction. */
@@ -32,7 +34,10 @@ export const LOOP_COST = 400;
 /** For each grid step between a tee and the tapped point. A tee moves one step to avoid a jog. */
 export const TEE_OFFSET_COST = 100;
 /** For a junction that is not in line with the port at the far end. It keeps a main line off its own branches. */
-export const INDIRECT_JUNCTION_COST = 100;
+export const INDIRECT_JUNCTION_COST = 50;
+
+/** For a junction on a straight run. A branch that extends one arm of a corner leaves the drawing one corner fewer. */
+export const MID_RUN_JUNCTION_COST = 50;
 
 /** Returns the cost of a line on `track`, beyond STEP_COST. */
 export function getTrackCost({ owners, penalties, columnCount }: RoutingGrid, netId: number, track: number): number {

@@ -46,6 +46,16 @@ test("two ports of one symbol are joined around it", () => {
   expect(sheet.connections[0].route).toEqual(parsePoints("0,350 0,330 50,330 50,470 0,470 0,450"));
 });
 
+test("facing ports that are two grid steps apart are joined with one jog", () => {
+  expect(getMainRoute([pump, buildSymbolAt("check", 150, 300)])).toEqual(parsePoints("0,350 0,340 150,340 150,330"));
+});
+
+test("a jog leaves room for the line of an unconnected port to turn", () => {
+  const route = getMainRoute([pump, buildSymbolAt("check", 200, 0), buildSymbolAt("gauge", 100, 130)]);
+
+  expect(route).toEqual(parsePoints("0,350 0,210 200,210 200,30"));
+});
+
 describe("the two lines from a valve to a cylinder", () => {
   const valve = buildSymbolAt("valve", 0, 310);
   const connections = [buildConnection("valve.A", "cylinder.A"), buildConnection("cylinder.B", "valve.B")];
@@ -117,6 +127,18 @@ describe("a second line to a port", () => {
     );
 
     expect(sheet.connections[1].route).toEqual(parsePoints("200,330 200,340 0,340 0,350"));
+  });
+
+  test("extends an arm of a nearby corner instead of joining beside it", () => {
+    const cornerLine = { ...buildConnection("pump.P", "plug.P"), route: parsePoints("0,350 0,200 180,200") };
+    const sheet = buildRoutedSheet(
+      [pump, buildSymbolAt("plug", 200, 200), buildSymbolAt("plug2", 60, 100)],
+      [cornerLine],
+    );
+
+    const editedSheet = editSheet(sheet, { connections: [...sheet.connections, buildConnection("plug2.P", "plug.P")] });
+
+    expect(getJunctions(editedSheet)).toEqual(parsePoints("0,200"));
   });
 
   test("makes a separate three-way junction opposite another branch", () => {

@@ -3,10 +3,10 @@ import { type Box, expandBox, getUnionBox, hasOverlap } from "@/geometry/box";
 import { GRID_STEP } from "@/geometry/units";
 import type { SymbolGeometry } from "@/project/symbol-geometry";
 import { entersAnyBox } from "./contact";
-import { clearPath, copyGrid, createEmptyGrid, type RoutingGrid } from "./grid";
+import { clearPath, createEmptyGrid, type RoutingGrid } from "./grid";
 import { addSymbolObstacle, closePorts, getSymbolRange, openPorts, removeSymbolObstacle } from "./obstacles";
+import { loadStoredRoutes } from "./route-loader";
 import type { RouteMap, RouteTask } from "./route-task";
-import { createRouteLoader } from "./route-validation";
 
 /** A grid that holds `symbols`, the ports of `tasks`, and those of their stored routes that are valid. */
 interface GridSnapshot {
@@ -23,7 +23,9 @@ const AREA_INCREMENT = 500;
 /** Beyond this count, as on another sheet, an empty grid is a faster start than the previous one. */
 const MAX_REMOVED_SYMBOL_COUNT = 20;
 
-let cache: { snapshot: GridSnapshot; workingGrid: RoutingGrid } | undefined;
+let cachedSnapshot: GridSnapshot | undefined;
+/** Reused because allocating a grid takes longer than overwriting one. */
+let workingGrid: RoutingGrid | undefined;
 
 /** Returns the area of a grid that has room for lines around `boxes`. */
 export function getGridArea(boxes: readonly Box[]): Box {
@@ -90,27 +92,29 @@ function updateSnapshot(
   return { grid, symbols, tasks, routes };
 }
 
-/** Adds the stored routes of `tasks` to `grid` and `routes` in order, except those that conflict with the grid. */
-export function loadStoredRoutes(grid: RoutingGrid, tasks: readonly RouteTask[], routes: RouteMap): void {
-  const tryOccupyRoute = createRouteLoader(grid);
-  for (const { connection, netId, storedRoute } of tasks) {
-    if (storedRoute && tryOccupyRoute(netId, storedRoute)) routes.set(connection, storedRoute);
-  }
-}
-
 /**
- * Returns a grid with `symbols`, the ports of `tasks` and their valid stored routes. The next call overwrites it.
- * Filling a grid takes longer than routing one edit, so this updates a snapshot from the previous call and copies it.
+ * Filling a grid takes longer than routing one edit, so this overwrites only what differs from the previous snapshot.
+ * The caller must not modify the result.
  */
-export function loadGrid(
+export function getGridSnapshot(
   area: Box,
   symbols: readonly SymbolGeometry[],
   tasks: readonly RouteTask[],
-): { grid: RoutingGrid; routes: RouteMap } {
-  if (!cache || !isReusable(cache.snapshot, area, symbols)) {
-    const emptySnapshot: GridSnapshot = { grid: createEmptyGrid(area), symbols: [], tasks: [], routes: new Map() };
-    cache = { snapshot: emptySnapshot, workingGrid: createEmptyGrid(area) };
-  }
-  cache.snapshot = updateSnapshot(cache.snapshot, symbols, tasks);
-  return { grid: copyGrid(cache.snapshot.grid, cache.workingGrid), routes: new Map(cache.snapshot.routes) };
+): GridSnapshot {
+  const previous: GridSnapshot =
+    cachedSnapshot && isReusable(cachedSnapshot, area, symbols)
+      ? cachedSnapshot
+      : { grid: createEmptyGrid(area), symbols: [], tasks: [], routes: new Map() };
+  cachedSnapshot = updateSnapshot(previous, symbols, tasks);
+  return cachedSnapshot;
+}
+
+/** Returns a modifiable copy of the snapshot's grid. The next call overwrites it. */
+export function getWorkingGrid({ grid }: GridSnapshot): RoutingGrid {
+  if (workingGrid?.area !== grid.area) workingGrid = createEmptyGrid(grid.area);
+  const { owners, penalties, branches } = workingGrid;
+  owners.set(grid.owners);
+  branches.set(grid.branches);
+  penalties.fill(0);
+  return { ...grid, owners, penalties, branches };
 }

@@ -73,15 +73,6 @@ export function createEmptyGrid(area: Box): RoutingGrid {
   };
 }
 
-/** Returns a copy of `source` in the buffers of `target`, which must have the same area. */
-export function copyGrid(source: RoutingGrid, target: RoutingGrid): RoutingGrid {
-  const { owners, penalties, branches } = target;
-  owners.set(source.owners);
-  penalties.set(source.penalties);
-  branches.set(source.branches);
-  return { ...source, owners, penalties, branches };
-}
-
 /** `point` must be a grid point inside the grid's area. */
 export function getCell({ area, columnCount }: RoutingGrid, point: Point): number {
   // `| 0` stores the quotient as an integer, which an interpreter adds faster than a floating-point number.

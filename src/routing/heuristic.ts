@@ -58,6 +58,7 @@ function createGoalHeuristic(goal: Goal, barriers: readonly CellRange[], stepCos
     // A barrier that cuts across the rectangle between the cell and the goal forces a detour around its nearer end.
     let columnDetour = 0;
     let rowDetour = 0;
+    // A for...of loop would allocate an iterator for each expansion.
     for (let index = 0, barrier = barriers[0]; barrier; barrier = barriers[++index]) {
       if (top <= barrier.firstRow && barrier.lastRow <= bottom) {
         const detour = Math.min(left - barrier.firstColumn, barrier.lastColumn - right) + CLEARANCE_STEP_COUNT;

@@ -1,5 +1,5 @@
 import type { Point } from "@/geometry/point";
-import { LINE_TYPES } from "@/symbols/types";
+import { LINE_TYPES, type LineType } from "@/symbols/types";
 import type { PortPair } from "./connection-ports";
 import { findRangeAtCell } from "./goal";
 import { getCell, type RoutingGrid } from "./grid";
@@ -48,6 +48,7 @@ function linkPorts(
   netId: number,
   components: NetComponents,
   { from, to, teePoint }: PortPair & Pick<RouteTask, "teePoint">,
+  lineType: LineType,
 ) {
   const { grid } = context;
   const links: (readonly Point[])[] = [];
@@ -66,6 +67,7 @@ function linkPorts(
       // A link cannot cross a third component of its net, so it may end there. The next link continues from it.
       isTargetCell: (cell) => !findRangeAtCell(grid, source.goals, cell),
       port: isReversed ? from : to,
+      lineType,
       teePoint,
     });
     const link = findPath(context, { netId, source, target, canOverlapNet: false });
@@ -84,14 +86,15 @@ export function linkNet(context: SearchContext, { netId, tasks, trunk }: Pending
   const components = trackNetComponents(grid, netId);
   // After any other link, the two ends of a tee could already be joined elsewhere than at its teePoint.
   const firstPair = tasks.find(({ teePoint }) => teePoint) ?? trunk;
-  const links = firstPair ? linkPorts(context, netId, components, firstPair) : [];
+  // The first link is the one that the others tee into, so it has the costs of a working line whatever its type.
+  const links = firstPair ? linkPorts(context, netId, components, firstPair, "working") : [];
   for (const lineType of LINE_TYPES) {
     const queue = tasks.filter(({ connection }) => connection.lineType === lineType);
     while (queue.length > 0) {
       // Extending one component gives tees. Separate components would run side by side until a link joins them.
       const index = queue.findIndex(({ from, to }) => hasLine(grid, from) || hasLine(grid, to));
       const [task] = queue.splice(Math.max(index, 0), 1);
-      if (task) links.push(...linkPorts(context, netId, components, task));
+      if (task) links.push(...linkPorts(context, netId, components, task, lineType));
     }
   }
   return { netId, tasks, trunk, links, routes: extractRoutes(grid, { netId, tasks }) };

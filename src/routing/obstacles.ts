@@ -2,7 +2,7 @@ import type { Box } from "@/geometry/box";
 import { GRID_STEP } from "@/geometry/units";
 import type { PortGeometry, SymbolGeometry } from "@/project/symbol-geometry";
 import type { PortPair } from "./connection-ports";
-import { EXIT_CROSSING_COST, EXIT_RESERVATION_COSTS } from "./costs";
+import { EXIT_CLEARANCE_COST, EXIT_CROSSING_COST, EXIT_RESERVATION_COSTS } from "./costs";
 import { EXIT_DIRECTIONS } from "./directions";
 import { createGoal } from "./goal";
 import { type CellRange, FREE, getCell, getTrack, isTrackAvailable, OBSTACLE, type RoutingGrid } from "./grid";
@@ -98,6 +98,8 @@ function reserveExit(grid: RoutingGrid, port: PortGeometry): void {
   raisePenalty(grid, exitTrack ^ 1, EXIT_CROSSING_COST);
   if (grid.branches[cell] !== 0) return;
   EXIT_RESERVATION_COSTS.forEach((cost, index) => raisePenalty(grid, exitTrack + index * trackStep, cost));
+  raisePenalty(grid, (exitTrack + trackStep) ^ 1, EXIT_CLEARANCE_COST);
+  raisePenalty(grid, (exitTrack + 2 * trackStep) ^ 1, EXIT_CLEARANCE_COST);
 }
 
 /** Adds the costs that keep new lines clear of the exits of ports. */
@@ -113,6 +115,7 @@ export function releaseExits(grid: RoutingGrid, portPairs: readonly PortPair[]):
     EXIT_RESERVATION_COSTS.forEach((cost, index) => {
       const track = getExitTrack(grid, port, index + 1);
       if (grid.penalties[track] === cost) grid.penalties[track] = 0;
+      if (grid.penalties[track ^ 1] === EXIT_CLEARANCE_COST) grid.penalties[track ^ 1] = 0;
     });
   }
 }

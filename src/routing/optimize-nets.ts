@@ -83,37 +83,35 @@ function hasCrossing(first: LinkedNet, second: LinkedNet): boolean {
 
 /**
  * A link that is added early cannot know what later links need. Until the budget is spent, this tries each net with
- * other trunks, and then ahead of each net that it crosses.
+ * other trunks, and then ahead of each net that it crosses. A net that gains from the new order is tried again.
  */
 export function optimizeNets(context: SearchContext, linkedNets: readonly LinkedNet[]): readonly LinkedNet[] {
   const hasBudget = () => context.budget.expansionCount < context.budget.optimizationLimit;
   const netsById = new Map(linkedNets.map((net) => [net.netId, net]));
   const getCurrentNet = (net: LinkedNet) => netsById.get(net.netId) ?? net;
 
-  function* listCrossingPairs(): Generator<[LinkedNet, LinkedNet]> {
-    for (const net of linkedNets.toReversed()) {
+  /** Returns whether the new links were cheaper. */
+  function tryRelink(nets: readonly LinkedNet[], trunk?: PortPair): boolean {
+    if (!hasBudget()) return false;
+    const currentNets = nets.map(getCurrentNet);
+    const bestNets = relinkNets(context, currentNets, trunk);
+    for (const net of bestNets) netsById.set(net.netId, net);
+    return bestNets !== currentNets;
+  }
+
+  let pendingNets = linkedNets;
+  while (pendingNets.length > 0 && hasBudget()) {
+    for (const net of pendingNets) {
+      for (const trunk of listTrunks(net)) tryRelink([net], trunk);
+    }
+    const changedNets = new Set<LinkedNet>();
+    for (const net of pendingNets.toReversed()) {
       for (const otherNet of linkedNets) {
-        if (otherNet !== net && hasCrossing(getCurrentNet(net), getCurrentNet(otherNet))) yield [net, otherNet];
+        const isCrossed = otherNet !== net && hasBudget() && hasCrossing(getCurrentNet(net), getCurrentNet(otherNet));
+        if (isCrossed && tryRelink([net, otherNet])) changedNets.add(net).add(otherNet);
       }
     }
-  }
-
-  /** Each attempt is generated after the previous one has changed the nets. */
-  function* listAttempts(): Generator<{ nets: LinkedNet[]; trunk?: PortPair }> {
-    for (const net of linkedNets) yield* listTrunks(net).map((trunk) => ({ nets: [net], trunk }));
-    for (const nets of listCrossingPairs()) yield { nets };
-  }
-
-  let hasImproved = true;
-  while (hasImproved && hasBudget()) {
-    hasImproved = false;
-    for (const { nets, trunk } of listAttempts()) {
-      for (const net of relinkNets(context, nets.map(getCurrentNet), trunk)) {
-        hasImproved ||= net !== getCurrentNet(net);
-        netsById.set(net.netId, net);
-      }
-      if (!hasBudget()) break;
-    }
+    pendingNets = linkedNets.filter((net) => changedNets.has(net));
   }
   return [...netsById.values()];
 }

@@ -74,7 +74,7 @@ function extendToPorts(grid: RoutingGrid, path: readonly Point[], fromTree: NetT
 /** Routes a connection one leg at a time, from bend to bend, and adds the route to the grid. */
 export function routeThroughBends(context: SearchContext, task: RouteTask): Point[] | undefined {
   const { grid } = context;
-  const { netId, from, to, teePoint } = task;
+  const { connection, netId, from, to, teePoint } = task;
   const bendCells = getBendCells(grid, task);
   const fromTree = getEndTree(grid, netId, from, bendCells[0]);
   const toTree = getEndTree(grid, netId, to, bendCells.at(-1));
@@ -85,7 +85,14 @@ export function routeThroughBends(context: SearchContext, task: RouteTask): Poin
     const bendCell = bendCells[legIndex];
     if (bendCell === undefined) {
       const isTargetCell = (cell: number) => findRangeAtCell(grid, toTree.edges, cell) !== undefined;
-      return createJoinTarget(grid, { netId, goals: toTree.edges, isTargetCell, port: to, teePoint });
+      return createJoinTarget(grid, {
+        netId,
+        goals: toTree.edges,
+        isTargetCell,
+        port: to,
+        lineType: connection.lineType,
+        teePoint,
+      });
     }
     const nextBendCell = bendCells[legIndex + 1];
     const nextGoals =
@@ -106,7 +113,7 @@ export function routeThroughBends(context: SearchContext, task: RouteTask): Poin
   }
 
   const route = extendToPorts(grid, path, fromTree, toTree);
-  if (isWellFormedRoute(route, task, task.connection.bends)) return route;
+  if (isWellFormedRoute(route, task, connection.bends)) return route;
   for (const rollBack of rollbacks) rollBack();
   return undefined;
 }

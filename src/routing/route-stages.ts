@@ -2,13 +2,13 @@ import { partition, sortBy, sumBy } from "es-toolkit";
 import { getDistance, isSamePoint, type Point } from "@/geometry/point";
 import type { SymbolGeometry } from "@/project/symbol-geometry";
 import type { RoutingGrid } from "./grid";
-import { getGridArea, loadGrid, loadStoredRoutes } from "./grid-snapshot";
+import { getGridArea, getGridSnapshot, getWorkingGrid } from "./grid-snapshot";
 import { linkNet, type PendingNet } from "./link-net";
 import { isPortCovered, isSymbolCell, openPorts, releaseExits, reserveExits } from "./obstacles";
 import { optimizeNets } from "./optimize-nets";
 import { getBendCells, routeThroughBends } from "./route-bends";
+import { createRouteLoader, loadStoredRoutes } from "./route-loader";
 import type { RouteMap, RouteTask } from "./route-task";
-import { createRouteLoader } from "./route-validation";
 import type { SearchContext } from "./search";
 import type { SearchBudget } from "./search-budget";
 
@@ -72,9 +72,13 @@ export function routeStages(
   secondStage: readonly RouteTask[],
 ): RoutingResult {
   const area = getGridArea([...symbols, ...firstStage, ...secondStage].map(({ bounds }) => bounds));
-  const { grid, routes } = loadGrid(area, symbols, firstStage);
-  for (const task of secondStage) openPorts(grid, task);
+  const snapshot = getGridSnapshot(area, symbols, firstStage);
+  const routes = new Map(snapshot.routes);
   const failedTasks: RouteTask[] = [];
+  if (routes.size === firstStage.length + secondStage.length) return { routes, failedTasks };
+
+  const grid = getWorkingGrid(snapshot);
+  for (const task of secondStage) openPorts(grid, task);
 
   function routeStage(tasks: readonly RouteTask[]): void {
     const pendingTasks = tasks.filter((task) => !routes.has(task.connection) && !isCovered(grid, task));

@@ -18,16 +18,16 @@ const BASE_SEARCH_LIMIT = 75_000;
 const SEARCH_LIMIT_PER_ROUTE = 1000;
 const MAX_SEARCH_LIMIT = 600_000;
 
-/** An edit should fit in one frame, and validating the stored routes takes a part of it that grows with the sheet. */
+/** An edit should fit in one frame, and its other work, such as building the scene, grows with the sheet. */
 const EDIT_OPTIMIZATION_LIMIT = 1600;
-const VALIDATION_COST_PER_CONNECTION = 20;
+const OVERHEAD_PER_CONNECTION = 20;
 
 const LOAD_OPTIMIZATION_LIMIT = 100_000;
 /** With more new routes than this, optimization would reach too few of them to be worth its time. */
 const MAX_OPTIMIZED_ROUTE_COUNT = 100;
 
 function getOptimizationLimit({ isEdit, connectionCount, newRouteCount }: Workload): number {
-  if (isEdit) return EDIT_OPTIMIZATION_LIMIT - connectionCount * VALIDATION_COST_PER_CONNECTION;
+  if (isEdit) return EDIT_OPTIMIZATION_LIMIT - connectionCount * OVERHEAD_PER_CONNECTION;
   return newRouteCount > MAX_OPTIMIZED_ROUTE_COUNT ? 0 : LOAD_OPTIMIZATION_LIMIT;
 }
 

@@ -1,7 +1,8 @@
 import type { Point } from "@/geometry/point";
 import type { PortGeometry } from "@/project/symbol-geometry";
-import { getJunctionCost, getTrackCost, INDIRECT_JUNCTION_COST, TEE_OFFSET_COST } from "./costs";
-import { ALL_BRANCHES, type Direction, getBranchDirections } from "./directions";
+import type { LineType } from "@/symbols/types";
+import { getJunctionCost, getTrackCost, INDIRECT_JUNCTION_COST, MID_RUN_JUNCTION_COST, TEE_OFFSET_COST } from "./costs";
+import { ALL_BRANCHES, type Direction, getBranchDirections, isStraightMask } from "./directions";
 import { createGoal, getRangeDistance, type Goal } from "./goal";
 import { getCell, getCellPoint, getNetBranches, getTrack, isTrackAvailable, type RoutingGrid } from "./grid";
 import type { TurnLines } from "./search-plan";
@@ -64,20 +65,25 @@ interface JoinParameters {
   readonly isTargetCell: (cell: number) => boolean;
   /** The port that the line leads to. */
   readonly port: PortGeometry;
+  readonly lineType: LineType;
   readonly teePoint: Point | undefined;
 }
 
 /** Returns the target of a line that joins its net: at `teePoint` if there is one, and otherwise at any good point. */
 export function createJoinTarget(
   grid: RoutingGrid,
-  { netId, goals, isTargetCell, port, teePoint }: JoinParameters,
+  { netId, goals, isTargetCell, port, lineType, teePoint }: JoinParameters,
 ): SearchTarget {
   const teeGoal = teePoint && createGoal(grid, getCell(grid, teePoint));
   const portAxis = port.side === "top" || port.side === "bottom" ? "x" : "y";
 
   function getPositionCost(cell: number): number {
     if (teeGoal) return getRangeDistance(teeGoal, createGoal(grid, cell)) * TEE_OFFSET_COST;
-    return getCellPoint(grid, cell)[portAxis] === port[portAxis] ? 0 : INDIRECT_JUNCTION_COST;
+    // A pilot or drain line is no main line, so it joins its net by the cheapest path.
+    if (lineType !== "working") return 0;
+    const isIndirect = getCellPoint(grid, cell)[portAxis] !== port[portAxis];
+    const isMidRun = isStraightMask(getNetBranches(grid, netId, cell));
+    return (isIndirect ? INDIRECT_JUNCTION_COST : 0) + (isMidRun ? MID_RUN_JUNCTION_COST : 0);
   }
 
   return {

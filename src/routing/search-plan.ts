@@ -1,5 +1,6 @@
 import { clamp, partition } from "es-toolkit";
 import { STEP_COST } from "./costs";
+import { X_STEPS, Y_STEPS } from "./directions";
 import { getRangeDistance, type Goal } from "./goal";
 import type { CellRange, RoutingGrid } from "./grid";
 import { CLEARANCE_STEP_COUNT, createHeuristic } from "./heuristic";
@@ -97,6 +98,15 @@ function createLattice(lineCount: number, anchor: number, spacing: number): Uint
   return flags;
 }
 
+/** A turn one step from `origin` can save a jog toward a line, a bend, or a port two rows or columns away. */
+function canEarlyTurnSaveJog(origin: Goal, { entryDirection, firstColumn, firstRow }: Goal): boolean {
+  if (entryDirection === undefined) return true;
+  const gap =
+    (firstColumn - origin.firstColumn) * X_STEPS[entryDirection] +
+    (firstRow - origin.firstRow) * Y_STEPS[entryDirection];
+  return gap === 2;
+}
+
 /** Returns every `spacing`-th line, and the lines through and around the ends and barriers of `plan`. */
 export function createTurnLines({ columnCount, rowCount }: RoutingGrid, plan: SearchPlan, spacing: number): TurnLines {
   const {
@@ -113,8 +123,7 @@ export function createTurnLines({ columnCount, rowCount }: RoutingGrid, plan: Se
     rows[range.lastRow + margin] = 1;
   }
   for (const range of [origin, ...goals]) addOutline(range, 0);
-  // A turn one step outside the port can save a jog on the way to a line or a bend.
-  if (goals.every(({ entryDirection }) => entryDirection === undefined)) addOutline(origin, 1);
+  if (goals.every((goal) => canEarlyTurnSaveJog(origin, goal))) addOutline(origin, 1);
   for (const range of [origin, ...goals, ...barriers]) addOutline(range, CLEARANCE_STEP_COUNT);
   return { columns, rows };
 }

@@ -33,6 +33,8 @@ interface SearchLevel {
 }
 
 const THOROUGH_LEVEL = { maxLength: Infinity, spacing: 2, stepEstimate: 11, maxExpansionCount: 3000 };
+/** Spares a long line on a small sheet the detours of a fast level, when the thorough level runs out of budget. */
+const INTERMEDIATE_LEVEL = { maxLength: Infinity, spacing: 2, stepEstimate: 16, maxExpansionCount: 1500 };
 const FAST_LEVELS = [
   { maxLength: 60, spacing: 4, stepEstimate: 20, maxExpansionCount: 60 },
   { maxLength: Infinity, spacing: 12, stepEstimate: 40, maxExpansionCount: 3000 },
@@ -51,9 +53,15 @@ const ENCLOSURE_TEST_EXPANSION_COUNT = 400;
 const SETUP_EXPANSION_COUNT = 30;
 
 function getSearchLevels({ expansionCount, optimizationLimit, searchLimit }: SearchBudget): SearchLevel[] {
-  const levels = [...FAST_LEVELS];
-  const maxExpansionCount = Math.min(optimizationLimit - expansionCount, THOROUGH_LEVEL.maxExpansionCount);
-  if (maxExpansionCount > SETUP_EXPANSION_COUNT) levels.unshift({ ...THOROUGH_LEVEL, maxExpansionCount });
+  const limitLevel = (level: SearchLevel, limit: number): SearchLevel[] => {
+    const maxExpansionCount = Math.min(limit - expansionCount, level.maxExpansionCount);
+    return maxExpansionCount > SETUP_EXPANSION_COUNT ? [{ ...level, maxExpansionCount }] : [];
+  };
+  const levels = [
+    ...limitLevel(THOROUGH_LEVEL, optimizationLimit),
+    ...limitLevel(INTERMEDIATE_LEVEL, 2 * optimizationLimit),
+    ...FAST_LEVELS,
+  ];
   if (expansionCount + FALLBACK_EXPANSION_COUNT <= searchLimit * FALLBACK_BUDGET_SHARE) levels.push(...FALLBACK_LEVELS);
   return levels;
 }
