@@ -97,9 +97,11 @@ function reserveExit(grid: RoutingGrid, port: PortGeometry): void {
   const exitTrack = getTrack(cell, direction) + trackStep;
   raisePenalty(grid, exitTrack ^ 1, EXIT_CROSSING_COST);
   if (grid.branches[cell] !== 0) return;
-  EXIT_RESERVATION_COSTS.forEach((cost, index) => raisePenalty(grid, exitTrack + index * trackStep, cost));
-  raisePenalty(grid, (exitTrack + trackStep) ^ 1, EXIT_CLEARANCE_COST);
-  raisePenalty(grid, (exitTrack + 2 * trackStep) ^ 1, EXIT_CLEARANCE_COST);
+  EXIT_RESERVATION_COSTS.forEach((cost, index) => {
+    const track = exitTrack + index * trackStep;
+    raisePenalty(grid, track, cost);
+    if (index > 0) raisePenalty(grid, track ^ 1, EXIT_CLEARANCE_COST);
+  });
 }
 
 /** Adds the costs that keep new lines clear of the exits of ports. */

@@ -1,5 +1,5 @@
-import { isEqual, omit } from "es-toolkit";
-import type { Point } from "@/geometry/point";
+import { omit } from "es-toolkit";
+import { isSamePoint, type Point } from "@/geometry/point";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection, Sheet } from "@/project/types";
 import { invalidateTasks, shouldRetryBlockedTask } from "./invalidation";
@@ -33,6 +33,14 @@ function createJob(sheet: Sheet, tasks: readonly RouteTask[], changes: SheetChan
   };
 }
 
+function isSameRoute(route: readonly Point[], otherRoute: readonly Point[] = []): boolean {
+  if (route === otherRoute) return true;
+  return (
+    route.length === otherRoute.length &&
+    route.every((point, index) => otherRoute[index] && isSamePoint(point, otherRoute[index]))
+  );
+}
+
 /** Returns the task's connection with `route`, or flagged as blocked when `route` is undefined. */
 function applyRoute(task: RouteTask, route: readonly Point[] | undefined): Connection {
   const { connection, from, to } = task;
@@ -40,7 +48,7 @@ function applyRoute(task: RouteTask, route: readonly Point[] | undefined): Conne
     if (isKnownBlocked(task)) return connection;
     return { ...connection, route: [from, to].map(({ x, y }) => ({ x, y })), isRouteBlocked: true };
   }
-  if (!connection.isRouteBlocked && (route === connection.route || isEqual(route, connection.route))) return connection;
+  if (!connection.isRouteBlocked && isSameRoute(route, connection.route)) return connection;
   return { ...omit(connection, ["isRouteBlocked"]), route };
 }
 

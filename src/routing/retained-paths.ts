@@ -4,10 +4,9 @@ import { GRID_STEP } from "@/geometry/units";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import { getSegmentBoxes } from "./contact";
 import type { RouteTask } from "./route-task";
+import { LARGE_SHEET_CONNECTION_COUNT } from "./search-budget";
 import { isTranslated, type SheetChanges } from "./sheet-changes";
 
-/** On a sheet with fewer connections, a thorough search of the whole line fits in an edit. */
-const MIN_CONNECTION_COUNT = 40;
 /** A segment that comes this near to a placed symbol is routed again. */
 const REROUTE_DISTANCE = 15 * GRID_STEP;
 
@@ -29,7 +28,7 @@ export function findRetainedPaths(
   changes: SheetChanges,
 ): (readonly Point[])[] {
   const { connection, netId, from, to } = task;
-  if (tasks.length < MIN_CONNECTION_COUNT || connection.bends.length > 0) return [];
+  if (tasks.length < LARGE_SHEET_CONNECTION_COUNT || connection.bends.length > 0) return [];
   const previousNet = changes.previousNets.get(connection.id);
   const previous = previousNet?.connections.find(({ id }) => id === connection.id);
   if (!previous?.route || previous.isRouteBlocked || previous.bends.length > 0) return [];

@@ -4,6 +4,8 @@ export interface SearchBudget {
   expansionCount: number;
   /** Up to this count, searches are thorough and valid routes are improved. */
   readonly optimizationLimit: number;
+  /** Up to this count, a thorough search that fails is repeated at an intermediate level. */
+  readonly intermediateLimit: number;
   /** Beyond this count, no search starts, and the remaining lines are blocked. */
   readonly searchLimit: number;
 }
@@ -13,6 +15,9 @@ interface Workload {
   readonly connectionCount: number;
   readonly newRouteCount: number;
 }
+
+/** From this count on, an edit has no time for a thorough search of a long line. */
+export const LARGE_SHEET_CONNECTION_COUNT = 40;
 
 const BASE_SEARCH_LIMIT = 75_000;
 const SEARCH_LIMIT_PER_ROUTE = 1000;
@@ -34,5 +39,6 @@ function getOptimizationLimit({ isEdit, connectionCount, newRouteCount }: Worklo
 export function createSearchBudget(workload: Workload): SearchBudget {
   const optimizationLimit = Math.max(0, getOptimizationLimit(workload));
   const routingLimit = Math.min(BASE_SEARCH_LIMIT + workload.newRouteCount * SEARCH_LIMIT_PER_ROUTE, MAX_SEARCH_LIMIT);
-  return { expansionCount: 0, optimizationLimit, searchLimit: optimizationLimit + routingLimit };
+  const intermediateLimit = workload.connectionCount < LARGE_SHEET_CONNECTION_COUNT ? 2 * optimizationLimit : 0;
+  return { expansionCount: 0, optimizationLimit, intermediateLimit, searchLimit: optimizationLimit + routingLimit };
 }

@@ -52,14 +52,15 @@ const ENCLOSURE_TEST_EXPANSION_COUNT = 400;
 /** The work around one search takes about as long as this many expansions. */
 const SETUP_EXPANSION_COUNT = 30;
 
-function getSearchLevels({ expansionCount, optimizationLimit, searchLimit }: SearchBudget): SearchLevel[] {
+function getSearchLevels(budget: SearchBudget): SearchLevel[] {
+  const { expansionCount, optimizationLimit, intermediateLimit, searchLimit } = budget;
   const limitLevel = (level: SearchLevel, limit: number): SearchLevel[] => {
     const maxExpansionCount = Math.min(limit - expansionCount, level.maxExpansionCount);
     return maxExpansionCount > SETUP_EXPANSION_COUNT ? [{ ...level, maxExpansionCount }] : [];
   };
   const levels = [
     ...limitLevel(THOROUGH_LEVEL, optimizationLimit),
-    ...limitLevel(INTERMEDIATE_LEVEL, 2 * optimizationLimit),
+    ...limitLevel(INTERMEDIATE_LEVEL, intermediateLimit),
     ...FAST_LEVELS,
   ];
   if (expansionCount + FALLBACK_EXPANSION_COUNT <= searchLimit * FALLBACK_BUDGET_SHARE) levels.push(...FALLBACK_LEVELS);
