@@ -1,4 +1,5 @@
-import { getEdgeScrollVelocity } from "./edge-scroll";
+import { createDrag } from "./drag-state";
+import { getEdgeScrollArea, getEdgeScrollVelocity } from "./edge-scroll";
 
 const VISIBLE_AREA = { x: 0, y: 0, width: 390, height: 440 };
 
@@ -9,4 +10,12 @@ test.each([
   ["past the bottom edge scrolls at full speed", { x: 200, y: 600 }, { x: 0, y: -480 }],
 ])("a pointer %s", (_name, pointer, expectedVelocity) => {
   expect(getEdgeScrollVelocity(pointer, VISIBLE_AREA)).toEqual(expectedVelocity);
+});
+
+test("a drag from the palette scrolls when its preview, above the finger, reaches the top edge", () => {
+  const drag = createDrag({ kind: "newSymbol", defKey: "pump-fixed" }, { x: 0, y: 80 });
+
+  const velocity = getEdgeScrollVelocity({ x: 200, y: 80 }, getEdgeScrollArea(drag, 1, VISIBLE_AREA));
+
+  expect(velocity).toEqual({ x: 0, y: 480 });
 });

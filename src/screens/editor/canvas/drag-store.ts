@@ -4,7 +4,7 @@ import type { CameraStore } from "@/components/camera/camera-store";
 import { toSheetPoint } from "@/editor/camera";
 import { createDragPreview, type DragPreview } from "@/editor/drag-preview";
 import { type Drag, isSnappedToGrid, moveDrag } from "@/editor/drag-state";
-import { getEdgeScrollVelocity } from "@/editor/edge-scroll";
+import { getEdgeScrollArea, getEdgeScrollVelocity } from "@/editor/edge-scroll";
 import { getVisibleArea } from "@/editor/viewport";
 import type { Point } from "@/geometry/point";
 import { getActiveSheet } from "@/store/editor-store";
@@ -58,7 +58,8 @@ export function createDragStore(
         const { view } = cameraStore.getState();
         if (!drag || !view) return;
         latestPointer = pointer;
-        edgeScroller.setVelocity(getEdgeScrollVelocity(pointer, getVisibleArea(view.viewport)));
+        const scrollArea = getEdgeScrollArea(drag, view.camera.zoom, getVisibleArea(view.viewport));
+        edgeScroller.setVelocity(getEdgeScrollVelocity(pointer, scrollArea));
 
         const movedDrag = moveDrag(drag, toSheetPoint(getLiveCamera(), pointer));
         if (movedDrag === drag) return;
