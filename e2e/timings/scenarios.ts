@@ -67,9 +67,7 @@ export async function timeEditor(device: TimedPage, project: Project) {
 }
 
 export async function timeProjectList({ page, touch, timeAction }: TimedPage, { name }: Project) {
-  await touch.addFinger({ x: 195, y: 700 });
-  await timeAction("scroll step", () => touch.moveFingers({ x: 195, y: 220 }), MOVE_STEP_COUNT);
-  await touch.releaseFingers();
+  await timeAction("scroll step", () => touch.dragFinger({ x: 195, y: 700 }, { x: 195, y: 220 }), MOVE_STEP_COUNT);
   await touch.tapTarget(page.getByLabel("Search name, job or customer"));
   await timeAction("search keystroke", () => page.keyboard.type(name), name.length);
   await getControl(page, `Open ${name}`).waitFor();
