@@ -1,4 +1,4 @@
-import { getDistanceToBox } from "@/geometry/box-operations";
+import { getDistanceToBox } from "@/geometry/box";
 import { type Point, snapPoint } from "@/geometry/point";
 import { findNearestPoint, getPolylineLength } from "@/geometry/polyline";
 import { findSymbol } from "@/project/lookup";

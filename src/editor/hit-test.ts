@@ -1,5 +1,4 @@
-import { type Box, getBoxCenter, hasOverlap } from "@/geometry/box";
-import { getDistanceToBox } from "@/geometry/box-operations";
+import { type Box, getBoxCenter, getDistanceToBox, hasOverlap } from "@/geometry/box";
 import { getDistance, type Point } from "@/geometry/point";
 import { findNearestPoint } from "@/geometry/polyline";
 import { getSymbolGeometry } from "@/project/symbol-geometry";

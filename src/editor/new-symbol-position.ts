@@ -1,5 +1,4 @@
-import { type Box, expandBox, getBoxCenter, translateBox } from "@/geometry/box";
-import { getIntersectionBox } from "@/geometry/box-operations";
+import { type Box, expandBox, getBoxCenter, getIntersectionBox, translateBox } from "@/geometry/box";
 import { addPoints, type Point, snapPoint, subtractPoints } from "@/geometry/point";
 import { GRID_STEP } from "@/geometry/units";
 import { findFreeOffset } from "@/project/free-position";

@@ -3,8 +3,7 @@ import { View } from "react-native";
 import Svg, { G } from "react-native-svg";
 import { toScreenBox } from "@/editor/camera";
 import { getRenderArea, type RenderedView } from "@/editor/viewport";
-import { type Box, expandBox, getUnionBox } from "@/geometry/box";
-import { getIntersectionBox } from "@/geometry/box-operations";
+import { type Box, expandBox, getIntersectionBox, getUnionBox } from "@/geometry/box";
 
 /** Room for strokes, markers and selection boxes around the content, in screen points. */
 const CONTENT_MARGIN = 24;

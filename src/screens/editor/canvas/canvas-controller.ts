@@ -5,8 +5,7 @@ import { findPositionInView, getPaletteGrabPoint } from "@/editor/new-symbol-pos
 import { selectSymbols } from "@/editor/selection";
 import { getLabeledBounds, getSelectionBox } from "@/editor/selection-geometry";
 import { getVisibleArea, getVisibleBounds } from "@/editor/viewport";
-import { type Box, containsPoint, translateBox } from "@/geometry/box";
-import { getIntersectionBox } from "@/geometry/box-operations";
+import { type Box, containsPoint, getIntersectionBox, translateBox } from "@/geometry/box";
 import { type Point, subtractPoints } from "@/geometry/point";
 import { findSymbol, findSymbolLocation } from "@/project/lookup";
 import { getSymbolGeometry } from "@/project/symbol-geometry";

@@ -7,7 +7,7 @@ import { SheetSvg } from "@/components/camera/SheetSvg";
 import { buildGridPath } from "@/editor/grid";
 import { getConnectionPolyline } from "@/editor/hit-test";
 import { getRenderBounds, type RenderedView } from "@/editor/viewport";
-import { getIntersectionBox } from "@/geometry/box-operations";
+import { getIntersectionBox } from "@/geometry/box";
 import { formatBox } from "@/scene/path-data";
 import type { Scene } from "@/scene/types";
 import { useSettingsStore } from "@/store/AppStoresProvider";
