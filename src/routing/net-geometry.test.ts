@@ -52,7 +52,8 @@ test("a blocked connection is left out", () => {
 
 test("an unchanged net keeps the identity of its geometry", () => {
   const otherNetLine = buildConnection("c.P", "d.P", { route: parsePoints("50,0 50,100") });
-  const [geometry] = getNetGeometries({ connections: [workingLine] });
+  const cache = new WeakMap();
+  const [geometry] = getNetGeometries({ connections: [workingLine] }, cache);
 
-  expect(getNetGeometries({ connections: [workingLine, otherNetLine] })[0]).toBe(geometry);
+  expect(getNetGeometries({ connections: [workingLine, otherNetLine] }, cache)[0]).toBe(geometry);
 });

@@ -12,7 +12,7 @@ export interface NetGeometry extends MergedRoutes {
 }
 
 /** Keyed by the oldest connection of each net. */
-const geometryCache = new WeakMap<Connection, { connections: readonly Connection[]; geometry: NetGeometry }>();
+export type NetGeometryCache = WeakMap<Connection, { connections: readonly Connection[]; geometry: NetGeometry }>;
 
 function buildNetGeometry(connections: readonly Connection[]): NetGeometry {
   const routes = connections.map(({ lineType, route = [] }) => ({ lineType, points: route }));
@@ -23,23 +23,31 @@ function buildNetGeometry(connections: readonly Connection[]): NetGeometry {
   };
 }
 
-function getNetGeometry(connections: readonly Connection[]): NetGeometry | undefined {
+function getNetGeometry(cache: NetGeometryCache, connections: readonly Connection[]): NetGeometry | undefined {
   const oldestConnection = connections[0];
   if (!oldestConnection) return undefined;
-  const entry = geometryCache.get(oldestConnection);
+  const entry = cache.get(oldestConnection);
   const isCurrent =
     entry?.connections.length === connections.length &&
     entry.connections.every((connection, index) => connection === connections[index]);
   if (isCurrent) return entry.geometry;
 
   const geometry = buildNetGeometry(connections);
-  geometryCache.set(oldestConnection, { connections, geometry });
+  cache.set(oldestConnection, { connections, geometry });
   return geometry;
 }
 
-/** `sheet` must be routed. A net whose connections are unchanged keeps the identity of its geometry. */
-export function getNetGeometries(sheet: Pick<Sheet, "connections">): NetGeometry[] {
+/** `sheet` must be routed. With the same `cache`, an unchanged net keeps the identity of its geometry. */
+export function getNetGeometries(
+  sheet: Pick<Sheet, "connections">,
+  cache: NetGeometryCache = new WeakMap(),
+): NetGeometry[] {
   return findNets(sheet)
-    .map((net) => getNetGeometry(net.connections.filter(({ route, isRouteBlocked }) => route && !isRouteBlocked)))
+    .map((net) =>
+      getNetGeometry(
+        cache,
+        net.connections.filter(({ route, isRouteBlocked }) => route && !isRouteBlocked),
+      ),
+    )
     .filter((geometry) => geometry !== undefined);
 }

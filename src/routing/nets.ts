@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import type { Connection, PortReference, Sheet } from "@/project/types";
 
 /** A set of ports joined by connections, blocked connections included. */
@@ -13,7 +14,11 @@ interface PortNode {
   parent?: PortNode;
 }
 
-const netCache = new WeakMap<readonly Connection[], readonly Net[]>();
+/** An edit compares two sheets. A cache keyed by identity would retain the nets of every sheet and history step. */
+const MAX_CACHED_RESULT_COUNT = 2;
+
+/** Most recently used first. */
+let cachedResults: { connections: readonly Connection[]; nets: readonly Net[] }[] = [];
 
 function findRoot(node: PortNode): PortNode {
   let root = node;
@@ -59,7 +64,8 @@ function groupConnections(connections: readonly Connection[]): Net[] {
 
 /** Returns the nets in the order of their oldest connections. A port without a connection is in no net. */
 export function findNets({ connections }: Pick<Sheet, "connections">): readonly Net[] {
-  const nets = netCache.get(connections) ?? groupConnections(connections);
-  netCache.set(connections, nets);
-  return nets;
+  const [[cachedResult], otherResults] = partition(cachedResults, (result) => result.connections === connections);
+  const result = cachedResult ?? { connections, nets: groupConnections(connections) };
+  cachedResults = [result, ...otherResults].slice(0, MAX_CACHED_RESULT_COUNT);
+  return result.nets;
 }

@@ -3,7 +3,7 @@ import { getSegmentBoxes } from "@/geometry/polyline";
 import { formatLinkDestination, getLinkDestination } from "@/project/sheet-links";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection, Convention, Project, Sheet, SymbolInstance } from "@/project/types";
-import { getNetGeometries, type NetGeometry } from "@/routing/net-geometry";
+import { getNetGeometries, type NetGeometry, type NetGeometryCache } from "@/routing/net-geometry";
 import { buildLabelItem, type PlacedLabel } from "./labels/label-text";
 import { getNetArea, getSymbolArea } from "./labels/obstacles";
 import { createLabelPlacer } from "./labels/place-labels";
@@ -44,6 +44,7 @@ function getNetKey(net: NetGeometry): string {
 /** Builds the drawing of one sheet, and reuses its earlier work for each symbol and net that has not changed. */
 export function createDrawingBuilder() {
   const placeLabels = createLabelPlacer();
+  const netGeometryCache: NetGeometryCache = new WeakMap();
   const getSymbolMeasurements = memoizeByKey(measureSymbol);
   const getCachedNetArea = memoizeByKey(getNetArea);
   const getSymbolItem = memoizeByKey(buildSymbolItem);
@@ -53,7 +54,7 @@ export function createDrawingBuilder() {
   /** `labelNotes` holds the result of `getLabelNote` for each symbol of `sheet`. */
   function layOutDrawing(sheet: Sheet, labelNotes: readonly string[]): DrawingLayout {
     const { symbols } = sheet;
-    const nets = getNetGeometries(sheet);
+    const nets = getNetGeometries(sheet, netGeometryCache);
     const blockedConnections = sheet.connections.filter((connection) => connection.isRouteBlocked);
     const measurements = symbols.map((symbol, index) =>
       getSymbolMeasurements(symbol.id, symbol, labelNotes[index] ?? ""),
