@@ -99,8 +99,7 @@ function serializeSheet(sheet: Sheet): string {
 
 /** Caches the text of one sheet per turn of the event loop, so that the first save is as fast as later ones. */
 export async function cacheSheetTexts({ sheets }: Project): Promise<void> {
-  // The Editor opens on the first sheet, so an edit usually replaces it before any save.
-  for (const sheet of sheets.slice(1)) {
+  for (const sheet of sheets) {
     await delay(0);
     serializeSheet(sheet);
   }

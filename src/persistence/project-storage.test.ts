@@ -44,6 +44,8 @@ describe("saving", () => {
     const { storage, scheduleRename, getSavedNames, getListedNames } = await startStorage();
 
     scheduleRename("Flushed");
+    // Completes the timers of cacheSheetTexts, which loadProject starts.
+    await jest.advanceTimersByTimeAsync(10);
     storage.flushSaves();
 
     expect(getSavedNames()).toEqual(["Flushed"]);

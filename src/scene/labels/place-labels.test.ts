@@ -119,7 +119,5 @@ describe("a note that fits nowhere near its symbol", () => {
 test("every symbol has a label when no position is free", () => {
   const symbols = buildPumpGrid(60, { x: 300, y: 300, note: LONG_NOTE });
 
-  expect(readTexts(buildSheetScene({ symbols }), "designator")).toEqual(
-    symbols.map(({ designator }) => expect.stringMatching(`^${designator}( …)?$`)),
-  );
+  expect(readTexts(buildSheetScene({ symbols }), "designator")).toEqual(symbols.map(({ designator }) => designator));
 });
