@@ -11,6 +11,7 @@ import type { RouteTask } from "./route-task";
 import type { SearchContext } from "./search";
 
 const BLOCKED_CONNECTION_COST = 100_000;
+// The next three apply to the route of each connection; see getRouteCost.
 const LENGTH_COST_PER_UNIT = 0.2;
 const BASE_VERTEX_COST = 30;
 const VERTEX_COST_PER_UNIT = 0.15;
@@ -102,6 +103,7 @@ export function optimizeNets(context: SearchContext, linkedNets: readonly Linked
   let pendingNets = linkedNets;
   while (pendingNets.length > 0 && hasBudget()) {
     for (const net of pendingNets) {
+      if (!hasBudget()) break;
       for (const trunk of listTrunks(net)) tryRelink([net], trunk);
     }
     const changedNets = new Set<LinkedNet>();

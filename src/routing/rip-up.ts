@@ -30,6 +30,7 @@ function retryFailedTasks(
   }
   if (secondStage.length === 0) return result;
 
+  // The retry omits getRetainedPaths, because a retained path may be what blocks a failed task.
   const newResult = routeStages({ symbols, budget }, firstStage, secondStage);
   return newResult.routes.size > routes.size ? newResult : result;
 }

@@ -9,7 +9,7 @@ import { isWellFormedRoute } from "./route-validation";
 /** A connection as the router sees it. */
 export interface RouteTask extends PortPair {
   readonly connection: Connection;
-  /** A positive integer that the connections of one net share. It depends on earlier calls, so no route may. */
+  /** A positive integer that the connections of one net share. No route may depend on its value. */
   readonly netId: number;
   /** A well-formed route, which is kept unless it meets a symbol or another net. */
   readonly storedRoute: readonly Point[] | undefined;
@@ -22,7 +22,8 @@ export interface RouteTask extends PortPair {
 /** Valid routes. A task without an entry is blocked or not yet routed. */
 export type RouteMap = Map<Connection, readonly Point[]>;
 
-const taskCache = new WeakMap<Connection, RouteTask>();
+/** Holds only the latest sheet, so its size does not grow with the project or its history. */
+let previousTasks = new Map<Connection, RouteTask>();
 
 /** A net keeps the id that its oldest connection last had, so that an edit does not renumber the other nets. */
 function assignNetIds(nets: readonly Net[]): Map<number, Net> {
@@ -30,7 +31,7 @@ function assignNetIds(nets: readonly Net[]): Map<number, Net> {
   const newNets: Net[] = [];
   for (const net of nets) {
     const oldestConnection = net.connections[0];
-    const previousId = oldestConnection && taskCache.get(oldestConnection)?.netId;
+    const previousId = oldestConnection && previousTasks.get(oldestConnection)?.netId;
     if (previousId === undefined || netsById.has(previousId)) newNets.push(net);
     else netsById.set(previousId, net);
   }
@@ -44,24 +45,23 @@ function assignNetIds(nets: readonly Net[]): Map<number, Net> {
 
 function getRouteTask(sheet: Sheet, connection: Connection, netId: number): RouteTask {
   const { from, to } = getConnectionPorts(sheet, connection);
-  const cachedTask = taskCache.get(connection);
-  if (cachedTask?.netId === netId && cachedTask.from === from && cachedTask.to === to) return cachedTask;
+  const previousTask = previousTasks.get(connection);
+  if (previousTask?.netId === netId && previousTask.from === from && previousTask.to === to) return previousTask;
 
   const { route, isRouteBlocked, bends } = connection;
   const storedRoute = route && !isRouteBlocked && isWellFormedRoute(route, { from, to }, bends) ? route : undefined;
   const bounds = getPolylineBounds(storedRoute ?? [from, ...bends, to]);
-  const task = { connection, netId, from, to, storedRoute, bounds };
-  taskCache.set(connection, task);
-  return task;
+  return { connection, netId, from, to, storedRoute, bounds };
 }
 
-/** A task keeps its identity while its connection, its ports and its net id are unchanged. */
+/** A task keeps its identity from one call to the next while its connection, ports and net id are unchanged. */
 export function getRouteTasks(sheet: Sheet): RouteTask[] {
-  const netIds = new Map<Connection, number>();
+  const tasks = new Map<Connection, RouteTask>();
   assignNetIds(findNets(sheet)).forEach(({ connections }, netId) => {
-    for (const connection of connections) netIds.set(connection, netId);
+    for (const connection of connections) tasks.set(connection, getRouteTask(sheet, connection, netId));
   });
-  return sheet.connections.map((connection) => getRouteTask(sheet, connection, netIds.get(connection) ?? 0));
+  previousTasks = tasks;
+  return sheet.connections.map((connection) => tasks.get(connection)).filter((task) => task !== undefined);
 }
 
 /** Returns the points that the route must pass through, in order. */
