@@ -21,6 +21,11 @@ test("a second tap where the rotate handle was rotates again", () => {
 
 test.each([
   ["follows a selection slowly", SELECT_PUMP, { time: 800 }],
+  [
+    "follows the selection of a line",
+    { kind: "select", selection: { kind: "connection", connectionId: "retract" } },
+    {},
+  ],
   ["is elsewhere", SELECT_PUMP, { point: PUMP }],
   ["uses the connect tool", SELECT_PUMP, { tool: "connect" }],
   ["follows a double tap", { kind: "zoomIn" }, {}],

@@ -26,7 +26,9 @@ export function findRepeatedTapAction(context: TouchContext, tap: Tap, previousT
 
   const { action } = previousTap;
   const interval = tap.time - previousTap.time;
-  if (action.kind === "select" && interval <= DOUBLE_TAP_INTERVAL) return { kind: "zoomIn" };
+  // The second tap on a line selects one of its bends.
+  const canZoom = action.kind === "select" && action.selection.kind !== "connection";
+  if (canZoom && interval <= DOUBLE_TAP_INTERVAL) return { kind: "zoomIn" };
   // A rotation moves the handle away from the finger, and a half turn needs a second tap.
   const isSameSymbol = action.kind === "rotate" && action.symbolId === getRotateHandle(context)?.symbolId;
   return isSameSymbol && interval <= ROTATION_REPEAT_INTERVAL ? action : undefined;
