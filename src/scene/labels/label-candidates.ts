@@ -9,9 +9,6 @@ const SIDE_COSTS: Record<Side, number> = { right: 0, left: 6, top: 8, bottom: 14
 const PORT_SIDE_COST = 35;
 /** Cost of each text relative to the one before it. */
 const TEXT_INDEX_COST = 20;
-/** Above a symbol, a tall note separates the designator from it. */
-const TALL_NOTE_COST = 60;
-const MAX_SHORT_NOTE_LINE_COUNT = 3;
 /** Cost per sheet unit from the symbol's origin, which is the center of its main body, to the side. */
 const ORIGIN_DISTANCE_COST = 0.3;
 
@@ -43,10 +40,7 @@ export function listLabelCandidates(symbol: SymbolInstance, texts: readonly Labe
   for (const side of SIDES) {
     const portCost = portSides.includes(side) ? PORT_SIDE_COST : 0;
     const sideCost = SIDE_COSTS[side] + originDistances[side] * ORIGIN_DISTANCE_COST + portCost;
-    texts.forEach((text, index) => {
-      const tallNoteCost = side === "top" && text.noteLines.length > MAX_SHORT_NOTE_LINE_COUNT ? TALL_NOTE_COST : 0;
-      candidates.push({ side, text, cost: sideCost + index * TEXT_INDEX_COST + tallNoteCost });
-    });
+    texts.forEach((text, index) => candidates.push({ side, text, cost: sideCost + index * TEXT_INDEX_COST }));
   }
   return candidates.sort((first, second) => first.cost - second.cost);
 }

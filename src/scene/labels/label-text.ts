@@ -13,8 +13,10 @@ const NOTE_LINE_HEIGHT = 13;
 const DESCENT = 3;
 const WIDE_NOTE_WIDTH = 160;
 const NARROW_NOTE_WIDTH = 85;
+/** More lines between a designator and its symbol make it read as the designator of another symbol. */
+const MAX_SEPARATING_LINE_COUNT = 3;
 
-/** A designator above the lines of its note. */
+/** A designator with the lines of its note. */
 export interface LabelText extends Size {
   readonly designator: MeasuredText;
   readonly noteLines: readonly MeasuredText[];
@@ -65,13 +67,19 @@ function getAlignmentFraction({ symbol, bounds }: PlacedLabel): number {
   return Math.abs(bounds.x + bounds.width / 2 - symbol.x) < 1 ? 0.5 : 0;
 }
 
+/** Returns the lines from top to bottom. The designator follows a tall note that is above its symbol. */
+function orderLines({ symbol, text: { designator, noteLines }, bounds }: PlacedLabel): MeasuredText[] {
+  const isDesignatorLast = noteLines.length > MAX_SEPARATING_LINE_COUNT && bounds.y + bounds.height <= symbol.y;
+  return isDesignatorLast ? [...noteLines, designator] : [designator, ...noteLines];
+}
+
 export function buildLabelItem(label: PlacedLabel): SceneItem {
   const { symbol, text, bounds } = label;
   const alignmentFraction = getAlignmentFraction(label);
-  const texts = [text.designator, ...text.noteLines].map((line, index) =>
+  const texts = orderLines(label).map((line, index) =>
     createSceneText(
       line,
-      index === 0 ? DESIGNATOR_STYLE : NOTE_STYLE,
+      line === text.designator ? DESIGNATOR_STYLE : NOTE_STYLE,
       bounds.x + (bounds.width - line.width) * alignmentFraction,
       bounds.y + DESIGNATOR_BASELINE + index * NOTE_LINE_HEIGHT,
     ),

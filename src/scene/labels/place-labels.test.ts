@@ -62,6 +62,12 @@ test("labelOffset sets the top-left corner of a label", () => {
   expect(getLabelBounds(scene)).toMatchObject({ x: 200, y: 370 });
 });
 
+test("the designator is beneath a tall note that is above its symbol", () => {
+  const scene = buildSheetScene({ symbols: [{ ...pump, note: LONG_NOTE, labelOffset: { x: 20, y: -200 } }] });
+
+  expect(findTexts(scene, "designator")[0].y).toBeGreaterThan(findTexts(scene, "note").at(-1).y);
+});
+
 test("an automatic label avoids the dragged label of a newer symbol", () => {
   const newerPump = buildSymbol({ id: "newer", designator: "P2", x: 600, y: 300, labelOffset: { x: -265, y: -7 } });
   const sheet = buildSheet({ symbols: [pump, newerPump] });
