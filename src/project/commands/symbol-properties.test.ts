@@ -33,7 +33,7 @@ test.each(ROTATIONS)("at rotation %d, mirrorSymbol reflects the ports left to ri
 });
 
 test.each(ROTATIONS)("at rotation %d, mirroring twice restores the original", (rotation) => {
-  const original = buildPumpProject({ rotation });
+  const original = buildPumpProject({ rotation, labelOffset: { x: 50, y: 0 } });
 
   const { project } = mirrorSymbol(mirrorSymbol(original, target).project, target);
 
@@ -61,8 +61,8 @@ test("setLabelOffset rejects a position past the coordinate limits", () => {
   expect(result).toEqual({ ok: false, errorCode: "coordinateOutOfRange" });
 });
 
-test.each([rotateSymbol, mirrorSymbol])("%p restores automatic label placement", (runCommand) => {
-  const { project } = runCommand(buildPumpProject({ labelOffset: { x: 50, y: 0 } }), target);
+test("rotateSymbol restores automatic label placement", () => {
+  const { project } = rotateSymbol(buildPumpProject({ labelOffset: { x: 50, y: 0 } }), target);
 
   expect(project.sheets[0].symbols[0]).not.toHaveProperty("labelOffset");
 });

@@ -19,11 +19,11 @@ export function rotateSymbol(project: Project, target: SymbolTarget): EditResult
 
 /**
  * Mirrors left to right as seen on the sheet. A placement mirrors before it rotates, so the rotation is inverted.
- * Discards `labelOffset`, as `rotateSymbol` does.
+ * Keeps `labelOffset`, so that mirroring twice restores the original.
  */
 export function mirrorSymbol(project: Project, target: SymbolTarget): EditResult {
   return updateSymbol(project, target, ({ isMirrored, ...symbol }) => ({
-    ...omit(symbol, ["labelOffset"]),
+    ...symbol,
     rotation: INVERSE_ROTATIONS[symbol.rotation],
     ...(!isMirrored && { isMirrored: true }),
   }));
