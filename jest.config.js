@@ -40,6 +40,9 @@ const coreProject = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first render of the app transforms React Native and every screen.
+  testTimeout: 180_000,
+  // A worker retains about 100 MB for each screen suite that it has run.
+  workerIdleMemoryLimit: "1500MB",
   projects: [coreProject, createPlatformProject("ios"), createPlatformProject("android")],
 };
