@@ -1,16 +1,17 @@
 import { uniq } from "es-toolkit";
 import type { Box } from "./box";
 
-const CELL_SIZE = 160;
+/** A cell is 2 ** CELL_SIZE_EXPONENT units wide, so a shift maps a coordinate to its column or row. */
+const CELL_SIZE_EXPONENT = 8;
 /** A cell key is `row * KEY_ROW_LENGTH + column`. A row of this many cells exceeds the coordinate limits. */
 const KEY_ROW_LENGTH = 4096;
 
 function getCellKeys({ x, y, width, height }: Box): number[] {
-  const firstColumn = Math.floor(x / CELL_SIZE);
-  const lastColumn = Math.floor((x + width) / CELL_SIZE);
-  const lastRow = Math.floor((y + height) / CELL_SIZE);
+  const firstColumn = x >> CELL_SIZE_EXPONENT;
+  const lastColumn = (x + width) >> CELL_SIZE_EXPONENT;
+  const lastRow = (y + height) >> CELL_SIZE_EXPONENT;
   const keys: number[] = [];
-  for (let row = Math.floor(y / CELL_SIZE); row <= lastRow; row++) {
+  for (let row = y >> CELL_SIZE_EXPONENT; row <= lastRow; row++) {
     for (let column = firstColumn; column <= lastColumn; column++) keys.push(row * KEY_ROW_LENGTH + column);
   }
   return keys;
@@ -31,8 +32,9 @@ export class BoxIndex<Entry extends Box> {
   /** `entry` is compared by identity. */
   remove(entry: Entry): void {
     for (const key of getCellKeys(entry)) {
-      const remainingEntries = this.cells.get(key)?.filter((other) => other !== entry);
-      if (remainingEntries) this.cells.set(key, remainingEntries);
+      const cell = this.cells.get(key) ?? [];
+      const index = cell.indexOf(entry);
+      if (index >= 0) cell.splice(index, 1);
     }
   }
 

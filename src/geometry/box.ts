@@ -17,6 +17,10 @@ export function getBoxFromCorners(first: Point, second: Point): Box {
   };
 }
 
+export function isSameBox(first: Box, second: Box): boolean {
+  return first.x === second.x && first.y === second.y && first.width === second.width && first.height === second.height;
+}
+
 export function getBoxCenter(box: Box): Point {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }

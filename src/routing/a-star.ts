@@ -46,6 +46,8 @@ export function runAStar(grid: RoutingGrid, problem: AStarProblem): { path?: Poi
     cost: number,
     estimate: number,
   ) {
+    const nextOwner = owners[2 * (cell + cellSteps[direction]) + AXES[direction]];
+    if (nextOwner !== FREE && nextOwner !== netId) return;
     queue.push({ cell, direction, cost, parent, isEnd: false }, cost + estimate);
   }
 

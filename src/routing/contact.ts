@@ -1,13 +1,9 @@
 import { type Box, expandBox, getBoxFromCorners, hasOverlap } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
-import { getSegments } from "@/geometry/polyline";
+import { getSegmentBoxes } from "@/geometry/polyline";
 
 /** Any positive margin below a grid step makes grid segments that touch overlap. */
 const CONTACT_MARGIN = 1;
-
-export function getSegmentBoxes(route: readonly Point[]): Box[] {
-  return getSegments(route).map(({ start, end }) => getBoxFromCorners(start, end));
-}
 
 /** A route that only touches the edge of a box does not enter it. */
 export function entersAnyBox(route: readonly Point[], boxes: readonly Box[]): boolean {

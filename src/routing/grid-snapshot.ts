@@ -1,5 +1,5 @@
-import { difference, isEqual, union } from "es-toolkit";
-import { type Box, expandBox, getUnionBox, hasOverlap } from "@/geometry/box";
+import { difference, union } from "es-toolkit";
+import { type Box, expandBox, getUnionBox, hasOverlap, isSameBox } from "@/geometry/box";
 import { GRID_STEP } from "@/geometry/units";
 import type { SymbolGeometry } from "@/project/symbol-geometry";
 import { entersAnyBox } from "./contact";
@@ -38,7 +38,9 @@ export function getGridArea(boxes: readonly Box[]): Box {
 }
 
 function isReusable(snapshot: GridSnapshot, area: Box, symbols: readonly SymbolGeometry[]): boolean {
-  return isEqual(snapshot.grid.area, area) && difference(snapshot.symbols, symbols).length <= MAX_REMOVED_SYMBOL_COUNT;
+  return (
+    isSameBox(snapshot.grid.area, area) && difference(snapshot.symbols, symbols).length <= MAX_REMOVED_SYMBOL_COUNT
+  );
 }
 
 /** Returns the nets with a route on the grid that `tasks` lacks or that touches one of `changedSymbols`. */

@@ -17,8 +17,13 @@ interface PortNode {
 /** An edit compares two sheets. A cache keyed by identity would retain the nets of every sheet and history step. */
 const MAX_CACHED_RESULT_COUNT = 2;
 
+interface NetResult {
+  readonly connections: readonly Connection[];
+  readonly nets: readonly Net[];
+}
+
 /** Most recently used first. */
-let cachedResults: { connections: readonly Connection[]; nets: readonly Net[] }[] = [];
+let cachedResults: NetResult[] = [];
 
 function findRoot(node: PortNode): PortNode {
   let root = node;
@@ -62,10 +67,37 @@ function groupConnections(connections: readonly Connection[]): Net[] {
   return [...netsByRoot.values()];
 }
 
+function hasSamePorts(first: Connection, second: Connection): boolean {
+  return (
+    first.fromSymbolId === second.fromSymbolId &&
+    first.fromPortId === second.fromPortId &&
+    first.toSymbolId === second.toSymbolId &&
+    first.toPortId === second.toPortId
+  );
+}
+
+/** Most edits change only routes. Returns undefined when `connections` join other ports than those of `previous`. */
+function updateNets(previous: NetResult | undefined, connections: readonly Connection[]): Net[] | undefined {
+  if (previous?.connections.length !== connections.length) return undefined;
+  const replacements = new Map<Connection, Connection>();
+  previous.connections.forEach((connection, index) => {
+    const replacement = connections[index];
+    if (replacement && replacement !== connection) replacements.set(connection, replacement);
+  });
+  if (![...replacements].every(([connection, replacement]) => hasSamePorts(connection, replacement))) return undefined;
+  return previous.nets.map((net) => ({
+    ports: net.ports,
+    connections: net.connections.map((connection) => replacements.get(connection) ?? connection),
+  }));
+}
+
 /** Returns the nets in the order of their oldest connections. A port without a connection is in no net. */
 export function findNets({ connections }: Pick<Sheet, "connections">): readonly Net[] {
   const [[cachedResult], otherResults] = partition(cachedResults, (result) => result.connections === connections);
-  const result = cachedResult ?? { connections, nets: groupConnections(connections) };
+  const result = cachedResult ?? {
+    connections,
+    nets: updateNets(otherResults[0], connections) ?? groupConnections(connections),
+  };
   cachedResults = [result, ...otherResults].slice(0, MAX_CACHED_RESULT_COUNT);
   return result.nets;
 }

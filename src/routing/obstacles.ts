@@ -97,11 +97,11 @@ function reserveExit(grid: RoutingGrid, port: PortGeometry): void {
   const exitTrack = getTrack(cell, direction) + trackStep;
   raisePenalty(grid, exitTrack ^ 1, EXIT_CROSSING_COST);
   if (grid.branches[cell] !== 0) return;
-  EXIT_RESERVATION_COSTS.forEach((cost, index) => {
+  for (let index = 0; index < EXIT_RESERVATION_COSTS.length; index++) {
     const track = exitTrack + index * trackStep;
-    raisePenalty(grid, track, cost);
+    raisePenalty(grid, track, EXIT_RESERVATION_COSTS[index] ?? 0);
     if (index > 0) raisePenalty(grid, track ^ 1, EXIT_CLEARANCE_COST);
-  });
+  }
 }
 
 /** Adds the costs that keep new lines clear of the exits of ports. */

@@ -1,8 +1,8 @@
 import { type Box, expandBox, hasOverlap } from "@/geometry/box";
 import { isSamePoint, type Point } from "@/geometry/point";
+import { getSegmentBoxes } from "@/geometry/polyline";
 import { GRID_STEP } from "@/geometry/units";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
-import { getSegmentBoxes } from "./contact";
 import type { RouteTask } from "./route-task";
 import { LARGE_SHEET_CONNECTION_COUNT } from "./search-budget";
 import { isTranslated, type SheetChanges } from "./sheet-changes";

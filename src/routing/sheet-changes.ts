@@ -1,8 +1,8 @@
 import type { Box } from "@/geometry/box";
+import { getSegmentBoxes } from "@/geometry/polyline";
 import { findSymbol } from "@/project/lookup";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection, Sheet, SymbolInstance } from "@/project/types";
-import { getSegmentBoxes } from "./contact";
 import { findNets, type Net } from "./nets";
 
 /** What an edit changed, as far as routes depend on it. */

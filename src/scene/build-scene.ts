@@ -1,4 +1,4 @@
-import { expandBox, getUnionBox } from "@/geometry/box";
+import { expandBox } from "@/geometry/box";
 import { buildLegendRows } from "@/project/legend-rows";
 import { findSheet } from "@/project/lookup";
 import type { Project, Sheet } from "@/project/types";
@@ -8,7 +8,7 @@ import { buildLegendItems } from "./page/legend-items";
 import { layOutLegend } from "./page/legend-layout";
 import { createLegendRowWrapper } from "./page/legend-row-text";
 import { layOutPage, type PageLayout } from "./page/page-layout";
-import { buildTitleBlockItem, listTitleBlockCells } from "./page/title-block";
+import { createTitleBlockBuilder } from "./page/title-block";
 import { getFrameSize } from "./paper";
 import { formatBox } from "./path-data";
 import { createPagePath, PAGE_STYLES } from "./path-styles";
@@ -33,11 +33,12 @@ function createSceneBuilder(): SceneBuilder {
   const getRowWrapper = memoizeByKey(createLegendRowWrapper);
   const getLegendLayout = memoizeByKey(layOutLegend);
   const getLegendItems = memoizeByKey(buildLegendItems);
+  const getTitleBlockItem = createTitleBlockBuilder();
   let latest: { inputs: readonly unknown[]; scene: Scene } | undefined;
 
   function assembleScene(project: Project, sheet: Sheet, labelNotes: readonly string[]): Scene {
     const drawing = layOutDrawing(sheet, labelNotes);
-    const drawingBounds = getUnionBox(drawing.boxes);
+    const drawingBounds = drawing.bounds;
 
     const frameSize = getFrameSize(project);
     const rowWrappers = buildLegendRows(sheet).map((row) =>
@@ -53,7 +54,7 @@ function createSceneBuilder(): SceneBuilder {
     const items = [
       ...buildDrawingItems(drawing, project.convention, scale),
       ...getLegendItems(sheet.id, legendLayout, legend.x, legend.y, scale),
-      buildTitleBlockItem(listTitleBlockCells(project, sheet), titleBlock, scale),
+      getTitleBlockItem(project, sheet, titleBlock, scale),
       buildFrameItem(pageLayout),
     ];
     const junctions = drawing.nets.flatMap((net) => net.junctions);

@@ -1,4 +1,4 @@
-import type { Box } from "@/geometry/box";
+import { type Box, getUnionBox } from "@/geometry/box";
 import { getSegmentBoxes } from "@/geometry/polyline";
 import { formatLinkDestination, getLinkDestination } from "@/project/sheet-links";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
@@ -21,6 +21,8 @@ interface DrawingLayout {
   readonly labels: readonly SceneLabel[];
   /** Everything that must be on the page. */
   readonly boxes: readonly Box[];
+  /** The union of `boxes`. */
+  readonly bounds: Box | undefined;
 }
 
 /** Returns the text beneath a symbol's designator: where a linked connector continues, then the note. */
@@ -65,13 +67,12 @@ export function createDrawingBuilder() {
     const labels = placedLabels
       .map(({ symbol, bounds }): SceneLabel => ({ symbolId: symbol.id, kind: "designator", bounds }))
       .concat(...measurements.map(({ portLabels }) => portLabels));
-    const boxes = placedLabels
-      .map(({ bounds }) => bounds)
-      .concat(
-        ...areas.map((area) => area.boxes),
-        ...blockedConnections.map(({ route = [] }) => getSegmentBoxes(getBlockedCurve(route))),
-      );
-    return { symbols, nets, blockedConnections, placedLabels, labels, boxes };
+    const labelAndCurveBoxes = placedLabels
+      .map((label) => label.bounds)
+      .concat(...blockedConnections.map(({ route = [] }) => getSegmentBoxes(getBlockedCurve(route))));
+    const boxes = labelAndCurveBoxes.concat(...areas.map((area) => area.boxes));
+    const bounds = getUnionBox(labelAndCurveBoxes.concat(areas.map((area) => area.bounds)));
+    return { symbols, nets, blockedConnections, placedLabels, labels, boxes, bounds };
   }
 
   function buildDrawingItems(layout: DrawingLayout, convention: Convention, scale: number): SceneItem[] {

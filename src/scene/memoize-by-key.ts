@@ -1,9 +1,13 @@
 export function haveSameElements(first: readonly unknown[], second: readonly unknown[]): boolean {
-  return first.length === second.length && first.every((value, index) => isSameValue(value, second[index]));
+  if (first.length !== second.length) return false;
+  for (let index = 0; index < first.length; index++) {
+    if (first[index] !== second[index] && !areEqualArrays(first[index], second[index])) return false;
+  }
+  return true;
 }
 
-function isSameValue(first: unknown, second: unknown): boolean {
-  return first === second || (Array.isArray(first) && Array.isArray(second) && haveSameElements(first, second));
+function areEqualArrays(first: unknown, second: unknown): boolean {
+  return Array.isArray(first) && Array.isArray(second) && haveSameElements(first, second);
 }
 
 /**

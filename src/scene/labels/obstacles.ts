@@ -1,4 +1,4 @@
-import { type Box, containsBox, expandBox, getBoxFromCorners } from "@/geometry/box";
+import { type Box, containsBox, expandBox, getBoxFromCorners, getUnionBox } from "@/geometry/box";
 import { SIDE_DIRECTIONS } from "@/geometry/placement";
 import { getSegmentBoxes } from "@/geometry/polyline";
 import { GRID_STEP } from "@/geometry/units";
@@ -22,6 +22,8 @@ export interface Obstacle extends Box {
 export interface OccupiedArea {
   /** Boxes that must be on the page. */
   readonly boxes: readonly Box[];
+  /** The union of `boxes`. */
+  readonly bounds: Box;
   readonly obstacles: readonly Obstacle[];
 }
 
@@ -42,13 +44,13 @@ export function getSymbolArea(symbol: SymbolInstance): OccupiedArea {
       obstacles.push(expandBox(port.labelBounds, LABEL_CLEARANCE));
     }
   }
-  return { boxes, obstacles };
+  return { boxes, bounds: getUnionBox(boxes) ?? bounds, obstacles };
 }
 
-export function getNetArea({ polylines, junctions }: NetGeometry): OccupiedArea {
+export function getNetArea({ bounds, polylines, junctions }: NetGeometry): OccupiedArea {
   const boxes = polylines.flatMap(({ points }) => getSegmentBoxes(points));
   const dotObstacles = junctions.map((center) => expandBox(getBoxFromCorners(center, center), MAX_JUNCTION_RADIUS + 1));
-  return { boxes, obstacles: boxes.map((box) => expandBox(box, LABEL_CLEARANCE)).concat(dotObstacles) };
+  return { boxes, bounds, obstacles: boxes.map((box) => expandBox(box, LABEL_CLEARANCE)).concat(dotObstacles) };
 }
 
 export function getLabelObstacle(labelBounds: Box): Obstacle {

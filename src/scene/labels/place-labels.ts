@@ -1,5 +1,5 @@
-import { difference, intersection, isEqual, partition } from "es-toolkit";
-import { type Box, getUnionBox } from "@/geometry/box";
+import { difference, intersection, partition } from "es-toolkit";
+import { type Box, getUnionBox, isSameBox } from "@/geometry/box";
 import { BoxIndex } from "@/geometry/box-index";
 import { addPoints } from "@/geometry/point";
 import type { SymbolInstance } from "@/project/types";
@@ -84,7 +84,7 @@ export function createLabelPlacer() {
       if (previous && (!previous.searchBounds || changes.search(previous.searchBounds).length === 0)) return previous;
 
       const result = placeLabel(request, findObstacles);
-      if (!isEqual(result.obstacle, previous?.obstacle)) {
+      if (!previous || !isSameBox(result.obstacle, previous.obstacle)) {
         changes.insert(result.obstacle);
         if (previous) changes.insert(previous.obstacle);
       }

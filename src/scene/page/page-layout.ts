@@ -83,6 +83,8 @@ function findOriginCoordinate(drawingBounds: Box, area: Box, scale: number, axis
 }
 
 function findLayoutAtScale(sizes: PageSizes, drawing: Drawing, scale: number): PageLayout | undefined {
+  const { width, height } = drawing.bounds;
+  if (width * scale > sizes.frame.width || height * scale > sizes.frame.height) return undefined;
   for (const area of listDrawingAreas(sizes)) {
     const x = findOriginCoordinate(drawing.bounds, area, scale, "x");
     const y = findOriginCoordinate(drawing.bounds, area, scale, "y");
