@@ -9,11 +9,13 @@ export interface Size {
 export interface Box extends Point, Size {}
 
 export function getBoxFromCorners(first: Point, second: Point): Box {
+  const width = second.x - first.x;
+  const height = second.y - first.y;
   return {
-    x: Math.min(first.x, second.x),
-    y: Math.min(first.y, second.y),
-    width: Math.abs(first.x - second.x),
-    height: Math.abs(first.y - second.y),
+    x: width < 0 ? second.x : first.x,
+    y: height < 0 ? second.y : first.y,
+    width: width < 0 ? -width : width,
+    height: height < 0 ? -height : height,
   };
 }
 

@@ -49,6 +49,8 @@ function centerJog(grid: RoutingGrid, netId: number, vertices: readonly Point[])
     findNeighborCorner(grid, end, secondCorner),
   ].find((corner) => corner && isBetweenEnds(corner[axis]));
   const preferredCoordinate = neighborCorner?.[axis] ?? getMiddleCoordinate(start[axis], end[axis]);
+  if (preferredCoordinate === firstCorner[axis]) return vertices;
+
   const currentCost = getPathCost(grid, netId, vertices);
   for (const offset of JOG_OFFSETS) {
     const coordinate = preferredCoordinate + offset * GRID_STEP;

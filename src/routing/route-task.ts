@@ -1,7 +1,8 @@
+import { difference } from "es-toolkit";
 import type { Box } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
-import type { Connection, Sheet } from "@/project/types";
+import type { Connection, Sheet, SymbolInstance } from "@/project/types";
 import { getConnectionPorts, type PortPair } from "./connection-ports";
 import { findNets, type Net } from "./nets";
 import { isWellFormedRoute } from "./route-validation";
@@ -24,6 +25,7 @@ export type RouteMap = Map<Connection, readonly Point[]>;
 
 /** Holds only the latest sheet, so its size does not grow with the project or its history. */
 let previousTasks = new Map<Connection, RouteTask>();
+let previousSymbols: readonly SymbolInstance[] = [];
 
 /** A net keeps the id that its oldest connection last had, so that an edit does not renumber the other nets. */
 function assignNetIds(nets: readonly Net[]): Map<number, Net> {
@@ -43,11 +45,17 @@ function assignNetIds(nets: readonly Net[]): Map<number, Net> {
   return netsById;
 }
 
-function getRouteTask(sheet: Sheet, connection: Connection, netId: number): RouteTask {
-  const { from, to } = getConnectionPorts(sheet, connection);
+function getRouteTask(
+  sheet: Sheet,
+  connection: Connection,
+  netId: number,
+  changedSymbolIds: ReadonlySet<string>,
+): RouteTask {
   const previousTask = previousTasks.get(connection);
-  if (previousTask?.netId === netId && previousTask.from === from && previousTask.to === to) return previousTask;
+  const hasChangedSymbol = changedSymbolIds.has(connection.fromSymbolId) || changedSymbolIds.has(connection.toSymbolId);
+  if (previousTask?.netId === netId && !hasChangedSymbol) return previousTask;
 
+  const { from, to } = getConnectionPorts(sheet, connection);
   const { route, isRouteBlocked, bends } = connection;
   const storedRoute = route && !isRouteBlocked && isWellFormedRoute(route, { from, to }, bends) ? route : undefined;
   const bounds = getPolylineBounds(storedRoute ?? [from, ...bends, to]);
@@ -56,11 +64,14 @@ function getRouteTask(sheet: Sheet, connection: Connection, netId: number): Rout
 
 /** A task keeps its identity from one call to the next while its connection, ports and net id are unchanged. */
 export function getRouteTasks(sheet: Sheet): RouteTask[] {
+  const changedSymbolIds = new Set(difference(sheet.symbols, previousSymbols).map(({ id }) => id));
   const tasks = new Map<Connection, RouteTask>();
   assignNetIds(findNets(sheet)).forEach(({ connections }, netId) => {
-    for (const connection of connections) tasks.set(connection, getRouteTask(sheet, connection, netId));
+    for (const connection of connections)
+      tasks.set(connection, getRouteTask(sheet, connection, netId, changedSymbolIds));
   });
   previousTasks = tasks;
+  previousSymbols = sheet.symbols;
   return sheet.connections.map((connection) => tasks.get(connection)).filter((task) => task !== undefined);
 }
 

@@ -8,7 +8,7 @@ import { buildLabelItem, type PlacedLabel } from "./labels/label-text";
 import { getNetArea, getSymbolArea } from "./labels/obstacles";
 import { createLabelPlacer } from "./labels/place-labels";
 import { buildBlockedConnectionItem, buildNetItem, getBlockedCurve } from "./line-items";
-import { memoizeByKey } from "./memoize-by-key";
+import { memoizeByKey, memoizeMapping } from "./memoize-by-key";
 import { buildSymbolItem } from "./symbol-item";
 import type { SceneItem, SceneLabel } from "./types";
 
@@ -39,19 +39,15 @@ function measureSymbol(symbol: SymbolInstance, labelNote: string) {
   return { symbol, note: labelNote, area: getSymbolArea(symbol), portLabels };
 }
 
-function getNetKey(net: NetGeometry): string {
-  return net.connectionIds[0] ?? "";
-}
-
 /** Builds the drawing of one sheet, and reuses its earlier work for each symbol and net that has not changed. */
 export function createDrawingBuilder() {
   const placeLabels = createLabelPlacer();
   const netGeometryCache: NetGeometryCache = new WeakMap();
   const getSymbolMeasurements = memoizeByKey(measureSymbol);
-  const getCachedNetArea = memoizeByKey(getNetArea);
-  const getSymbolItem = memoizeByKey(buildSymbolItem);
-  const getNetItem = memoizeByKey(buildNetItem);
-  const getLabelItem = memoizeByKey(buildLabelItem);
+  const getNetAreas = memoizeMapping(getNetArea);
+  const getSymbolItems = memoizeMapping(buildSymbolItem);
+  const getNetItems = memoizeMapping(buildNetItem);
+  const getLabelItems = memoizeMapping(buildLabelItem);
 
   /** `labelNotes` holds the result of `getLabelNote` for each symbol of `sheet`. */
   function layOutDrawing(sheet: Sheet, labelNotes: readonly string[]): DrawingLayout {
@@ -61,7 +57,7 @@ export function createDrawingBuilder() {
     const measurements = symbols.map((symbol, index) =>
       getSymbolMeasurements(symbol.id, symbol, labelNotes[index] ?? ""),
     );
-    const areas = measurements.map(({ area }) => area).concat(nets.map((net) => getCachedNetArea(getNetKey(net), net)));
+    const areas = measurements.map(({ area }) => area).concat(getNetAreas(nets));
     const placedLabels = placeLabels(measurements, areas);
 
     const labels = placedLabels
@@ -77,10 +73,10 @@ export function createDrawingBuilder() {
 
   function buildDrawingItems(layout: DrawingLayout, convention: Convention, scale: number): SceneItem[] {
     return [
-      ...layout.nets.map((net) => getNetItem(getNetKey(net), net, scale)),
+      ...getNetItems(layout.nets, scale),
       ...layout.blockedConnections.map((connection) => buildBlockedConnectionItem(connection, scale)),
-      ...layout.symbols.map((symbol) => getSymbolItem(symbol.id, symbol, convention, scale)),
-      ...layout.placedLabels.map((label) => getLabelItem(label.symbol.id, label)),
+      ...getSymbolItems(layout.symbols, convention, scale),
+      ...getLabelItems(layout.placedLabels),
     ];
   }
 

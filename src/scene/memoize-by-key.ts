@@ -24,3 +24,23 @@ export function memoizeByKey<Arguments extends unknown[], Result>(compute: (...a
     return result;
   };
 }
+
+/**
+ * Returns a function that maps `items` through the pure function `compute`. While `args` are the same, it reuses the
+ * result for each item of the previous call, compared by identity.
+ */
+export function memoizeMapping<Item, Arguments extends unknown[], Result extends object>(
+  compute: (item: Item, ...args: Arguments) => Result,
+) {
+  let previous: { args: Arguments; results: Map<Item, Result> } | undefined;
+  return (items: readonly Item[], ...args: Arguments): Result[] => {
+    const previousResults = previous && haveSameElements(previous.args, args) ? previous.results : undefined;
+    const results = new Map<Item, Result>();
+    previous = { args, results };
+    return items.map((item) => {
+      const result = previousResults?.get(item) ?? compute(item, ...args);
+      results.set(item, result);
+      return result;
+    });
+  };
+}

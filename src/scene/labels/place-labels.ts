@@ -1,5 +1,5 @@
 import { difference, intersection, partition } from "es-toolkit";
-import { type Box, getUnionBox, isSameBox } from "@/geometry/box";
+import { type Box, getUnionBox, hasOverlap, isSameBox } from "@/geometry/box";
 import { BoxIndex } from "@/geometry/box-index";
 import { addPoints } from "@/geometry/point";
 import type { SymbolInstance } from "@/project/types";
@@ -18,7 +18,9 @@ interface LabelRequest {
 interface LabelResult {
   readonly label: PlacedLabel;
   readonly obstacle: Obstacle;
-  /** Encloses every area that the search read. Absent when `labelOffset` positions the label. */
+  /** Every area that the search read. */
+  readonly searchedAreas: readonly Box[];
+  /** The union of `searchedAreas`. Absent when `labelOffset` positions the label. */
   readonly searchBounds?: Box;
 }
 
@@ -26,14 +28,40 @@ function placeLabel({ symbol, note }: LabelRequest, findObstacles: FindObstacles
   if (symbol.labelOffset) {
     const [text] = layOutFullTexts(symbol, note);
     const bounds = { ...addPoints(symbol, symbol.labelOffset), width: text.width, height: text.height };
-    return { label: { symbol, text, bounds }, obstacle: getLabelObstacle(bounds) };
+    return { label: { symbol, text, bounds }, obstacle: getLabelObstacle(bounds), searchedAreas: [] };
   }
   const searchedAreas: Box[] = [];
   const label = searchLabelPosition(symbol, note, (area) => {
     searchedAreas.push(area);
     return findObstacles(area);
   });
-  return { label, obstacle: getLabelObstacle(label.bounds), searchBounds: getUnionBox(searchedAreas) };
+  return { label, obstacle: getLabelObstacle(label.bounds), searchedAreas, searchBounds: getUnionBox(searchedAreas) };
+}
+
+function isSearchAffected({ searchedAreas, searchBounds }: LabelResult, changes: BoxIndex<Obstacle>): boolean {
+  const nearbyChanges = searchBounds ? changes.search(searchBounds) : [];
+  return nearbyChanges.some((change) => searchedAreas.some((area) => hasOverlap(area, change)));
+}
+
+function isSameObstacle(first: Obstacle, second: Obstacle): boolean {
+  return isSameBox(first, second) && first.symbolId === second.symbolId;
+}
+
+/** Returns the obstacles that only one of the lists has. A re-routed net keeps most of its segments. */
+function findDifferentObstacles(removed: readonly Obstacle[], added: readonly Obstacle[]): Obstacle[] {
+  const removedByPosition = new Map(removed.map((obstacle) => [getPositionHash(obstacle), obstacle]));
+  const differentObstacles = new Set(removed);
+  for (const obstacle of added) {
+    const candidate = removedByPosition.get(getPositionHash(obstacle));
+    const isUnchanged = candidate && isSameObstacle(candidate, obstacle) && differentObstacles.delete(candidate);
+    if (!isUnchanged) differentObstacles.add(obstacle);
+  }
+  return [...differentObstacles];
+}
+
+/** Two obstacles with one hash only cause a search to be repeated. */
+function getPositionHash({ x, y, width }: Box): number {
+  return (x << 16) ^ (y << 4) ^ width;
 }
 
 /**
@@ -46,25 +74,25 @@ export function createLabelPlacer() {
   let previousAreas: readonly OccupiedArea[] = [];
   let previousResults = new Map<LabelRequest, LabelResult>();
 
-  /** Returns the areas that were added or removed. */
-  function updateDrawingObstacles(areas: readonly OccupiedArea[]): OccupiedArea[] {
-    const removedAreas = difference(previousAreas, areas);
-    const addedAreas = difference(areas, previousAreas);
-    for (const area of removedAreas) area.obstacles.forEach((obstacle) => drawingObstacles.remove(obstacle));
-    for (const area of addedAreas) area.obstacles.forEach((obstacle) => drawingObstacles.insert(obstacle));
+  /** Returns the obstacles that were added or removed. */
+  function updateDrawingObstacles(areas: readonly OccupiedArea[]): readonly Obstacle[] {
+    const removed = difference(previousAreas, areas).flatMap((area) => area.obstacles);
+    const added = difference(areas, previousAreas).flatMap((area) => area.obstacles);
+    for (const obstacle of removed) drawingObstacles.remove(obstacle);
+    for (const obstacle of added) drawingObstacles.insert(obstacle);
     previousAreas = areas;
-    return removedAreas.concat(addedAreas);
+    return removed.length === 0 ? added : findDifferentObstacles(removed, added);
   }
 
   /** Returns the obstacles that differ from the previous call, or undefined when no result can be reused. */
-  function findChanges(requests: readonly LabelRequest[], changedAreas: readonly OccupiedArea[]) {
+  function findChanges(requests: readonly LabelRequest[], changedObstacles: readonly Obstacle[]) {
     const previousRequests = Array.from(previousResults.keys());
     const keptRequests = intersection(requests, previousRequests);
     const isOrderKept = haveSameElements(keptRequests, intersection(previousRequests, requests));
     if (keptRequests.length === 0 || !isOrderKept) return undefined;
 
     const changes = new BoxIndex<Obstacle>();
-    for (const area of changedAreas) area.obstacles.forEach((obstacle) => changes.insert(obstacle));
+    for (const obstacle of changedObstacles) changes.insert(obstacle);
     for (const request of difference(previousRequests, requests)) {
       const removedResult = previousResults.get(request);
       if (removedResult) changes.insert(removedResult.obstacle);
@@ -81,7 +109,7 @@ export function createLabelPlacer() {
     function resolveRequest(request: LabelRequest): LabelResult {
       if (!changes) return placeLabel(request, findObstacles);
       const previous = previousResults.get(request);
-      if (previous && (!previous.searchBounds || changes.search(previous.searchBounds).length === 0)) return previous;
+      if (previous && !isSearchAffected(previous, changes)) return previous;
 
       const result = placeLabel(request, findObstacles);
       if (!previous || !isSameBox(result.obstacle, previous.obstacle)) {
