@@ -5,7 +5,7 @@ const CLOSED_VALVE = "valve-4-3-closed-solenoid-centered";
 const CYLINDER = "cylinder-double-acting";
 
 /** Joins `designator` to a valve face. `workPortSuffix` is "1" for a plate, whose work ports are A1 and B1. */
-export function mountOnStation(designator: string, manifold: string, stationNumber: number, workPortSuffix = "") {
+function mountOnStation(designator: string, manifold: string, stationNumber: number, workPortSuffix = "") {
   return ["P", "T", `A${workPortSuffix}`, `B${workPortSuffix}`].map(
     (portId) => `${designator}.${portId} ${manifold}.VALVE_${portId[0]}${stationNumber}`,
   );

@@ -10,7 +10,7 @@ export const INLINE_PATH_KINDS: readonly PathKind[] = [...FREE_PATH_KINDS, "part
 /** Bounds the work of one trace, so that a check is linear in the symbol count. */
 const MAX_TRACE_PORT_COUNT = 500;
 
-export interface Trace {
+interface Trace {
   readonly nodes: readonly CircuitNode[];
   /** False when the oil may also go elsewhere: into a generic block, an unlinked connector, or past the port limit. */
   readonly isComplete: boolean;

@@ -8,7 +8,7 @@ import { getTouchRadii } from "./touch-radii";
 const DOUBLE_TAP_INTERVAL = 300;
 const ROTATION_REPEAT_INTERVAL = 1200;
 
-export interface Tap {
+interface Tap {
   /** In sheet units. */
   readonly point: Point;
   readonly time: number;

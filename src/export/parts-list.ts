@@ -20,7 +20,7 @@ const CONVERTIBLE_TEXT = new RegExp(
     .join("|"),
 );
 
-export interface PartsListRow {
+interface PartsListRow {
   readonly name: string;
   readonly note: string;
   /** One per unit to order. */

@@ -1,6 +1,6 @@
 import type { Project } from "./types";
 
-export interface DesignatorParts {
+interface DesignatorParts {
   readonly prefix: string;
   readonly number: number;
 }

@@ -11,7 +11,7 @@ import { getUnusedFileName } from "@/export/file-name";
 import type { Size } from "@/geometry/box";
 import type { Orientation } from "@/project/types";
 
-export const EXPORT_FILE_TYPES = {
+const EXPORT_FILE_TYPES = {
   pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
   png: { mimeType: "image/png", UTI: "public.png" },
   csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },

@@ -30,7 +30,7 @@ interface ProjectsState extends ProjectActions {
   readonly flushSaves: () => void;
 }
 
-export type ProjectsStore = StoreApi<ProjectsState>;
+type ProjectsStore = StoreApi<ProjectsState>;
 
 export function createProjectsStore(
   dependencies: ProjectActionDependencies & { services: StorageBackends },

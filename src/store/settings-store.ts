@@ -19,7 +19,7 @@ const settingsSchema = z.object({
 
 type Settings = z.infer<typeof settingsSchema>;
 
-export interface SettingsState extends Settings {
+interface SettingsState extends Settings {
   readonly isLoaded: boolean;
   readonly loadSettings: () => Promise<void>;
   readonly updateSettings: (changes: Partial<Settings>) => void;

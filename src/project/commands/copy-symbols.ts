@@ -12,13 +12,13 @@ import type { Connection, Project, SymbolInstance } from "../types";
 import { hasValidCoordinates, isConnectionWithin, translateConnection } from "./move-symbols";
 import { replaceSheet, type SymbolsTarget } from "./update";
 
-export interface CopySymbolsParameters extends SymbolsTarget {
+interface CopySymbolsParameters extends SymbolsTarget {
   /** Equal to `sheetId` for a duplicate on the same sheet. */
   readonly targetSheetId: string;
   readonly createId: () => string;
 }
 
-export type CopySymbolsResult = { ok: true; project: Project; symbolIds: string[] } | EditFailure;
+type CopySymbolsResult = { ok: true; project: Project; symbolIds: string[] } | EditFailure;
 
 /** Copies symbols and the connections between them to the nearest free position. Copied connectors are unlinked. */
 export function copySymbols(project: Project, parameters: CopySymbolsParameters): CopySymbolsResult {

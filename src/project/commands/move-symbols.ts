@@ -6,7 +6,7 @@ import type { Connection, Project, Sheet } from "../types";
 import { completeDrop } from "./touching-ports";
 import type { SymbolsTarget } from "./update";
 
-export interface MoveSymbolsParameters extends SymbolsTarget {
+interface MoveSymbolsParameters extends SymbolsTarget {
   readonly offset: Point;
   readonly createId: () => string;
 }

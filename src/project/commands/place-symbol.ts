@@ -8,7 +8,7 @@ import type { Project, SymbolInstance } from "../types";
 import { completeDrop } from "./touching-ports";
 import type { SheetTarget } from "./update";
 
-export interface PlaceSymbolParameters extends SheetTarget {
+interface PlaceSymbolParameters extends SheetTarget {
   readonly defKey: string;
   readonly position: Point;
   readonly createId: () => string;

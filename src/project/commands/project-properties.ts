@@ -5,7 +5,7 @@ import { renameSheet } from "./sheets";
 import type { SheetTarget } from "./update";
 
 /** The values of the title block form, which have passed their field schemas. */
-export interface TitleBlockParameters extends SheetTarget, Paper {
+interface TitleBlockParameters extends SheetTarget, Paper {
   readonly titleBlock: TitleBlock;
   readonly sheetTitle: string;
 }

@@ -7,7 +7,7 @@ import type { Project } from "../types";
 import { removeLinks } from "./links";
 import { replaceById, replaceSheet, type SymbolTarget } from "./update";
 
-export type ReplaceSymbolResult = { ok: true; project: Project; removedConnectionCount: number } | EditFailure;
+type ReplaceSymbolResult = { ok: true; project: Project; removedConnectionCount: number } | EditFailure;
 
 export function replaceSymbol(project: Project, parameters: SymbolTarget & { defKey: string }): ReplaceSymbolResult {
   const { sheetId, symbolId, defKey } = parameters;

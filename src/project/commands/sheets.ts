@@ -7,7 +7,7 @@ import type { Project } from "../types";
 import { removeLinks } from "./links";
 import { replaceSheet, type SheetTarget } from "./update";
 
-export type AddSheetResult = { ok: true; project: Project; sheetId: string } | EditFailure;
+type AddSheetResult = { ok: true; project: Project; sheetId: string } | EditFailure;
 
 export function addSheet(project: Project, context: CreationContext): AddSheetResult {
   if (project.sheets.length >= MAX_SHEET_COUNT) return rejectEdit("maximumSheetCount");

@@ -4,7 +4,7 @@ import { type Box, containsBox, getBoxCenter, type Size } from "@/geometry/box";
 /** `list` has a row per action. The others have an icon above each label: in two rows, one row or one column. */
 export type MenuLayout = "list" | "grid" | "row" | "column";
 
-export interface MenuPlacement {
+interface MenuPlacement {
   readonly layout: MenuLayout;
   readonly box: Box;
 }

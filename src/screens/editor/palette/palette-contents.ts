@@ -13,7 +13,7 @@ export interface PaletteFilter {
   readonly operatorGroup?: OperatorGroup;
 }
 
-export interface PaletteContents {
+interface PaletteContents {
   readonly definitions: readonly SymbolDefinition[];
   /** Empty when there is no operator to choose. */
   readonly operatorGroups: readonly OperatorGroup[];
