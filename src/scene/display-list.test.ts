@@ -25,10 +25,10 @@ test("items outside the viewport are omitted", () => {
 });
 
 test.each([
-  [0.6, ["designator", "note", "portLabel"]],
-  [0.5, ["designator", "note"]],
-  [0.4, ["designator"]],
-  [0.3, []],
+  [0.35, ["designator", "note", "portLabel"]],
+  [0.3, ["designator", "note"]],
+  [0.25, ["designator"]],
+  [0.2, []],
 ])("at zoom %d the legible texts are %j", (zoom, expectedKinds) => {
   expect(getKinds(buildDisplayList(scene.items, { viewport: firstThreePumps, zoom }))).toEqual(expectedKinds);
 });

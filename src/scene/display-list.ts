@@ -2,8 +2,8 @@ import { type Box, expandBox, getBoxCenter, hasOverlap } from "@/geometry/box";
 import { MAX_JUNCTION_RADIUS } from "./path-styles";
 import type { SceneItem, ScenePath, SceneText } from "./types";
 
-/** In screen points. */
-const MIN_LEGIBLE_FONT_SIZE = 5;
+/** In screen points, each of which is two or three pixels on a phone. */
+const MIN_LEGIBLE_FONT_SIZE = 3;
 /** Each SVG element is a native view. The limit leaves room for the canvas overlays within 500. */
 const MAX_ELEMENT_COUNT = 420;
 
