@@ -69,12 +69,12 @@ test("a second PDF render waits for the first to time out", async () => {
 test("the PNG is captured with the options of the platform", async () => {
   const { uri } = createFile(Paths.cache, "capture.png", "pixels");
   captureRef.mockResolvedValue(Platform.select({ ios: uri.replace("file://", ""), android: uri }));
-  const view = {};
+  const viewRef = { current: {} };
 
-  await createExportServices().writePngFile("Press.png", view, { width: 1403, height: 992 });
+  await createExportServices().writePngFile("Press.png", viewRef, { width: 1403, height: 992 });
 
   const expectedOptions = Platform.select({ ios: { useRenderInContext: true }, android: { width: 1403, height: 992 } });
-  expect(captureRef).toHaveBeenCalledWith(view, { format: "png", ...expectedOptions });
+  expect(captureRef).toHaveBeenCalledWith(viewRef, { format: "png", ...expectedOptions });
 });
 
 test("saving keeps a file of the same name in the picked directory", async () => {

@@ -5,6 +5,7 @@ import { Asset } from "expo-asset";
 import { Directory, File, Paths } from "expo-file-system";
 import * as Print from "expo-print";
 import { shareAsync } from "expo-sharing";
+import type { RefObject } from "react";
 import { Platform, type View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { getUnusedFileName } from "@/export/file-name";
@@ -30,8 +31,8 @@ interface PdfRequest {
 export interface ExportServices {
   readonly writeExportFile: (fileName: string, text: string) => Promise<string>;
   readonly writePdfFile: (fileName: string, request: PdfRequest) => Promise<string>;
-  /** `view` is laid out at `pixelSize` divided by the device's pixel ratio. */
-  readonly writePngFile: (fileName: string, view: View, pixelSize: Size) => Promise<string>;
+  /** The view is laid out at `pixelSize` divided by the device's pixel ratio. */
+  readonly writePngFile: (fileName: string, viewRef: RefObject<View | null>, pixelSize: Size) => Promise<string>;
   /** Resolves when the share sheet closes, whether or not the user shared the file. */
   readonly shareFile: (uri: string, type: ExportFileType) => Promise<void>;
   /** Copies the file into a directory that the user picks. Never overwrites. */
@@ -78,9 +79,9 @@ async function readAssetAsBase64(moduleId: number): Promise<string> {
 }
 
 /** iOS multiplies a requested size by the device scale, draws very large views only in context, and returns a path. */
-async function captureView(view: View, pixelSize: Size): Promise<string> {
-  if (Platform.OS === "android") return captureRef(view, { format: "png", ...pixelSize });
-  return `file://${await captureRef(view, { format: "png", useRenderInContext: true })}`;
+async function captureView(viewRef: RefObject<View | null>, pixelSize: Size): Promise<string> {
+  if (Platform.OS === "android") return captureRef(viewRef, { format: "png", ...pixelSize });
+  return `file://${await captureRef(viewRef, { format: "png", useRenderInContext: true })}`;
 }
 
 export function createExportServices(): ExportServices {
@@ -108,7 +109,8 @@ export function createExportServices(): ExportServices {
       }
     },
 
-    writePngFile: async (fileName, view, pixelSize) => moveToExportFile(await captureView(view, pixelSize), fileName),
+    writePngFile: async (fileName, viewRef, pixelSize) =>
+      moveToExportFile(await captureView(viewRef, pixelSize), fileName),
 
     shareFile: (uri, type) => shareAsync(uri, EXPORT_FILE_TYPES[type]),
 

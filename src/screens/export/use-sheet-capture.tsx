@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { type RefObject, useRef, useState } from "react";
 import { PixelRatio, View } from "react-native";
 import { SceneView } from "@/components/scene/SceneView";
 import type { Size } from "@/geometry/box";
@@ -9,7 +9,7 @@ interface CaptureRequest {
   readonly id: number;
   readonly scene: Scene;
   readonly pixelSize: Size;
-  readonly onReady: (view: View) => void;
+  readonly onReady: (viewRef: RefObject<View | null>) => void;
 }
 
 /** Render `captureView` anywhere in the screen. It is off screen, and mounted only during `captureSheet`. */
@@ -22,8 +22,10 @@ export function useSheetCapture() {
   async function captureSheet(scene: Scene, pixelSize: Size, fileName: string): Promise<string> {
     const id = ++requestCount.current;
     try {
-      const view = await new Promise<View>((onReady) => setRequest({ id, scene, pixelSize, onReady }));
-      return await writePngFile(fileName, view, pixelSize);
+      const viewRef = await new Promise<RefObject<View | null>>((onReady) =>
+        setRequest({ id, scene, pixelSize, onReady }),
+      );
+      return await writePngFile(fileName, viewRef, pixelSize);
     } finally {
       // A cancelled capture can finish after the next one has started.
       if (id === requestCount.current) setRequest(undefined);
@@ -41,7 +43,7 @@ function CaptureView({ request: { scene, pixelSize, onReady } }: { readonly requ
   function handleLayout() {
     // The native views exist one frame after the layout event.
     requestAnimationFrame(() => {
-      if (viewRef.current) onReady(viewRef.current);
+      if (viewRef.current) onReady(viewRef);
     });
   }
 
