@@ -36,7 +36,7 @@ test.each([
 test("at the element limit, the port labels farthest from the center are omitted first", () => {
   const options = { viewport: firstThreePumps, zoom: 1 };
   const complete = buildDisplayList(scene.items, options);
-  const maxElementCount = complete.paths.length + complete.texts.length - 4;
+  const maxElementCount = complete.paths.length + 2 * (complete.texts.length - 4);
 
   const { texts } = buildDisplayList(scene.items, { ...options, maxElementCount });
 
@@ -51,7 +51,7 @@ test.each([0.05, 0.1, 0.2, 0.4, 0.6, 1, 4])("300 symbols need at most 420 elemen
 
     const { paths, texts } = buildDisplayList(scene.items, { viewport, zoom });
 
-    const spanCount = texts.filter((text) => text.boldPrefixLength).length;
+    const spanCount = texts.length + texts.filter((text) => text.boldPrefixLength).length;
     expect(paths.length + texts.length + spanCount).toBeLessThanOrEqual(420);
   }
 });

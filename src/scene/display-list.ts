@@ -44,7 +44,8 @@ function mergePaths(items: readonly SceneItem[]): ScenePath[] {
 
 /** Keeps texts by kind, then by distance from the center of `viewport`, so that the overscan loses its texts first. */
 function limitTexts(texts: readonly SceneText[], viewport: Box, maxElementCount: number): readonly SceneText[] {
-  const countElements = (text: SceneText) => (text.boldPrefixLength ? 2 : 1);
+  // react-native-svg mounts a text element, and a span for each of its strings.
+  const countElements = (text: SceneText) => (text.boldPrefixLength ? 3 : 2);
   if (texts.reduce((total, text) => total + countElements(text), 0) <= maxElementCount) return texts;
 
   const center = getBoxCenter(viewport);
