@@ -1,24 +1,22 @@
-import { uniq } from "es-toolkit";
-import type { Box } from "./box";
+import type { BoxEdges } from "./box-edges";
 
 /** A cell is 2 ** CELL_SIZE_EXPONENT units wide, so a shift maps a coordinate to its column or row. */
 const CELL_SIZE_EXPONENT = 8;
 /** A cell key is `row * KEY_ROW_LENGTH + column`. A row of this many cells exceeds the coordinate limits. */
 const KEY_ROW_LENGTH = 4096;
 
-function getCellKeys({ x, y, width, height }: Box): number[] {
-  const firstColumn = x >> CELL_SIZE_EXPONENT;
-  const lastColumn = (x + width) >> CELL_SIZE_EXPONENT;
-  const lastRow = (y + height) >> CELL_SIZE_EXPONENT;
+function getCellKeys({ left, top, right, bottom }: BoxEdges): number[] {
   const keys: number[] = [];
-  for (let row = y >> CELL_SIZE_EXPONENT; row <= lastRow; row++) {
-    for (let column = firstColumn; column <= lastColumn; column++) keys.push(row * KEY_ROW_LENGTH + column);
+  for (let row = top >> CELL_SIZE_EXPONENT; row <= bottom >> CELL_SIZE_EXPONENT; row++) {
+    for (let column = left >> CELL_SIZE_EXPONENT; column <= right >> CELL_SIZE_EXPONENT; column++) {
+      keys.push(row * KEY_ROW_LENGTH + column);
+    }
   }
   return keys;
 }
 
-/** A uniform grid that finds the boxes in an area. */
-export class BoxIndex<Entry extends Box> {
+/** A uniform grid that finds the rectangles in an area. */
+export class BoxIndex<Entry extends BoxEdges> {
   private readonly cells = new Map<number, Entry[]>();
 
   insert(entry: Entry): void {
@@ -38,22 +36,31 @@ export class BoxIndex<Entry extends Box> {
     }
   }
 
-  /** Returns each entry that overlaps `area` once, in no specified order. */
-  search(area: Box): Entry[] {
-    const { x: left, y: top } = area;
-    const right = left + area.width;
-    const bottom = top + area.height;
-    const keys = getCellKeys(area);
-    const entries: Entry[] = [];
-    for (const key of keys) {
-      const cell = this.cells.get(key);
-      if (!cell) continue;
-      for (const entry of cell) {
-        // Equivalent to hasOverlap, whose call would take half the time of a search in an interpreter.
-        const { x, y } = entry;
-        if (x < right && y < bottom && left < x + entry.width && top < y + entry.height) entries.push(entry);
+  /** Returns any one entry that overlaps the area and satisfies `predicate`. */
+  find({ left, top, right, bottom }: BoxEdges, predicate?: (entry: Entry) => boolean): Entry | undefined {
+    // Label placement spends most of its time here, so these loops allocate nothing and call no helper.
+    for (let row = top >> CELL_SIZE_EXPONENT; row <= bottom >> CELL_SIZE_EXPONENT; row++) {
+      for (let column = left >> CELL_SIZE_EXPONENT; column <= right >> CELL_SIZE_EXPONENT; column++) {
+        const cell = this.cells.get(row * KEY_ROW_LENGTH + column);
+        if (!cell) continue;
+        for (let index = 0; index < cell.length; index++) {
+          const entry = cell[index];
+          const isOverlapping =
+            entry && entry.left < right && left < entry.right && entry.top < bottom && top < entry.bottom;
+          if (isOverlapping && (!predicate || predicate(entry))) return entry;
+        }
       }
     }
-    return keys.length > 1 && entries.length > 1 ? uniq(entries) : entries;
+    return undefined;
+  }
+
+  /** Returns each entry that overlaps `area` once, in no specified order. */
+  findAll(area: BoxEdges): Entry[] {
+    const entries = new Set<Entry>();
+    this.find(area, (entry) => {
+      entries.add(entry);
+      return false;
+    });
+    return [...entries];
   }
 }

@@ -1,14 +1,11 @@
 import { expandBox } from "@/geometry/box";
-import { buildLegendRows } from "@/project/legend-rows";
 import { findSheet } from "@/project/lookup";
 import type { Project, Sheet } from "@/project/types";
 import { createDrawingBuilder, getLabelNote } from "./drawing-builder";
-import { haveSameElements, memoizeByKey } from "./memoize-by-key";
-import { buildLegendItems } from "./page/legend-items";
-import { layOutLegend } from "./page/legend-layout";
-import { createLegendRowWrapper } from "./page/legend-row-text";
+import { createMemo } from "./memoize";
+import { createLegendBuilder } from "./page/legend-builder";
 import { layOutPage, type PageLayout } from "./page/page-layout";
-import { createTitleBlockBuilder } from "./page/title-block";
+import { buildTitleBlockItem, listTitleBlockCells } from "./page/title-block";
 import { getFrameSize } from "./paper";
 import { formatBox } from "./path-data";
 import { createPagePath, PAGE_STYLES } from "./path-styles";
@@ -30,55 +27,37 @@ function buildFrameItem({ frame, scale }: PageLayout): SceneItem {
 
 function createSceneBuilder(): SceneBuilder {
   const { layOutDrawing, buildDrawingItems } = createDrawingBuilder();
-  const getRowWrapper = memoizeByKey(createLegendRowWrapper);
-  const getLegendLayout = memoizeByKey(layOutLegend);
-  const getLegendItems = memoizeByKey(buildLegendItems);
-  const getTitleBlockItem = createTitleBlockBuilder();
-  let latest: { inputs: readonly unknown[]; scene: Scene } | undefined;
+  const { getLegendLayout, getLegendItems } = createLegendBuilder();
+  const memoizeTitleBlock = createMemo<SceneItem>();
+  const memoizeScene = createMemo<Scene>();
+
+  function getTitleBlockItem(project: Project, sheet: Sheet, { titleBlock: bounds, scale }: PageLayout): SceneItem {
+    const cells = listTitleBlockCells(project, sheet);
+    const inputs = [cells.map(({ caption, value }) => [caption, value]), bounds.x, bounds.y, scale];
+    return memoizeTitleBlock(() => buildTitleBlockItem(cells, bounds, scale), inputs);
+  }
 
   function assembleScene(project: Project, sheet: Sheet, labelNotes: readonly string[]): Scene {
     const drawing = layOutDrawing(sheet, labelNotes);
-    const drawingBounds = drawing.bounds;
-
+    const { bounds, areas, labels, nets } = drawing;
     const frameSize = getFrameSize(project);
-    const rowWrappers = buildLegendRows(sheet).map((row) =>
-      getRowWrapper(row.symbolId, row.designator, row.name, row.note),
-    );
-    const legendLayout = getLegendLayout(sheet.id, rowWrappers, frameSize.width, frameSize.height);
-    const pageLayout = layOutPage(
-      { frame: frameSize, legend: legendLayout },
-      drawingBounds && { bounds: drawingBounds, boxes: drawing.boxes },
-    );
+    const legendLayout = getLegendLayout(sheet, frameSize);
+    const pageLayout = layOutPage({ frame: frameSize, legend: legendLayout }, bounds && { bounds, areas });
 
-    const { scale, legend, titleBlock } = pageLayout;
-    const items = [
-      ...buildDrawingItems(drawing, project.convention, scale),
-      ...getLegendItems(sheet.id, legendLayout, legend.x, legend.y, scale),
-      getTitleBlockItem(project, sheet, titleBlock, scale),
+    const items = buildDrawingItems(drawing, project.convention, pageLayout.scale).concat(
+      getLegendItems(legendLayout, pageLayout.legend, pageLayout.scale),
+      getTitleBlockItem(project, sheet, pageLayout),
       buildFrameItem(pageLayout),
-    ];
-    const junctions = drawing.nets.flatMap((net) => net.junctions);
-    return { ...pageLayout, drawingBounds, items, labels: drawing.labels, junctions };
+    );
+    return { ...pageLayout, drawingBounds: bounds, items, labels, junctions: nets.flatMap((net) => net.junctions) };
   }
 
   return (project, sheet) => {
     const { convention, paperSize, orientation, titleBlock, sheets } = project;
     const labelNotes = sheet.symbols.map((symbol) => getLabelNote(project, symbol));
-    // Lists everything that assembleScene reads.
-    const inputs = [
-      sheet,
-      convention,
-      paperSize,
-      orientation,
-      titleBlock,
-      sheets.indexOf(sheet),
-      sheets.length,
-      labelNotes,
-    ];
-    if (!latest || !haveSameElements(latest.inputs, inputs)) {
-      latest = { inputs, scene: assembleScene(project, sheet, labelNotes) };
-    }
-    return latest.scene;
+    // Lists everything that assembleScene reads from `project`.
+    const projectInputs = [convention, paperSize, orientation, titleBlock, sheets.indexOf(sheet), sheets.length];
+    return memoizeScene(() => assembleScene(project, sheet, labelNotes), [sheet, labelNotes, projectInputs]);
   };
 }
 

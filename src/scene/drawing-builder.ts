@@ -1,14 +1,15 @@
-import { type Box, getUnionBox } from "@/geometry/box";
-import { getSegmentBoxes } from "@/geometry/polyline";
+import type { Box } from "@/geometry/box";
+import { getBoxFromEdges, getUnionEdges } from "@/geometry/box-edges";
 import { formatLinkDestination, getLinkDestination } from "@/project/sheet-links";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection, Convention, Project, Sheet, SymbolInstance } from "@/project/types";
 import { getNetGeometries, type NetGeometry, type NetGeometryCache } from "@/routing/net-geometry";
 import { buildLabelItem, type PlacedLabel } from "./labels/label-text";
-import { getNetArea, getSymbolArea } from "./labels/obstacles";
-import { createLabelPlacer } from "./labels/place-labels";
+import { getNetArea, getPolylineArea, getSymbolArea, type OccupiedArea } from "./labels/obstacles";
+import { LabelPlacer } from "./labels/place-labels";
 import { buildBlockedConnectionItem, buildNetItem, getBlockedCurve } from "./line-items";
-import { memoizeByKey, memoizeMapping } from "./memoize-by-key";
+import { createListMemo } from "./memoize";
+import { getLineWeightFactor } from "./path-styles";
 import { buildSymbolItem } from "./symbol-item";
 import type { SceneItem, SceneLabel } from "./types";
 
@@ -20,8 +21,8 @@ interface DrawingLayout {
   readonly placedLabels: readonly PlacedLabel[];
   readonly labels: readonly SceneLabel[];
   /** Everything that must be on the page. */
-  readonly boxes: readonly Box[];
-  /** The union of `boxes`. */
+  readonly areas: readonly OccupiedArea[];
+  /** The union of `areas`. */
   readonly bounds: Box | undefined;
 }
 
@@ -31,53 +32,68 @@ export function getLabelNote(project: Project, symbol: SymbolInstance): string {
   return destination ? `${formatLinkDestination(destination)}\n${symbol.note}` : symbol.note;
 }
 
-function measureSymbol(symbol: SymbolInstance, labelNote: string) {
+function listPortLabels(symbol: SymbolInstance): SceneLabel[] {
   const portLabels: SceneLabel[] = [];
   for (const { labelBounds } of getSymbolGeometry(symbol).ports) {
     if (labelBounds) portLabels.push({ symbolId: symbol.id, kind: "port", bounds: labelBounds });
   }
-  return { symbol, note: labelNote, area: getSymbolArea(symbol), portLabels };
+  return portLabels;
+}
+
+function getBlockedConnectionArea({ route = [] }: Connection): OccupiedArea {
+  return getPolylineArea(getBlockedCurve(route));
+}
+
+function getAreaBounds(areas: readonly OccupiedArea[]): Box | undefined {
+  const edges = areas.map((area) => area.edges);
+  return edges[0] && getBoxFromEdges(getUnionEdges(edges[0], edges));
 }
 
 /** Builds the drawing of one sheet, and reuses its earlier work for each symbol and net that has not changed. */
 export function createDrawingBuilder() {
-  const placeLabels = createLabelPlacer();
+  const labelPlacer = new LabelPlacer();
   const netGeometryCache: NetGeometryCache = new WeakMap();
-  const getSymbolMeasurements = memoizeByKey(measureSymbol);
-  const getNetAreas = memoizeMapping(getNetArea);
-  const getSymbolItems = memoizeMapping(buildSymbolItem);
-  const getNetItems = memoizeMapping(buildNetItem);
-  const getLabelItems = memoizeMapping(buildLabelItem);
+  const mapSymbolAreas = createListMemo<SymbolInstance, OccupiedArea>();
+  const mapNetAreas = createListMemo<NetGeometry, OccupiedArea>();
+  const mapBlockedAreas = createListMemo<Connection, OccupiedArea>();
+  const mapPortLabels = createListMemo<SymbolInstance, SceneLabel[]>();
+  const mapSymbolItems = createListMemo<SymbolInstance, SceneItem>();
+  const mapNetItems = createListMemo<NetGeometry, SceneItem>();
+  const mapBlockedItems = createListMemo<Connection, SceneItem>();
+  const mapLabelItems = createListMemo<PlacedLabel, SceneItem>();
 
   /** `labelNotes` holds the result of `getLabelNote` for each symbol of `sheet`. */
   function layOutDrawing(sheet: Sheet, labelNotes: readonly string[]): DrawingLayout {
     const { symbols } = sheet;
     const nets = getNetGeometries(sheet, netGeometryCache);
     const blockedConnections = sheet.connections.filter((connection) => connection.isRouteBlocked);
-    const measurements = symbols.map((symbol, index) =>
-      getSymbolMeasurements(symbol.id, symbol, labelNotes[index] ?? ""),
-    );
-    const areas = measurements.map(({ area }) => area).concat(getNetAreas(nets));
-    const placedLabels = placeLabels(measurements, areas);
+    const symbolAndNetAreas = mapSymbolAreas(symbols, getSymbolArea).concat(mapNetAreas(nets, getNetArea));
+    const labelRequests = symbols.map((symbol, index) => ({ symbol, note: labelNotes[index] ?? "" }));
+    const placedLabels = labelPlacer.placeLabels(labelRequests, symbolAndNetAreas);
 
     const labels = placedLabels
       .map(({ symbol, bounds }): SceneLabel => ({ symbolId: symbol.id, kind: "designator", bounds }))
-      .concat(...measurements.map(({ portLabels }) => portLabels));
-    const labelAndCurveBoxes = placedLabels
-      .map((label) => label.bounds)
-      .concat(...blockedConnections.map(({ route = [] }) => getSegmentBoxes(getBlockedCurve(route))));
-    const boxes = labelAndCurveBoxes.concat(...areas.map((area) => area.boxes));
-    const bounds = getUnionBox(labelAndCurveBoxes.concat(areas.map((area) => area.bounds)));
-    return { symbols, nets, blockedConnections, placedLabels, labels, boxes, bounds };
+      .concat(...mapPortLabels(symbols, listPortLabels));
+    const areas = symbolAndNetAreas.concat(
+      placedLabels.map((label) => label.area),
+      mapBlockedAreas(blockedConnections, getBlockedConnectionArea),
+    );
+    return { symbols, nets, blockedConnections, placedLabels, labels, areas, bounds: getAreaBounds(areas) };
   }
 
   function buildDrawingItems(layout: DrawingLayout, convention: Convention, scale: number): SceneItem[] {
-    return [
-      ...getNetItems(layout.nets, scale),
-      ...layout.blockedConnections.map((connection) => buildBlockedConnectionItem(connection, scale)),
-      ...getSymbolItems(layout.symbols, convention, scale),
-      ...getLabelItems(layout.placedLabels),
-    ];
+    // Items depend on `scale` only through this factor, which is the same for all small scales.
+    const weightFactor = getLineWeightFactor(scale);
+    return mapNetItems(layout.nets, (net) => buildNetItem(net, scale), [weightFactor]).concat(
+      mapBlockedItems(layout.blockedConnections, (blocked) => buildBlockedConnectionItem(blocked, scale), [
+        weightFactor,
+      ]),
+      mapSymbolItems(layout.symbols, (symbol) => buildSymbolItem(symbol, convention, scale), [
+        convention,
+        weightFactor,
+      ]),
+      mapLabelItems(layout.placedLabels, buildLabelItem),
+    );
   }
 
   return { layOutDrawing, buildDrawingItems };

@@ -18,7 +18,7 @@ export const PAGE_STYLES = {
 } as const;
 
 /** Returns the factor by which a line widens in sheet units to keep its weight on paper at print scale `scale`. */
-function getLineWeightFactor(scale: number): number {
+export function getLineWeightFactor(scale: number): number {
   return 1 / Math.max(scale, MIN_EXACT_WEIGHT_SCALE);
 }
 

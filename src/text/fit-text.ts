@@ -1,5 +1,5 @@
 import type { Size } from "@/geometry/box";
-import { type Font, type MeasuredText, measureParagraphs, wrapParagraphs } from "./wrap-text";
+import { type Font, type MeasuredText, wrapText } from "./wrap-text";
 
 const LINE_HEIGHT_RATIO = 1.1;
 const FONT_SIZE_STEP_RATIO = 0.95;
@@ -12,7 +12,7 @@ interface FittedText {
 
 /** Wraps `text` at the largest font size, up to that of `maxFont`, at which all of it fits in `size`. */
 export function fitText(text: string, maxFont: Font, size: Size): FittedText {
-  const lines = wrapParagraphs(measureParagraphs(text, maxFont), maxFont, size.width);
+  const lines = wrapText(text, maxFont, size.width);
   const lineHeight = maxFont.fontSize * LINE_HEIGHT_RATIO;
   if (lines.length * lineHeight <= size.height && lines.every((line) => line.width <= size.width)) {
     return { font: maxFont, lineHeight, lines };

@@ -2,8 +2,11 @@ import fontMetrics from "./font-metrics.json";
 
 export type FontWeight = "regular" | "bold";
 
+/** The font size in font units. */
+export const UNITS_PER_EM = fontMetrics.unitsPerEm;
+
 /** Height of a capital letter of the sheet font, as a fraction of the font size. */
-export const CAP_HEIGHT_RATIO = fontMetrics.capHeight / fontMetrics.unitsPerEm;
+export const CAP_HEIGHT_RATIO = fontMetrics.capHeight / UNITS_PER_EM;
 
 const ADVANCE_WIDTHS: Record<FontWeight, Partial<Record<number, number>>> = fontMetrics.advanceWidths;
 
@@ -21,15 +24,19 @@ function estimateFallbackWidth(codePoint: number): number {
   return codePoint < FIRST_FULL_WIDTH_CODE_POINT ? 0.6 : 1;
 }
 
-/** Returns the advance width of one line in the sheet font, without kerning, in the unit of `fontSize`. */
-export function measureText(text: string, fontSize: number, fontWeight: FontWeight): number {
-  const { unitsPerEm } = fontMetrics;
+/** Returns the width of one line in the sheet font, without kerning, in font units. */
+export function getAdvanceWidth(text: string, fontWeight: FontWeight): number {
   const advanceWidths = ADVANCE_WIDTHS[fontWeight];
   let width = 0;
   for (let index = 0; index < text.length; index++) {
     const codePoint = text.codePointAt(index) ?? 0;
     if (codePoint > MAX_SINGLE_UNIT_CODE_POINT) index++;
-    width += advanceWidths[codePoint] ?? estimateFallbackWidth(codePoint) * unitsPerEm;
+    width += advanceWidths[codePoint] ?? estimateFallbackWidth(codePoint) * UNITS_PER_EM;
   }
-  return (width * fontSize) / unitsPerEm;
+  return width;
+}
+
+/** Returns the width of one line in the unit of `fontSize`. */
+export function measureText(text: string, fontSize: number, fontWeight: FontWeight): number {
+  return (getAdvanceWidth(text, fontWeight) * fontSize) / UNITS_PER_EM;
 }

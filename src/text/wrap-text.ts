@@ -1,14 +1,22 @@
-import { type FontWeight, measureText } from "./measure-text";
+import { type FontWeight, getAdvanceWidth, measureText, UNITS_PER_EM } from "./measure-text";
 
 export interface Font {
   readonly fontSize: number;
   readonly fontWeight: FontWeight;
 }
 
-/** A word or a line with its advance width. */
+/** A line with its width in the unit of its font size. */
 export interface MeasuredText {
   readonly text: string;
   readonly width: number;
+}
+
+/** The words of a paragraph, or the graphemes of a word. Widths are in font units. */
+interface TextRun {
+  readonly parts: readonly string[];
+  readonly partWidths: readonly number[];
+  readonly separator: string;
+  readonly separatorWidth: number;
 }
 
 const LINE_BREAK_PATTERN = /[\n\r\v\f\u0085\u2028\u2029]/;
@@ -17,30 +25,14 @@ const SEPARATOR_PATTERN = /[ \p{Cc}\p{Cs}\ufffe\uffff]+/gu;
 /** A flag, or a code point with its combining marks and joined code points. Hermes lacks Intl.Segmenter. */
 const GRAPHEME_PATTERN = /\p{Regional_Indicator}{2}|.(?:[\p{M}\p{Emoji_Modifier}]|\u200d.?)*/gu;
 
+/** More than the notes and symbol names of a full sheet. */
+const MAX_CACHED_TEXT_COUNT = 1000;
+
+/** By text. Each note is wrapped at several widths, for its label and for the legend. */
+const paragraphCaches: Record<FontWeight, Map<string, readonly TextRun[]>> = { regular: new Map(), bold: new Map() };
+
 export function createMeasuredText(text: string, font: Font): MeasuredText {
   return { text, width: measureText(text, font.fontSize, font.fontWeight) };
-}
-
-/** Joins consecutive `parts` with `separator` for as long as the result fits in `maxWidth`. */
-function joinParts(parts: readonly MeasuredText[], separator: MeasuredText, maxWidth: number): MeasuredText[] {
-  const lines: { text: string; width: number }[] = [];
-  let line: (typeof lines)[number] | undefined;
-  for (const { text, width } of parts) {
-    if (line && line.width + separator.width + width <= maxWidth) {
-      line.text += separator.text + text;
-      line.width += separator.width + width;
-    } else {
-      line = { text, width };
-      lines.push(line);
-    }
-  }
-  return lines;
-}
-
-function splitWord(word: MeasuredText, font: Font, maxWidth: number): MeasuredText[] {
-  if (word.width <= maxWidth) return [word];
-  const graphemes = (word.text.match(GRAPHEME_PATTERN) ?? []).map((grapheme) => createMeasuredText(grapheme, font));
-  return joinParts(graphemes, createMeasuredText("", font), maxWidth);
 }
 
 /** Reduces each run of spaces and unprintable characters to one space, and trims both ends. */
@@ -48,26 +40,63 @@ export function normalizeSpaces(text: string): string {
   return text.replace(SEPARATOR_PATTERN, " ").trim();
 }
 
-/** Splits `text` at line breaks, normalizes spaces and omits blank lines. */
-export function measureParagraphs(text: string, font: Font): MeasuredText[] {
-  if (text === "") return [];
-  return text
-    .split(LINE_BREAK_PATTERN)
-    .map((paragraph) => createMeasuredText(normalizeSpaces(paragraph), font))
-    .filter((paragraph) => paragraph.text !== "");
+function measureParts(parts: readonly string[], separator: string, fontWeight: FontWeight): TextRun {
+  const partWidths = parts.map((part) => getAdvanceWidth(part, fontWeight));
+  return { parts, partWidths, separator, separatorWidth: getAdvanceWidth(separator, fontWeight) };
 }
 
-/** Breaks at spaces, and between graphemes in a word that is wider than `maxWidth`. */
-export function wrapParagraphs(
-  paragraphs: readonly MeasuredText[],
-  font: Font,
-  maxWidth: number,
-): readonly MeasuredText[] {
-  if (paragraphs.every((paragraph) => paragraph.width <= maxWidth)) return paragraphs;
-  return paragraphs.flatMap((paragraph) => {
-    const words = paragraph.text
-      .split(" ")
-      .flatMap((word) => splitWord(createMeasuredText(word, font), font, maxWidth));
-    return joinParts(words, createMeasuredText(" ", font), maxWidth);
-  });
+/** Returns the words of each line of `text` that is not blank. */
+function measureParagraphs(text: string, fontWeight: FontWeight): readonly TextRun[] {
+  const cache = paragraphCaches[fontWeight];
+  const cachedParagraphs = cache.get(text);
+  if (cachedParagraphs) return cachedParagraphs;
+
+  const paragraphs = text
+    .split(LINE_BREAK_PATTERN)
+    .map(normalizeSpaces)
+    .filter((paragraph) => paragraph !== "")
+    .map((paragraph) => measureParts(paragraph.split(" "), " ", fontWeight));
+  if (cache.size >= MAX_CACHED_TEXT_COUNT) cache.clear();
+  cache.set(text, paragraphs);
+  return paragraphs;
+}
+
+/** Joins consecutive parts for as long as the result fits in `maxWidth`. A wider part is a line of its own. */
+function joinParts({ parts, partWidths, separator, separatorWidth }: TextRun, fontSize: number, maxWidth: number) {
+  const maxAdvanceWidth = (maxWidth * UNITS_PER_EM) / fontSize;
+  const lines: MeasuredText[] = [];
+  let endIndex = 0;
+  while (endIndex < parts.length) {
+    const startIndex = endIndex;
+    let advanceWidth = partWidths[startIndex] ?? 0;
+    for (endIndex = startIndex + 1; endIndex < parts.length; endIndex++) {
+      const extendedWidth = advanceWidth + separatorWidth + (partWidths[endIndex] ?? 0);
+      if (extendedWidth > maxAdvanceWidth) break;
+      advanceWidth = extendedWidth;
+    }
+    lines.push({
+      text: parts.slice(startIndex, endIndex).join(separator),
+      width: (advanceWidth * fontSize) / UNITS_PER_EM,
+    });
+  }
+  return lines;
+}
+
+function splitWord(word: string, { fontSize, fontWeight }: Font, maxWidth: number): MeasuredText[] {
+  return joinParts(measureParts(word.match(GRAPHEME_PATTERN) ?? [], "", fontWeight), fontSize, maxWidth);
+}
+
+/**
+ * Breaks `text` at line breaks, at spaces, and between graphemes in a word that is wider than `maxWidth`.
+ * Normalizes spaces and omits blank lines.
+ */
+export function wrapText(text: string, font: Font, maxWidth: number): MeasuredText[] {
+  const lines: MeasuredText[] = [];
+  for (const paragraph of measureParagraphs(text, font.fontWeight)) {
+    for (const line of joinParts(paragraph, font.fontSize, maxWidth)) {
+      if (line.width <= maxWidth) lines.push(line);
+      else lines.push(...splitWord(line.text, font, maxWidth));
+    }
+  }
+  return lines;
 }

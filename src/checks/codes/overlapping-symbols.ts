@@ -1,4 +1,4 @@
-import type { Box } from "@/geometry/box";
+import { type BoxEdges, getBoxEdges } from "@/geometry/box-edges";
 import { BoxIndex } from "@/geometry/box-index";
 import { transformBox } from "@/geometry/placement";
 import type { SymbolInstance } from "@/project/types";
@@ -13,19 +13,20 @@ function isMountedOn(accessory: SymbolInstance, tank: SymbolInstance): boolean {
 
 /** Reports each symbol that covers an older one once, so a stack of n symbols has n - 1 findings. */
 export function findOverlappingSymbols({ sheet }: SheetContext): Finding[] {
-  const index = new BoxIndex<Box & { symbol: SymbolInstance }>();
+  const index = new BoxIndex<BoxEdges & { symbol: SymbolInstance }>();
   const findings: Finding[] = [];
   for (const symbol of sheet.symbols) {
     // getSymbolGeometry would also compute and retain the ports of every sheet that is not open.
-    const bounds = transformBox(getSymbolDefinition(symbol.defKey).bounds, symbol);
-    const coveredEntry = index
-      .search(bounds)
-      .find((entry) => !isMountedOn(symbol, entry.symbol) && !isMountedOn(entry.symbol, symbol));
+    const edges = getBoxEdges(transformBox(getSymbolDefinition(symbol.defKey).bounds, symbol));
+    const coveredEntry = index.find(
+      edges,
+      (entry) => !isMountedOn(symbol, entry.symbol) && !isMountedOn(entry.symbol, symbol),
+    );
     if (coveredEntry) {
       const message = `${symbol.designator} overlaps ${coveredEntry.symbol.designator}`;
       findings.push(createFinding("overlappingSymbols", symbol, message));
     }
-    index.insert({ ...bounds, symbol });
+    index.insert({ ...edges, symbol });
   }
   return findings;
 }

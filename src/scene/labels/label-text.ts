@@ -1,9 +1,10 @@
 import type { Box, Size } from "@/geometry/box";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
-import { createMeasuredText, type MeasuredText, measureParagraphs, wrapParagraphs } from "@/text/wrap-text";
+import { createMeasuredText, type MeasuredText, wrapText } from "@/text/wrap-text";
 import { createSceneText, type TextStyle } from "../scene-text";
 import type { SceneItem } from "../types";
+import type { OccupiedArea } from "./obstacles";
 
 const DESIGNATOR_STYLE: TextStyle = { kind: "designator", fontSize: 14, fontWeight: "bold", color: "sheetForeground" };
 const NOTE_STYLE: TextStyle = { kind: "note", fontSize: 11, fontWeight: "regular", color: "sheetForeground" };
@@ -26,6 +27,7 @@ export interface PlacedLabel {
   readonly symbol: SymbolInstance;
   readonly text: LabelText;
   readonly bounds: Box;
+  readonly area: OccupiedArea;
 }
 
 function createLabelText(designator: MeasuredText, noteLines: readonly MeasuredText[]): LabelText {
@@ -36,23 +38,22 @@ function createLabelText(designator: MeasuredText, noteLines: readonly MeasuredT
 /** Returns the label with its whole note, then a narrower layout of it if there is one. */
 export function layOutFullTexts(symbol: SymbolInstance, note: string): [LabelText, ...LabelText[]] {
   const designator = createMeasuredText(symbol.designator, DESIGNATOR_STYLE);
-  const paragraphs = measureParagraphs(note, NOTE_STYLE);
-  const wideText = createLabelText(designator, wrapParagraphs(paragraphs, NOTE_STYLE, WIDE_NOTE_WIDTH));
+  const wideText = createLabelText(designator, wrapText(note, NOTE_STYLE, WIDE_NOTE_WIDTH));
   if (wideText.width <= NARROW_NOTE_WIDTH) return [wideText];
-  return [wideText, createLabelText(designator, wrapParagraphs(paragraphs, NOTE_STYLE, NARROW_NOTE_WIDTH))];
+  return [wideText, createLabelText(designator, wrapText(note, NOTE_STYLE, NARROW_NOTE_WIDTH))];
 }
 
 /**
- * Returns ever shorter labels for a note that would otherwise cover the drawing: its first two lines and an ellipsis,
- * then only an ellipsis. The legend always has the whole note.
+ * Returns ever shorter forms of `fullText` for a note that would otherwise cover the drawing: its first two lines and
+ * an ellipsis, then only an ellipsis. The legend always has the whole note.
  */
-export function layOutTruncatedTexts(symbol: SymbolInstance, note: string): LabelText[] {
-  const designator = createMeasuredText(symbol.designator, DESIGNATOR_STYLE);
-  const noteLines = wrapParagraphs(measureParagraphs(note, NOTE_STYLE), NOTE_STYLE, NARROW_NOTE_WIDTH);
-  const [firstLine, secondLine, thirdLine] = noteLines;
+export function layOutTruncatedTexts(symbol: SymbolInstance, fullText: LabelText): LabelText[] {
+  const [firstLine, secondLine, thirdLine] = fullText.noteLines;
   const texts: LabelText[] = [];
   if (firstLine && secondLine && thirdLine) {
-    texts.push(createLabelText(designator, [firstLine, createMeasuredText(`${secondLine.text} …`, NOTE_STYLE)]));
+    texts.push(
+      createLabelText(fullText.designator, [firstLine, createMeasuredText(`${secondLine.text} …`, NOTE_STYLE)]),
+    );
   }
   // The first line of a linked connector is its destination, which the legend lacks.
   if (firstLine && symbol.linkedSymbolId === undefined) {

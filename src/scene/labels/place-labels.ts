@@ -1,13 +1,12 @@
-import { difference, intersection, partition } from "es-toolkit";
-import { type Box, getUnionBox, hasOverlap, isSameBox } from "@/geometry/box";
+import { difference, partition } from "es-toolkit";
+import { isSameBox } from "@/geometry/box";
+import { type BoxEdges, getBoxFromEdges, getUnionEdges } from "@/geometry/box-edges";
 import { BoxIndex } from "@/geometry/box-index";
-import { addPoints } from "@/geometry/point";
 import type { SymbolInstance } from "@/project/types";
-import { haveSameElements } from "../memoize-by-key";
-import type { FindObstacles } from "./free-label";
-import { layOutFullTexts, type PlacedLabel } from "./label-text";
-import { getLabelObstacle, type Obstacle, type OccupiedArea } from "./obstacles";
-import { searchLabelPosition } from "./search-label-position";
+import { haveSameElements } from "../memoize";
+import type { PlacedLabel } from "./label-text";
+import { createObstacle, type Obstacle, type OccupiedArea } from "./obstacles";
+import { type ObstacleQueries, searchLabelPosition } from "./search-label-position";
 
 interface LabelRequest {
   readonly symbol: SymbolInstance;
@@ -15,117 +14,122 @@ interface LabelRequest {
   readonly note: string;
 }
 
-interface LabelResult {
-  readonly label: PlacedLabel;
-  readonly obstacle: Obstacle;
-  /** Every area that the search read. */
-  readonly searchedAreas: readonly Box[];
-  /** The union of `searchedAreas`. Absent when `labelOffset` positions the label. */
-  readonly searchBounds?: Box;
+/** A search gives the same result until one of `blockers` is removed or an obstacle is added in `freeArea`. */
+interface LabelResult extends PlacedLabel {
+  readonly note: string;
+  /** Every obstacle that a query of the search returned. */
+  readonly blockers: readonly Obstacle[];
+  /** Contains every area in which a query found no further obstacle. */
+  readonly freeArea: BoxEdges;
 }
 
-function placeLabel({ symbol, note }: LabelRequest, findObstacles: FindObstacles): LabelResult {
-  if (symbol.labelOffset) {
-    const [text] = layOutFullTexts(symbol, note);
-    const bounds = { ...addPoints(symbol, symbol.labelOffset), width: text.width, height: text.height };
-    return { label: { symbol, text, bounds }, obstacle: getLabelObstacle(bounds), searchedAreas: [] };
-  }
-  const searchedAreas: Box[] = [];
-  const label = searchLabelPosition(symbol, note, (area) => {
-    searchedAreas.push(area);
-    return findObstacles(area);
-  });
-  return { label, obstacle: getLabelObstacle(label.bounds), searchedAreas, searchBounds: getUnionBox(searchedAreas) };
-}
-
-function isSearchAffected({ searchedAreas, searchBounds }: LabelResult, changes: BoxIndex<Obstacle>): boolean {
-  const nearbyChanges = searchBounds ? changes.search(searchBounds) : [];
-  return nearbyChanges.some((change) => searchedAreas.some((area) => hasOverlap(area, change)));
-}
-
-function isSameObstacle(first: Obstacle, second: Obstacle): boolean {
-  return isSameBox(first, second) && first.symbolId === second.symbolId;
-}
-
-/** Returns the obstacles that only one of the lists has. A re-routed net keeps most of its segments. */
-function findDifferentObstacles(removed: readonly Obstacle[], added: readonly Obstacle[]): Obstacle[] {
-  const removedByPosition = new Map(removed.map((obstacle) => [getPositionHash(obstacle), obstacle]));
-  const differentObstacles = new Set(removed);
-  for (const obstacle of added) {
-    const candidate = removedByPosition.get(getPositionHash(obstacle));
-    const isUnchanged = candidate && isSameObstacle(candidate, obstacle) && differentObstacles.delete(candidate);
-    if (!isUnchanged) differentObstacles.add(obstacle);
-  }
-  return [...differentObstacles];
-}
-
-/** Two obstacles with one hash only cause a search to be repeated. */
-function getPositionHash({ x, y, width }: Box): number {
-  return (x << 16) ^ (y << 4) ^ width;
+/** Returns queries that ignore the obstacles for which `isActive` is false, and the record of their answers. */
+function createRecordedQueries(index: BoxIndex<Obstacle>, isActive: (obstacle: Obstacle) => boolean) {
+  const blockers: Obstacle[] = [];
+  const freeAreas: BoxEdges[] = [];
+  const queries: ObstacleQueries = {
+    findObstacle(area, predicate) {
+      const blocker = index.find(area, predicate ? (obstacle) => predicate(obstacle) && isActive(obstacle) : isActive);
+      if (blocker) blockers.push(blocker);
+      else freeAreas.push(area);
+      return blocker;
+    },
+    listObstacles(area) {
+      const obstacles = index.findAll(area).filter(isActive);
+      blockers.push(...obstacles);
+      freeAreas.push(area);
+      return obstacles;
+    },
+  };
+  return { queries, blockers, freeAreas };
 }
 
 /**
- * Returns a function that places the labels of one sheet: those with a `labelOffset` first, then the rest in order,
- * each clear of `areas` and of the labels before it. It repeats a search only when an obstacle has changed where the
- * search read, so the result equals that of placing every label again. Requests and areas are compared by identity.
+ * Places the labels of one sheet: those with a `labelOffset` first, then the rest in order, each clear of the drawing
+ * and of the labels before it. It repeats only the searches whose answers have changed since the previous call, so the
+ * result equals that of placing every label again.
  */
-export function createLabelPlacer() {
-  const drawingObstacles = new BoxIndex<Obstacle>();
-  let previousAreas: readonly OccupiedArea[] = [];
-  let previousResults = new Map<LabelRequest, LabelResult>();
+export class LabelPlacer {
+  /** The obstacles of `areas` and of every label. */
+  private readonly obstacles = new BoxIndex<Obstacle>();
+  private areas: readonly OccupiedArea[] = [];
+  /** By symbol id, in the order of placement. */
+  private results = new Map<string, LabelResult>();
 
-  /** Returns the obstacles that were added or removed. */
-  function updateDrawingObstacles(areas: readonly OccupiedArea[]): readonly Obstacle[] {
-    const removed = difference(previousAreas, areas).flatMap((area) => area.obstacles);
-    const added = difference(areas, previousAreas).flatMap((area) => area.obstacles);
-    for (const obstacle of removed) drawingObstacles.remove(obstacle);
-    for (const obstacle of added) drawingObstacles.insert(obstacle);
-    previousAreas = areas;
-    return removed.length === 0 ? added : findDifferentObstacles(removed, added);
+  // These describe the changes of the current call.
+  private previousResults = new Map<string, LabelResult>();
+  private addedObstacles = new BoxIndex<Obstacle>();
+  private removedObstacles = new Set<Obstacle>();
+
+  /** Symbols and `areas` are compared by identity. */
+  placeLabels(requests: readonly LabelRequest[], areas: readonly OccupiedArea[]): PlacedLabel[] {
+    const [draggedRequests, otherRequests] = partition(requests, ({ symbol }) => symbol.labelOffset !== undefined);
+    const orderedRequests = draggedRequests.concat(otherRequests);
+    this.previousResults = this.results;
+    this.results = new Map();
+    this.addedObstacles = new BoxIndex();
+    this.removedObstacles = new Set();
+
+    for (const { symbol, area } of this.findObsoleteResults(orderedRequests)) {
+      this.previousResults.delete(symbol.id);
+      this.removeArea(area);
+    }
+    for (const area of difference(this.areas, areas)) this.removeArea(area);
+    for (const area of difference(areas, this.areas)) this.addArea(area);
+    this.areas = areas;
+
+    for (const request of orderedRequests) this.results.set(request.symbol.id, this.placeLabel(request));
+    return [...this.results.values()];
   }
 
-  /** Returns the obstacles that differ from the previous call, or undefined when no result can be reused. */
-  function findChanges(requests: readonly LabelRequest[], changedObstacles: readonly Obstacle[]) {
-    const previousRequests = Array.from(previousResults.keys());
-    const keptRequests = intersection(requests, previousRequests);
-    const isOrderKept = haveSameElements(keptRequests, intersection(previousRequests, requests));
-    if (keptRequests.length === 0 || !isOrderKept) return undefined;
-
-    const changes = new BoxIndex<Obstacle>();
-    for (const obstacle of changedObstacles) changes.insert(obstacle);
-    for (const request of difference(previousRequests, requests)) {
-      const removedResult = previousResults.get(request);
-      if (removedResult) changes.insert(removedResult.obstacle);
+  /** Returns the previous results whose request has changed or is gone, or all of them when the order has changed. */
+  private findObsoleteResults(requests: readonly LabelRequest[]): LabelResult[] {
+    const keptResults: LabelResult[] = [];
+    for (const { symbol, note } of requests) {
+      const result = this.previousResults.get(symbol.id);
+      if (result?.symbol === symbol && result.note === note) keptResults.push(result);
     }
-    return changes;
+    const allResults = [...this.previousResults.values()];
+    const changedResults = difference(allResults, keptResults);
+    const isOrderKept = haveSameElements(difference(allResults, changedResults), keptResults);
+    return isOrderKept ? changedResults : allResults;
   }
 
-  return function placeLabels(requests: readonly LabelRequest[], areas: readonly OccupiedArea[]): PlacedLabel[] {
-    const orderedRequests = partition(requests, ({ symbol }) => symbol.labelOffset !== undefined).flat();
-    const changes = findChanges(orderedRequests, updateDrawingObstacles(areas));
-    const labelObstacles = new BoxIndex<Obstacle>();
-    const findObstacles = (area: Box) => drawingObstacles.search(area).concat(labelObstacles.search(area));
+  private placeLabel({ symbol, note }: LabelRequest): LabelResult {
+    const previous = this.previousResults.get(symbol.id);
+    if (previous && !this.isAffected(previous)) return previous;
 
-    function resolveRequest(request: LabelRequest): LabelResult {
-      if (!changes) return placeLabel(request, findObstacles);
-      const previous = previousResults.get(request);
-      if (previous && !isSearchAffected(previous, changes)) return previous;
-
-      const result = placeLabel(request, findObstacles);
-      if (!previous || !isSameBox(result.obstacle, previous.obstacle)) {
-        changes.insert(result.obstacle);
-        if (previous) changes.insert(previous.obstacle);
-      }
-      return result;
+    // The index still holds the previous positions of this label and of those after it.
+    const isPlaced = ({ kind, symbolId = "" }: Obstacle) => kind !== "label" || this.results.has(symbolId);
+    const { queries, blockers, freeAreas } = createRecordedQueries(this.obstacles, isPlaced);
+    const { text, edges } = searchLabelPosition(symbol, note, queries);
+    const bounds = getBoxFromEdges(edges);
+    const isUnmoved = previous !== undefined && isSameBox(previous.bounds, bounds);
+    const area = isUnmoved ? previous.area : { edges, obstacles: [createObstacle("label", edges, symbol.id)] };
+    if (!isUnmoved) {
+      if (previous) this.removeArea(previous.area);
+      this.addArea(area);
     }
+    return { symbol, note, text, bounds, area, blockers, freeArea: getUnionEdges(edges, freeAreas) };
+  }
 
-    const results = new Map<LabelRequest, LabelResult>();
-    for (const request of orderedRequests) {
-      const result = resolveRequest(request);
-      labelObstacles.insert(result.obstacle);
-      results.set(request, result);
+  private isAffected({ blockers, freeArea }: LabelResult): boolean {
+    return (
+      this.addedObstacles.find(freeArea) !== undefined || blockers.some((blocker) => this.removedObstacles.has(blocker))
+    );
+  }
+
+  private addArea({ obstacles }: OccupiedArea): void {
+    for (const obstacle of obstacles) {
+      this.obstacles.insert(obstacle);
+      if (this.previousResults.size > 0) this.addedObstacles.insert(obstacle);
     }
-    previousResults = results;
-    return Array.from(results.values(), (result) => result.label);
-  };
+  }
+
+  private removeArea({ obstacles }: OccupiedArea): void {
+    for (const obstacle of obstacles) {
+      this.obstacles.remove(obstacle);
+      this.removedObstacles.add(obstacle);
+    }
+  }
 }

@@ -1,66 +1,72 @@
 import { minBy, sumBy } from "es-toolkit";
-import { type Box, getIntersectionBox } from "@/geometry/box";
-import type { Side } from "@/geometry/placement";
-import { getSymbolGeometry } from "@/project/symbol-geometry";
+import { type BoxEdges, getBoxEdges, getEdgesFromCorners, getOverlapArea } from "@/geometry/box-edges";
+import { addPoints } from "@/geometry/point";
 import type { SymbolInstance } from "@/project/types";
-import {
-  FAR_PLAN,
-  findFreeLabel,
-  type FindObstacles,
-  FULL_TEXT_PLAN,
-  type LabelSearch,
-  MIN_GAP,
-  TRUNCATED_TEXT_PLAN,
-} from "./free-label";
-import { listLabelCandidates } from "./label-candidates";
-import { type LabelText, layOutFullTexts, layOutTruncatedTexts, type PlacedLabel } from "./label-text";
-import { createPositionRange } from "./position-range";
+import { findFreePosition, type FindObstacle, type LabelPosition } from "./free-position";
+import { getCenteredEdges, getLabelAnchor, type LabelAnchor } from "./label-anchor";
+import { type LabelText, layOutFullTexts, layOutTruncatedTexts } from "./label-text";
+import type { Obstacle } from "./obstacles";
+
+const MIN_GAP = 5;
+/** Lines lie on the grid, so each gap after the first starts just beyond a possible line. */
+const NEAR_GAPS = [MIN_GAP, 15, 25, 35, 45] as const;
+/** A designator at these gaps can be taken for that of another symbol, so its note is truncated first. */
+const FAR_GAPS = [65, 85, 115, 155] as const;
 
 /** No position is searched for a symbol in a larger stack, where any label is ambiguous and each search is slow. */
 const MAX_STACKED_SYMBOL_COUNT = 4;
 
-function countStackedSymbols({ symbol, findObstacles }: LabelSearch): number {
-  return findObstacles({ x: symbol.x, y: symbol.y, width: 0, height: 0 }).filter(({ symbolId }) => symbolId).length;
+export interface ObstacleQueries {
+  readonly findObstacle: FindObstacle;
+  /** Returns every obstacle that overlaps `area`. */
+  readonly listObstacles: (area: BoxEdges) => readonly Obstacle[];
 }
 
-function createAdjacentLabel(symbol: SymbolInstance, text: LabelText, side: Side): PlacedLabel {
-  const symbolBounds = getSymbolGeometry(symbol).bounds;
-  const range = createPositionRange(symbolBounds, symbol, text, { side, gap: MIN_GAP, anchorBox: symbolBounds });
-  return { symbol, text, bounds: range.preferredBounds };
+function countStackedSymbols(symbol: SymbolInstance, { listObstacles }: ObstacleQueries): number {
+  return listObstacles(getEdgesFromCorners(symbol, symbol)).filter(({ kind }) => kind === "symbol").length;
 }
 
-function getOverlapArea(first: Box, second: Box): number {
-  const overlap = getIntersectionBox(first, second);
-  // A sum of integers does not depend on the order in which an index returns the obstacles.
-  return overlap ? Math.round(overlap.width * overlap.height) : 0;
-}
-
-function findLeastCoveredLabel({ symbol, findObstacles }: LabelSearch, text: LabelText): PlacedLabel {
-  const labels = listLabelCandidates(symbol, [text]).map(({ side }) => createAdjacentLabel(symbol, text, side));
-  const label = minBy(labels, ({ bounds }) =>
-    sumBy(findObstacles(bounds), (obstacle) => getOverlapArea(obstacle, bounds)),
+function findLeastCoveredPosition(anchor: LabelAnchor, text: LabelText, { listObstacles }: ObstacleQueries) {
+  const edges = minBy(
+    anchor.sides.map(({ side }) => getCenteredEdges(anchor, text, side, MIN_GAP)),
+    (candidate) => sumBy(listObstacles(candidate), (obstacle) => getOverlapArea(obstacle, candidate)),
   );
-  if (!label) throw new Error(`The symbol with the id "${symbol.id}" has no label candidate.`);
-  return label;
+  return edges && { text, edges };
 }
 
 /**
- * Returns the free position of lowest cost. Truncates `note` only when no position near the symbol is free for all of
- * it, and returns the least covered position when none is free even then. The result depends only on `symbol`, `note`
- * and the results of `findObstacles`.
+ * Returns the free position of lowest cost. Truncates the note only when no position near the symbol is free for all
+ * of it, and returns the least covered position when none is free even then.
  */
-export function searchLabelPosition(symbol: SymbolInstance, note: string, findObstacles: FindObstacles): PlacedLabel {
-  const search = { symbol, findObstacles };
-  const fullTexts = layOutFullTexts(symbol, note);
-  if (countStackedSymbols(search) > MAX_STACKED_SYMBOL_COUNT) return createAdjacentLabel(symbol, fullTexts[0], "right");
-  const fullLabel = findFreeLabel(search, fullTexts, FULL_TEXT_PLAN);
-  if (fullLabel) return fullLabel;
+function findBestPosition(
+  anchor: LabelAnchor,
+  fullTexts: readonly [LabelText, ...LabelText[]],
+  queries: ObstacleQueries,
+) {
+  const search = { anchor, findObstacle: queries.findObstacle };
+  const fullPosition = findFreePosition(search, fullTexts, NEAR_GAPS);
+  if (fullPosition) return fullPosition;
 
-  const truncatedTexts = layOutTruncatedTexts(symbol, note);
+  const [wideText, narrowText = wideText] = fullTexts;
+  const truncatedTexts = layOutTruncatedTexts(anchor.symbol, narrowText);
   for (const text of truncatedTexts) {
-    const truncatedLabel = findFreeLabel(search, [text], TRUNCATED_TEXT_PLAN);
-    if (truncatedLabel) return truncatedLabel;
+    const truncatedPosition = findFreePosition(search, [text], NEAR_GAPS);
+    if (truncatedPosition) return truncatedPosition;
   }
-  const shortestText = truncatedTexts.at(-1) ?? fullTexts[0];
-  return findFreeLabel(search, [shortestText], FAR_PLAN) ?? findLeastCoveredLabel(search, shortestText);
+  const shortestText = truncatedTexts.at(-1) ?? wideText;
+  return findFreePosition(search, [shortestText], FAR_GAPS) ?? findLeastCoveredPosition(anchor, shortestText, queries);
+}
+
+/** The result depends only on `symbol`, `note` and the obstacles, and not on which of several a query returns. */
+export function searchLabelPosition(symbol: SymbolInstance, note: string, queries: ObstacleQueries): LabelPosition {
+  const fullTexts = layOutFullTexts(symbol, note);
+  const [text] = fullTexts;
+  if (symbol.labelOffset) {
+    const bounds = { ...addPoints(symbol, symbol.labelOffset), width: text.width, height: text.height };
+    return { text, edges: getBoxEdges(bounds) };
+  }
+  const anchor = getLabelAnchor(symbol);
+  const isStacked = countStackedSymbols(symbol, queries) > MAX_STACKED_SYMBOL_COUNT;
+  const position = isStacked ? undefined : findBestPosition(anchor, fullTexts, queries);
+  return position ?? { text, edges: getCenteredEdges(anchor, text, "right", MIN_GAP) };
 }

@@ -5,7 +5,7 @@ import { createPagePath, PAGE_STYLES } from "../path-styles";
 import { createSceneText, getCenteredBaseline, type TextStyle } from "../scene-text";
 import type { SceneItem } from "../types";
 import { LEGEND_HEADER_HEIGHT, type LegendCell, type LegendLayout } from "./legend-layout";
-import { LEGEND_HORIZONTAL_PADDING, LEGEND_LINE_HEIGHT } from "./legend-row-text";
+import { buildLegendRowTexts, LEGEND_HORIZONTAL_PADDING, LEGEND_LINE_HEIGHT } from "./legend-row-text";
 import { type LocalTransform, mapBoxToSheet, mapTextToSheet } from "./local-transform";
 import { formatBottomEdge, formatLeftAndBottomEdges, formatLeftAndTopEdges } from "./table-edges";
 
@@ -40,20 +40,19 @@ function buildBorderItem(columnCount: number, bounds: Box, scale: number): Scene
 
 function buildRowItem(cell: LegendCell, transform: LocalTransform): SceneItem {
   const bounds = mapBoxToSheet(cell.bounds, transform);
-  const padding = (cell.bounds.height - cell.lines.length * LEGEND_LINE_HEIGHT) / 2;
+  const padding = (cell.bounds.height - cell.row.lineCount * LEGEND_LINE_HEIGHT) / 2;
   const lineTransform = { x: bounds.x, y: bounds.y + padding * transform.factor, factor: transform.factor };
   return {
     bounds,
     // The rule thins with the font.
     paths: [createPagePath("table-row", formatBottomEdge(bounds), 1 / transform.factor)],
-    texts: cell.lines.map((line) => mapTextToSheet(line, lineTransform)),
+    texts: buildLegendRowTexts(cell.row, lineTransform),
   };
 }
 
-/** (x, y) is the top-left corner of the legend in sheet units. */
-export function buildLegendItems(layout: LegendLayout, x: number, y: number, scale: number): SceneItem[] {
-  const bounds = { x, y, width: layout.width / scale, height: layout.height / scale };
-  const transform = { x, y: y + LEGEND_HEADER_HEIGHT / scale, factor: layout.fontScale / scale };
+/** `bounds` is in sheet units. */
+export function buildLegendItems(layout: LegendLayout, bounds: Box, scale: number): SceneItem[] {
+  const transform = { x: bounds.x, y: bounds.y + LEGEND_HEADER_HEIGHT / scale, factor: layout.fontScale / scale };
   const rowItems = layout.cells.map((cell) => buildRowItem(cell, transform));
   return [buildBorderItem(layout.columnCount, bounds, scale), ...rowItems];
 }

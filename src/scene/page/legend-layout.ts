@@ -1,7 +1,6 @@
 import { memoize, sumBy } from "es-toolkit";
 import type { Box, Size } from "@/geometry/box";
-import type { SceneText } from "../types";
-import { LEGEND_LINE_HEIGHT, type WrapLegendRow } from "./legend-row-text";
+import { LEGEND_LINE_HEIGHT, type WrapLegendRow, type WrappedLegendRow } from "./legend-row-text";
 import { TITLE_BLOCK_SIZE } from "./title-block";
 
 const MAX_FRAME_WIDTH_FRACTION = 0.4;
@@ -21,7 +20,7 @@ const FONT_SCALE_STEP_RATIO = 0.95;
 export interface LegendCell {
   /** In legend units, from the bottom-left corner of the header. */
   readonly bounds: Box;
-  readonly lines: readonly SceneText[];
+  readonly row: WrappedLegendRow;
 }
 
 /** `width` and `height` are in paper units and include the header. */
@@ -39,7 +38,7 @@ interface LegendFormat {
 }
 
 interface WrappedRows {
-  readonly rows: readonly (readonly SceneText[])[];
+  readonly rows: readonly WrappedLegendRow[];
   readonly lineCount: number;
 }
 
@@ -80,31 +79,30 @@ function layOutColumns(contents: LegendContents, format: LegendFormat, maxSize: 
   let columnIndex = 0;
   let y = 0;
   let bottom = 0;
-  for (const lines of rows) {
-    const height = getHeight(lines.length, 1);
+  for (const row of rows) {
+    const height = getHeight(row.lineCount, 1);
     // Ending a column at the mean height balances the columns.
     if (y >= meanColumnHeight || y + height > maxColumnHeight) {
       columnIndex++;
       y = 0;
     }
     if (columnIndex === columnCount || height > maxColumnHeight) return undefined;
-    cells.push({ bounds: { x: columnIndex * columnWidth, y, width: columnWidth, height }, lines });
+    cells.push({ bounds: { x: columnIndex * columnWidth, y, width: columnWidth, height }, row });
     y += height;
     bottom = Math.max(bottom, y);
   }
   return { width, height: LEGEND_HEADER_HEIGHT + bottom * fontScale, fontScale, columnCount, cells };
 }
 
-/** Fits every row above the title block of a frame of `frameWidth` by `frameHeight` paper units. */
-export function layOutLegend(
-  rowWrappers: readonly WrapLegendRow[],
-  frameWidth: number,
-  frameHeight: number,
-): LegendLayout {
-  const maxSize = { width: frameWidth * MAX_FRAME_WIDTH_FRACTION, height: frameHeight - TITLE_BLOCK_SIZE.height };
+/** Fits every row above the title block of a frame of `frameSize` paper units. */
+export function layOutLegend(rowWrappers: readonly WrapLegendRow[], frameSize: Size): LegendLayout {
+  const maxSize = {
+    width: frameSize.width * MAX_FRAME_WIDTH_FRACTION,
+    height: frameSize.height - TITLE_BLOCK_SIZE.height,
+  };
   const wrapRows = memoize((wrapWidth: number) => {
     const rows = rowWrappers.map((wrapRow) => wrapRow(wrapWidth));
-    return { rows, lineCount: sumBy(rows, (lines) => lines.length) };
+    return { rows, lineCount: sumBy(rows, (row) => row.lineCount) };
   });
   const formats = generateFormats(maxSize.width);
   let layout: LegendLayout | undefined;

@@ -1,49 +1,61 @@
 import { memoize } from "es-toolkit";
+import type { LegendRow } from "@/project/legend-rows";
 import { measureText } from "@/text/measure-text";
-import { type MeasuredText, measureParagraphs, wrapParagraphs } from "@/text/wrap-text";
-import { createSceneText, type TextStyle } from "../scene-text";
+import { createMeasuredText, type MeasuredText, wrapText } from "@/text/wrap-text";
+import type { TextStyle } from "../scene-text";
 import type { SceneText } from "../types";
+import type { LocalTransform } from "./local-transform";
 
 // Lengths in this module are in legend units, which equal paper units until the legend reduces its font size.
 
 const NAME_STYLE: TextStyle = { kind: "legend", fontSize: 12, fontWeight: "regular", color: "sheetForeground" };
 const NOTE_STYLE: TextStyle = { ...NAME_STYLE, fontSize: 11, color: "sheetForegroundSecondary" };
 
-const NAME_SEPARATOR = " – ";
+const NAME_SEPARATOR = createMeasuredText(" – ", NAME_STYLE);
 const BASELINE = 11;
 
 export const LEGEND_LINE_HEIGHT = 14;
 export const LEGEND_HORIZONTAL_PADDING = 10;
 
-// Holds at most one entry per symbol definition.
-const measureName = memoize((name: string) => measureParagraphs(name, NAME_STYLE));
-
-/** Returns the lines of one row in a column of `columnWidth`, relative to the top-left corner of its first line. */
-export type WrapLegendRow = (columnWidth: number) => readonly SceneText[];
-
 /** The first line reads "P1 – pump". Further lines of the name and the note are aligned with the name. */
-export function createLegendRowWrapper(designator: string, name: string, note: string): WrapLegendRow {
-  const nameParagraphs = measureName(name);
-  const noteParagraphs = measureParagraphs(note, NOTE_STYLE);
-  const indent =
-    measureText(designator, NAME_STYLE.fontSize, "bold") + measureText(NAME_SEPARATOR, NAME_STYLE.fontSize, "regular");
+export interface WrappedLegendRow {
+  readonly designator: string;
+  /** Width of the designator and NAME_SEPARATOR. */
+  readonly indent: number;
+  readonly nameLines: readonly MeasuredText[];
+  readonly noteLines: readonly MeasuredText[];
+  readonly lineCount: number;
+}
 
-  function createLine(line: MeasuredText, style: TextStyle, index: number): SceneText {
-    const baselineY = BASELINE + index * LEGEND_LINE_HEIGHT;
-    if (index > 0) return createSceneText(line, style, LEGEND_HORIZONTAL_PADDING + indent, baselineY);
-    const firstLine = { text: designator + NAME_SEPARATOR + line.text, width: indent + line.width };
-    return {
-      ...createSceneText(firstLine, style, LEGEND_HORIZONTAL_PADDING, baselineY),
-      boldPrefixLength: designator.length,
-    };
-  }
+export type WrapLegendRow = (columnWidth: number) => WrappedLegendRow;
 
-  function wrapRow(columnWidth: number): SceneText[] {
+/** The returned function caches its result for each `columnWidth`. */
+export function createLegendRowWrapper({ designator, name, note }: LegendRow): WrapLegendRow {
+  const indent = measureText(designator, NAME_STYLE.fontSize, "bold") + NAME_SEPARATOR.width;
+  return memoize((columnWidth: number) => {
     const maxWidth = columnWidth - 2 * LEGEND_HORIZONTAL_PADDING - indent;
-    const nameLines = wrapParagraphs(nameParagraphs, NAME_STYLE, maxWidth);
-    const lines = nameLines.concat(wrapParagraphs(noteParagraphs, NOTE_STYLE, maxWidth));
-    return lines.map((line, index) => createLine(line, index < nameLines.length ? NAME_STYLE : NOTE_STYLE, index));
-  }
+    const nameLines = wrapText(name, NAME_STYLE, maxWidth);
+    const noteLines = wrapText(note, NOTE_STYLE, maxWidth);
+    return { designator, indent, nameLines, noteLines, lineCount: nameLines.length + noteLines.length };
+  });
+}
 
-  return memoize(wrapRow);
+/** The origin of `transform` is the top-left corner of the row's first line. */
+export function buildLegendRowTexts(row: WrappedLegendRow, { x, y, factor }: LocalTransform): SceneText[] {
+  const { designator, indent, nameLines, noteLines } = row;
+  return nameLines.concat(noteLines).map(({ text, width }, index) => {
+    const { kind, fontSize, fontWeight, color } = index < nameLines.length ? NAME_STYLE : NOTE_STYLE;
+    const hasDesignator = index === 0;
+    return {
+      kind,
+      text: hasDesignator ? designator + NAME_SEPARATOR.text + text : text,
+      width: (hasDesignator ? indent + width : width) * factor,
+      x: x + (LEGEND_HORIZONTAL_PADDING + (hasDesignator ? 0 : indent)) * factor,
+      y: y + (BASELINE + index * LEGEND_LINE_HEIGHT) * factor,
+      fontSize: fontSize * factor,
+      fontWeight,
+      color,
+      boldPrefixLength: hasDesignator ? designator.length : undefined,
+    };
+  });
 }

@@ -1,6 +1,8 @@
 import { clamp } from "es-toolkit";
 import { type Box, containsBox, expandBox, hasOverlap, type Size } from "@/geometry/box";
+import { type BoxEdges, getBoxEdges, hasEdgesOverlap } from "@/geometry/box-edges";
 import type { Point } from "@/geometry/point";
+import type { OccupiedArea } from "../labels/obstacles";
 import { PAGE_MARGIN } from "../paper";
 import type { Scene } from "../types";
 import { mapBoxToSheet } from "./local-transform";
@@ -21,10 +23,10 @@ interface PageSizes {
   readonly legend: Size;
 }
 
-/** In sheet units. `bounds` is the union of `boxes`. */
+/** In sheet units. `bounds` is the union of `areas`. */
 interface Drawing {
   readonly bounds: Box;
-  readonly boxes: readonly Box[];
+  readonly areas: readonly OccupiedArea[];
 }
 
 function createPageLayout({ frame, legend }: PageSizes, origin: Point, scale: number): PageLayout {
@@ -41,14 +43,19 @@ function createPageLayout({ frame, legend }: PageSizes, origin: Point, scale: nu
   };
 }
 
+function coversDrawing(table: Box, { bounds, areas }: Drawing): boolean {
+  if (!hasOverlap(table, bounds)) return false;
+  const tableEdges = getBoxEdges(table);
+  const isCovered = (edges: BoxEdges) => hasEdgesOverlap(tableEdges, edges);
+  return areas.some(({ edges, obstacles }) => isCovered(edges) && obstacles.some(isCovered));
+}
+
 function holdsDrawing({ scale, frame, legend, titleBlock }: PageLayout, drawing: Drawing): boolean {
   const clearance = MIN_CLEARANCE / scale;
-  const coversDrawing = (table: Box) =>
-    hasOverlap(table, drawing.bounds) && drawing.boxes.some((box) => hasOverlap(table, box));
   return (
     containsBox(frame, expandBox(drawing.bounds, clearance)) &&
-    !coversDrawing(expandBox(legend, clearance)) &&
-    !coversDrawing(expandBox(titleBlock, clearance))
+    !coversDrawing(expandBox(legend, clearance), drawing) &&
+    !coversDrawing(expandBox(titleBlock, clearance), drawing)
   );
 }
 

@@ -3,7 +3,6 @@ import { UNITS_PER_MILLIMETER } from "@/geometry/units";
 import { CONVENTION_NAMES, type Project, type Sheet } from "@/project/types";
 import { fitText } from "@/text/fit-text";
 import { createMeasuredText, type Font } from "@/text/wrap-text";
-import { haveSameElements } from "../memoize-by-key";
 import { createPagePath } from "../path-styles";
 import { createSceneText, getCenteredBaseline, type TextStyle } from "../scene-text";
 import type { SceneItem, SceneText } from "../types";
@@ -82,19 +81,5 @@ export function buildTitleBlockItem(cells: readonly TitleBlockCell[], bounds: Bo
       createPagePath("table-border", formatLeftAndTopEdges(bounds), scale),
     ],
     texts: cells.flatMap(layOutCell).map((text) => mapTextToSheet(text, transform)),
-  };
-}
-
-/** The returned function reuses its latest item while the text and the position are unchanged. */
-export function createTitleBlockBuilder() {
-  let latest: { inputs: readonly unknown[]; item: SceneItem } | undefined;
-
-  return (project: Project, sheet: Sheet, bounds: Box, scale: number): SceneItem => {
-    const cells = listTitleBlockCells(project, sheet);
-    const inputs = [bounds.x, bounds.y, scale, cells.map(({ caption, value }) => [caption, value])];
-    if (!latest || !haveSameElements(latest.inputs, inputs)) {
-      latest = { inputs, item: buildTitleBlockItem(cells, bounds, scale) };
-    }
-    return latest.item;
   };
 }
