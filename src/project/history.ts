@@ -28,6 +28,8 @@ export interface HistoryEntry {
   readonly op: EditOperation;
   readonly before: Project;
   readonly after: Project;
+  /** The sheet that was active during the edit. Absent when the edit left `sheets` unchanged. */
+  readonly sheetId?: string;
 }
 
 /** In both stacks the last entry is the next one to apply. */
@@ -36,7 +38,7 @@ export interface History {
   readonly redoStack: readonly HistoryEntry[];
 }
 
-export interface HistoryTransition {
+interface HistoryTransition extends Pick<HistoryEntry, "sheetId"> {
   readonly history: History;
   readonly project: Project;
 }
@@ -53,6 +55,7 @@ export function undoEdit({ undoStack, redoStack }: History, project: Project): H
   return {
     history: { undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, entry] },
     project: restoreSnapshot(project, entry.before),
+    sheetId: entry.sheetId,
   };
 }
 
@@ -62,6 +65,7 @@ export function redoEdit({ undoStack, redoStack }: History, project: Project): H
   return {
     history: { undoStack: [...undoStack, entry], redoStack: redoStack.slice(0, -1) },
     project: restoreSnapshot(project, entry.after),
+    sheetId: entry.sheetId,
   };
 }
 

@@ -2,15 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { getChangedSheetId, getRemainingSheetId } from "@/project/active-sheet";
 import type { CreationContext } from "@/project/create-project";
 import type { EditFailure } from "@/project/edit-result";
-import {
-  type EditOperation,
-  EMPTY_HISTORY,
-  type History,
-  type HistoryTransition,
-  recordEdit,
-  redoEdit,
-  undoEdit,
-} from "@/project/history";
+import { type EditOperation, EMPTY_HISTORY, type History, recordEdit, redoEdit, undoEdit } from "@/project/history";
 import { findSheet } from "@/project/lookup";
 import type { Project, Sheet } from "@/project/types";
 import { repairRoutes } from "@/routing/repair-routes";
@@ -68,18 +60,19 @@ export function createEditorStore(initialProject: Project, dependencies: EditorD
   if (!firstSheet) throw new Error(`Project ${initialProject.id} has no sheets.`);
 
   return createStore<EditorState>()((set, get) => {
-    function commitChange(transition: HistoryTransition, activeSheetId: string) {
-      const project = { ...transition.project, updatedAt: new Date().toISOString() };
+    function commitChange(changedProject: Project, history: History, activeSheetId: string) {
+      const project = { ...changedProject, updatedAt: new Date().toISOString() };
       // The save is scheduled first, so an error in a subscriber cannot lose the edit.
       projects.getState().scheduleSave(project);
-      set({ project, history: transition.history, activeSheetId });
+      set({ project, history, activeSheetId });
     }
 
     function applyHistoryStep(getTransition: typeof undoEdit) {
       const { project, history, activeSheetId } = get();
       const transition = getTransition(history, project);
       if (!transition || !entitlement.getState().requireAccess(() => applyHistoryStep(getTransition))) return;
-      commitChange(transition, getChangedSheetId(project, transition.project, activeSheetId));
+      const changedSheetId = getChangedSheetId(project, transition.project, transition.sheetId ?? activeSheetId);
+      commitChange(transition.project, transition.history, changedSheetId);
     }
 
     return {
@@ -98,8 +91,9 @@ export function createEditorStore(initialProject: Project, dependencies: EditorD
         }
         if (result.project !== before) {
           const after = repairChangedSheets(before, result.project);
-          const transition = { project: after, history: recordEdit(history, { op, before, after }) };
-          commitChange(transition, getRemainingSheetId(before, after, activeSheetId));
+          const sheetId = after.sheets === before.sheets ? undefined : activeSheetId;
+          const nextHistory = recordEdit(history, { op, before, after, sheetId });
+          commitChange(after, nextHistory, getRemainingSheetId(before, after, activeSheetId));
         }
         onApplied?.(result);
         return true;
