@@ -1,11 +1,14 @@
 import { createStore } from "zustand/vanilla";
 import { createIdGenerator } from "@test/builders";
+import { getBlockedIds } from "@test/line-rules";
 import { buildPumpCircuit } from "@test/pump-circuit";
+import { copySymbols } from "@/project/commands/copy-symbols";
 import { deleteSymbols } from "@/project/commands/delete-symbols";
+import { createConnectorPartner } from "@/project/commands/links";
 import { moveSymbols } from "@/project/commands/move-symbols";
 import { placeSymbol } from "@/project/commands/place-symbol";
 import { setConvention } from "@/project/commands/project-properties";
-import { addSheet, deleteSheet, renameSheet } from "@/project/commands/sheets";
+import { addSheet, deleteSheet, moveSheet, renameSheet } from "@/project/commands/sheets";
 import { findConnection } from "@/project/lookup";
 import { repairRoutes } from "@/routing/repair-routes";
 import { createEditorStore, getActiveSheet } from "./editor-store";
@@ -134,6 +137,62 @@ test("undo shows the sheet that it changes", () => {
   editor.undo();
 
   expect(editor.getState().activeSheetId).toBe("sheet-1");
+});
+
+test("undoing a reorder shows the sheet that was moved", () => {
+  const editor = createEditor();
+  editor.runCommand("moveSheet", moveSheet, { targetIndex: 1 });
+  editor.selectSheet("sheet-2");
+
+  editor.undo();
+
+  expect(editor.getState().activeSheetId).toBe("sheet-1");
+});
+
+test("undoing the addition of a sheet returns to the sheet that was active", () => {
+  const editor = createEditor();
+  editor.applyEdit("addSheet", addSheet, ({ sheetId }) => editor.selectSheet(sheetId));
+
+  editor.undo();
+
+  expect(editor.getState().activeSheetId).toBe("sheet-1");
+});
+
+test("undoing the deletion of a linked connector shows its own sheet, not its partner's", () => {
+  const editor = createEditor();
+  editor.runCommand("place", placeSymbol, { defKey: "off-sheet-connector-outgoing", position: { x: 600, y: 300 } });
+  const symbolId = editor.getSheet().symbols.at(-1).id;
+  editor.runCommand("link", createConnectorPartner, { symbolId, targetSheetId: "sheet-2" });
+  editor.selectSheet("sheet-2");
+  editor.runCommand("delete", deleteSymbols, { symbolIds: [editor.getSheet().symbols[0].id] });
+  editor.selectSheet("sheet-1");
+
+  editor.undo();
+
+  expect(editor.getState().activeSheetId).toBe("sheet-2");
+});
+
+test("undoing a change of convention keeps the active sheet", () => {
+  const editor = createEditor();
+  editor.applyEdit("changeConvention", (project) => setConvention(project, "ANSI"));
+  editor.selectSheet("sheet-2");
+
+  editor.undo();
+
+  expect(editor.getState().activeSheetId).toBe("sheet-2");
+});
+
+test("a blocked line that is copied to a new sheet without its obstacle is routed", () => {
+  const editor = createEditor();
+  editor.runCommand("place", placeSymbol, { defKey: "gauge-pressure", position: { x: 300, y: 370 } });
+  expect(findConnection(editor.getSheet(), "pressure").isRouteBlocked).toBe(true);
+
+  editor.applyEdit("copy", (before, context) => {
+    const { project, sheetId: targetSheetId } = addSheet(before, context);
+    return copySymbols(project, { ...context, targetSheetId, symbolIds: ["pump", "valve"] });
+  });
+
+  expect(getBlockedIds(editor.getState().project.sheets[2])).toEqual([]);
 });
 
 test("deleting the active sheet shows its neighbor", () => {

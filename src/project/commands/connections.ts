@@ -65,6 +65,10 @@ export function setLineType(project: Project, parameters: ConnectionTarget & { l
   return updateConnection(project, parameters, (connection) => ({ ...connection, lineType: parameters.lineType }));
 }
 
+export function removeRoute(connection: Connection): Connection {
+  return omit(connection, ["route", "isRouteBlocked"]);
+}
+
 /** Discards the stored route, which would otherwise stay valid and keep the detour of a removed bend. */
 export function setBends(project: Project, parameters: ConnectionTarget & { bends: readonly Point[] }): EditResult {
   const bendError = findBendError(parameters.bends);
@@ -72,7 +76,7 @@ export function setBends(project: Project, parameters: ConnectionTarget & { bend
 
   const bends = parameters.bends.map(snapPoint);
   return updateConnection(project, parameters, (connection) =>
-    isEqual(bends, connection.bends) ? connection : { ...omit(connection, ["route", "isRouteBlocked"]), bends },
+    isEqual(bends, connection.bends) ? connection : { ...removeRoute(connection), bends },
   );
 }
 

@@ -9,6 +9,7 @@ import { MAX_CONNECTIONS_PER_SHEET, MAX_SYMBOLS_PER_SHEET } from "../limits";
 import { findSheet } from "../lookup";
 import { getSymbolGeometry } from "../symbol-geometry";
 import type { Connection, Project, SymbolInstance } from "../types";
+import { removeRoute } from "./connections";
 import { hasValidCoordinates, isConnectionWithin, translateConnection } from "./move-symbols";
 import { replaceSheet, type SymbolsTarget } from "./update";
 
@@ -55,7 +56,8 @@ export function copySymbols(project: Project, parameters: CopySymbolsParameters)
     });
   }
   const connections = sourceConnections.map((connection) => ({
-    ...translateConnection(connection, offset),
+    // The symbol that blocks a connection may not be among the copies.
+    ...translateConnection(connection.isRouteBlocked ? removeRoute(connection) : connection, offset),
     id: parameters.createId(),
     fromSymbolId: getCopyId(connection.fromSymbolId),
     toSymbolId: getCopyId(connection.toSymbolId),

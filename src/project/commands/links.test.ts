@@ -59,10 +59,19 @@ test.each([
 test.each([
   ["unlinking one end", (project) => unlinkConnector(project, { symbolId: "MF1" })],
   ["deleting one end", (project) => deleteSymbols(project, { sheetId: "sheet-1", symbolIds: ["MF1"] })],
-  ["replacing one end", (project) => replaceSymbol(project, { sheetId: "sheet-1", symbolId: "MF1", defKey: "plug" })],
+  [
+    "replacing one end with a plug",
+    (project) => replaceSymbol(project, { sheetId: "sheet-1", symbolId: "MF1", defKey: "plug" }),
+  ],
   ["deleting the sheet of one end", (project) => deleteSheet(project, { sheetId: "sheet-1" })],
 ])("%s unlinks the other end", (_description, runCommand) => {
   expect(listLinks(runCommand(linkedProject).project)).toEqual([]);
+});
+
+test("replacing a connector with one of the other direction keeps its link", () => {
+  const parameters = { sheetId: "sheet-1", symbolId: "MF1", defKey: "off-sheet-connector-incoming" };
+
+  expect(listLinks(replaceSymbol(linkedProject, parameters).project)).toEqual(listLinks(linkedProject));
 });
 
 test("a copy of a linked connector is unlinked", () => {

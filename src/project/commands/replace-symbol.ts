@@ -3,6 +3,7 @@ import { getSymbolDefinition } from "@/symbols/library";
 import { allocateDesignator } from "../designators";
 import { type EditFailure, rejectEdit } from "../edit-result";
 import { findSheet, findSymbol } from "../lookup";
+import { isOffSheetConnector } from "../sheet-links";
 import type { Project } from "../types";
 import { removeLinks } from "./links";
 import { replaceById, replaceSheet, type SymbolTarget } from "./update";
@@ -28,9 +29,10 @@ export function replaceSymbol(project: Project, parameters: SymbolTarget & { def
   );
 
   const updatedSheet = { ...sheet, symbols: replaceById(sheet.symbols, replacement), connections };
+  const updatedProject = replaceSheet(allocation.project, updatedSheet);
   return {
     ok: true,
-    project: removeLinks(replaceSheet(allocation.project, updatedSheet), [symbol]),
+    project: isOffSheetConnector(replacement) ? updatedProject : removeLinks(updatedProject, [symbol]),
     removedConnectionCount: sheet.connections.length - connections.length,
   };
 }
