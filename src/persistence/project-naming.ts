@@ -1,18 +1,19 @@
 import type { CreationContext } from "@/project/create-project";
 import { MAX_PROJECT_NAME_LENGTH } from "@/project/limits";
 import type { Project } from "@/project/types";
+import { truncateText } from "./truncate-text";
 
-const COPY_SUFFIX_PATTERN = / copy(?: \d+)?$/;
-const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+function removeCopySuffix(name: string): string {
+  return name.replace(/ copy(?: \d+)?$/, "");
+}
 
 /** Returns `name`, or the first of "name copy", "name copy 2" and so on that is not in `usedNames`. */
 function getUnusedName(name: string, usedNames: ReadonlySet<string>): string {
-  const baseName = name.replace(COPY_SUFFIX_PATTERN, "");
+  const baseName = removeCopySuffix(name);
   let candidate = name;
   for (let copyNumber = 1; usedNames.has(candidate); copyNumber++) {
     const suffix = copyNumber === 1 ? " copy" : ` copy ${copyNumber}`;
-    const truncatedName = baseName.slice(0, MAX_PROJECT_NAME_LENGTH - suffix.length);
-    candidate = truncatedName.replace(TRAILING_HIGH_SURROGATE_PATTERN, "").trimEnd() + suffix;
+    candidate = truncateText(baseName, MAX_PROJECT_NAME_LENGTH - suffix.length).trimEnd() + suffix;
   }
   return candidate;
 }
@@ -28,9 +29,10 @@ export function copyProject(project: Project, usedNames: readonly string[], cont
   };
 }
 
-/** A job name that still equals the project name follows it. */
+/** Also replaces a job name that still equals the name of the project, or of the original that it was copied from. */
 export function renameProject(project: Project, name: string, timestamp: string): Project {
   const { titleBlock } = project;
-  const jobName = titleBlock.jobName === project.name ? name : titleBlock.jobName;
+  const hasDefaultJobName = [project.name, removeCopySuffix(project.name)].includes(titleBlock.jobName);
+  const jobName = hasDefaultJobName ? name : titleBlock.jobName;
   return { ...project, name, titleBlock: { ...titleBlock, jobName }, updatedAt: timestamp };
 }
