@@ -8,6 +8,7 @@ import { placeSymbol } from "@/project/commands/place-symbol";
 import { replaceSymbol } from "@/project/commands/replace-symbol";
 import { addSheet, deleteSheet, renameSheet } from "@/project/commands/sheets";
 import { mirrorSymbol, rotateSymbol, setLabelOffset, setSymbolNote } from "@/project/commands/symbol-properties";
+import { noteSchema, sheetTitleSchema } from "@/project/field-schemas";
 import { isOffSheetConnector } from "@/project/sheet-links";
 import type { Project } from "@/project/types";
 import { repairRoutes } from "@/routing/repair-routes";
@@ -44,7 +45,7 @@ export const editArbitrary = fc.record({
   secondIndex: fc.nat(1000),
   position: pointArbitrary,
   bends: fc.array(pointArbitrary, { maxLength: 1 }),
-  text: fc.string({ unit: "binary", maxLength: 20 }).map((text) => text.trim()),
+  text: fc.string({ unit: "binary", maxLength: 20 }),
 });
 
 const createId = createIdGenerator();
@@ -80,8 +81,8 @@ export function applyGeneratedEdit(project: Project, edit): Project {
     position,
     offset: position,
     labelOffset: { x: position.x / 7, y: position.y / 7 },
-    note: text,
-    title: text,
+    note: noteSchema.parse(text),
+    title: sheetTitleSchema.parse(text),
   });
   if (!result.ok) return project;
   return { ...result.project, sheets: result.project.sheets.map((editedSheet) => repairRoutes(editedSheet)) };

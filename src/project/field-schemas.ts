@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { normalizeSpaces } from "@/text/wrap-text";
 import {
   MAX_JOB_NUMBER_LENGTH,
   MAX_NOTE_LENGTH,
@@ -10,25 +11,35 @@ import { CONVENTIONS, ORIENTATIONS, PAPER_SIZES } from "./types";
 
 // Forms and the project file validate with these schemas. Users read the messages.
 
-function createTextSchema(maxLength: number) {
-  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
+/** Pasted text can hold zero-width spaces and direction marks, which are format characters. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
+
+function createLengthCheck(maxLength: number) {
+  return z.maxLength(maxLength, `Use ${maxLength} characters or fewer.`);
 }
 
-export const projectNameSchema = createTextSchema(MAX_PROJECT_NAME_LENGTH).min(1, "Enter a name.");
+function createSingleLineSchema(maxLength: number) {
+  return z.string().overwrite(normalizeSpaces).check(createLengthCheck(maxLength));
+}
 
-export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
+export const projectNameSchema = createSingleLineSchema(MAX_PROJECT_NAME_LENGTH).regex(
+  VISIBLE_CHARACTER_PATTERN,
+  "Enter a name.",
+);
 
-export const sheetTitleSchema = createTextSchema(MAX_TITLE_TEXT_LENGTH);
+export const noteSchema = z.string().trim().check(createLengthCheck(MAX_NOTE_LENGTH));
+
+export const sheetTitleSchema = createSingleLineSchema(MAX_TITLE_TEXT_LENGTH);
 
 export const conventionSchema = z.enum(CONVENTIONS);
 
 export const paperSchema = z.object({ paperSize: z.enum(PAPER_SIZES), orientation: z.enum(ORIENTATIONS) });
 
 export const titleBlockSchema = z.object({
-  jobName: createTextSchema(MAX_TITLE_TEXT_LENGTH),
-  jobNumber: createTextSchema(MAX_JOB_NUMBER_LENGTH),
-  customer: createTextSchema(MAX_TITLE_TEXT_LENGTH),
-  drawnBy: createTextSchema(MAX_TITLE_TEXT_LENGTH),
+  jobName: createSingleLineSchema(MAX_TITLE_TEXT_LENGTH),
+  jobNumber: createSingleLineSchema(MAX_JOB_NUMBER_LENGTH),
+  customer: createSingleLineSchema(MAX_TITLE_TEXT_LENGTH),
+  drawnBy: createSingleLineSchema(MAX_TITLE_TEXT_LENGTH),
   date: z.iso.date("Use a date in the form 2027-01-31."),
-  revision: createTextSchema(MAX_REVISION_LENGTH),
+  revision: createSingleLineSchema(MAX_REVISION_LENGTH),
 });
