@@ -4,6 +4,7 @@ import fc from "fast-check";
 import { buildProject, buildSheet, buildSymbol } from "@test/builders";
 import { applyGeneratedEdit, editArbitrary } from "@test/project-edits";
 import { buildPumpCircuit } from "@test/pump-circuit";
+import { MAX_COORDINATE, ROUTE_MARGIN } from "@/project/limits";
 import { cacheSheetTexts, parseProjectFile, serializeProjectFile } from "./project-file";
 
 const VERSION_1_TEXT = readFileSync(join(__dirname, "../../test/fixtures/project-version-1.json"), "utf8");
@@ -60,4 +61,14 @@ test("the first save after cacheSheetTexts serializes no sheet", async () => {
   serializeProjectFile(project, 1);
 
   expect(toJSON).not.toHaveBeenCalled();
+});
+
+test("a route that reaches the router's margin is kept", () => {
+  const document = JSON.parse(VERSION_1_TEXT);
+  const { route } = document.project.sheets[0].connections[0];
+  route[0].x = MAX_COORDINATE + ROUTE_MARGIN;
+
+  const { project } = parseProjectFile(JSON.stringify(document));
+
+  expect(project.sheets[0].connections[0].route).toEqual(route);
 });

@@ -48,9 +48,14 @@ function raiseDesignatorCounters(project: Project): Project {
   return { ...project, designatorCounters };
 }
 
+/** Distinguishes a project file, even a damaged one, from a file of another type. */
+export function hasSchemaVersionKey(text: string): boolean {
+  return text.includes('"schemaVersion"');
+}
+
 /** Succeeds when the file is complete JSON with a supported `schemaVersion`. */
 export function parseEnvelope(text: string): Envelope | ProjectFileFailure {
-  if (!text.includes('"schemaVersion"')) return rejectFile("The file isn't a Portline project.");
+  if (!hasSchemaVersionKey(text)) return rejectFile("The file isn't a Portline project.");
   // trim() also removes a byte-order mark, which JSON.parse rejects.
   const document = parseJson(text.trim());
   if (document === undefined) return rejectFile("The file is incomplete or damaged: it isn't valid JSON.");

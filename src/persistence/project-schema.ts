@@ -10,6 +10,7 @@ import {
   sheetTitleSchema,
   titleBlockSchema,
 } from "@/project/field-schemas";
+import { COORDINATE_RANGE_TEXT, formatLimit, LIMIT_MESSAGES } from "@/project/limit-messages";
 import {
   MAX_BENDS_PER_CONNECTION,
   MAX_CONNECTIONS_PER_SHEET,
@@ -17,22 +18,26 @@ import {
   MAX_SHEET_COUNT,
   MAX_SYMBOLS_PER_SHEET,
   MIN_COORDINATE,
+  ROUTE_MARGIN,
 } from "@/project/limits";
 import type { Project } from "@/project/types";
 import { LINE_TYPES } from "@/symbols/types";
 
 // Users read the messages, each after the location of its value.
 
-const COORDINATE_RANGE_MESSAGE = `Positions run from ${MIN_COORDINATE} to ${MAX_COORDINATE}.`;
+const MAX_ID_LENGTH = 100;
 const MAX_LABEL_OFFSET = MAX_COORDINATE - MIN_COORDINATE;
-/** A route may pass around a symbol that stands at the coordinate limit. */
-const MAX_ROUTE_COORDINATE = MAX_COORDINATE + 2000;
+const MAX_ROUTE_COORDINATE = MAX_COORDINATE + ROUTE_MARGIN;
+
+const ID_LENGTH_MESSAGE = `Use 1 to ${MAX_ID_LENGTH} characters.`;
+const COORDINATE_RANGE_MESSAGE = `Positions run from ${COORDINATE_RANGE_TEXT}.`;
+const LABEL_OFFSET_MESSAGE = `A label can be up to ${formatLimit(MAX_LABEL_OFFSET)} units from its symbol.`;
 
 const idSchema = z
   .string()
-  .min(1)
-  .max(100)
-  .refine((id) => !(id in Object.prototype));
+  .min(1, ID_LENGTH_MESSAGE)
+  .max(MAX_ID_LENGTH, ID_LENGTH_MESSAGE)
+  .refine((id) => !(id in Object.prototype), "This id is reserved. Use another.");
 
 const coordinateSchema = z
   .number()
@@ -40,7 +45,10 @@ const coordinateSchema = z
   .max(MAX_COORDINATE, COORDINATE_RANGE_MESSAGE)
   .refine((coordinate) => coordinate % GRID_STEP === 0, `Positions must be on the ${GRID_STEP}-unit grid.`);
 
-const labelOffsetSchema = z.number().min(-MAX_LABEL_OFFSET).max(MAX_LABEL_OFFSET);
+const labelOffsetSchema = z
+  .number()
+  .min(-MAX_LABEL_OFFSET, LABEL_OFFSET_MESSAGE)
+  .max(MAX_LABEL_OFFSET, LABEL_OFFSET_MESSAGE);
 
 /** Checks the length first, so that an oversized array is refused without validating its items. */
 function createListSchema<Item extends z.ZodType>(itemSchema: Item, maxLength: number, message: string) {
@@ -84,11 +92,16 @@ const connectionSchema = z.object({
   bends: createListSchema(
     z.object({ x: coordinateSchema, y: coordinateSchema }),
     MAX_BENDS_PER_CONNECTION,
-    `A line can have up to ${MAX_BENDS_PER_CONNECTION} bends.`,
+    LIMIT_MESSAGES.maximumBendCount,
   ),
   route: routeSchema,
   isRouteBlocked: z.boolean().optional(),
 });
+
+const designatorCountersSchema = z.record(
+  z.string().regex(/^[A-Z]{1,4}$/, "Use a prefix in capital letters, such as V."),
+  z.int("Use a whole number from 0.").nonnegative(),
+);
 
 const timestampSchema = z.iso.datetime({ offset: true, error: "Use a time in the form 2027-01-31T14:30:00Z." });
 
@@ -96,16 +109,8 @@ const sheetSchema = z.object({
   id: idSchema,
   title: sheetTitleSchema,
   createdAt: timestampSchema,
-  symbols: createListSchema(
-    symbolSchema,
-    MAX_SYMBOLS_PER_SHEET,
-    `A sheet can hold up to ${MAX_SYMBOLS_PER_SHEET} symbols.`,
-  ),
-  connections: createListSchema(
-    connectionSchema,
-    MAX_CONNECTIONS_PER_SHEET,
-    `A sheet can hold up to ${MAX_CONNECTIONS_PER_SHEET} lines.`,
-  ),
+  symbols: createListSchema(symbolSchema, MAX_SYMBOLS_PER_SHEET, LIMIT_MESSAGES.maximumSymbolCount),
+  connections: createListSchema(connectionSchema, MAX_CONNECTIONS_PER_SHEET, LIMIT_MESSAGES.maximumConnectionCount),
 });
 
 /**
@@ -119,13 +124,12 @@ export const projectSchema: z.ZodType<Project> = z.compile(
     convention: conventionSchema,
     ...paperSchema.shape,
     titleBlock: titleBlockSchema,
-    designatorCounters: z.record(z.string().regex(/^[A-Z]{1,4}$/), z.int().nonnegative()),
+    designatorCounters: designatorCountersSchema,
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
-    sheets: createListSchema(
-      sheetSchema,
-      MAX_SHEET_COUNT,
-      `A project can have up to ${MAX_SHEET_COUNT} sheets.`,
-    ).refine((sheets) => sheets.length > 0, "A project needs at least 1 sheet."),
+    sheets: createListSchema(sheetSchema, MAX_SHEET_COUNT, LIMIT_MESSAGES.maximumSheetCount).refine(
+      (sheets) => sheets.length > 0,
+      LIMIT_MESSAGES.minimumSheetCount,
+    ),
   }),
 );

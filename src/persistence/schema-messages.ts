@@ -1,5 +1,6 @@
 import { lowerCase, upperFirst } from "es-toolkit";
 import type { z } from "zod";
+import { truncateText } from "./truncate-text";
 
 const MAX_QUOTED_LENGTH = 60;
 
@@ -10,18 +11,33 @@ const ITEM_NAMES = new Map<PropertyKey, string>([
   ["bends", "bend"],
 ]);
 
+const TYPE_MESSAGES: Partial<Record<string, string>> = {
+  number: "Use a number.",
+  string: "Use text in quotes.",
+  boolean: "Use true or false.",
+  array: "Use a list in square brackets.",
+  object: "Use fields in curly brackets.",
+  record: "Use fields in curly brackets.",
+};
+
 /** Limits text from a file, which can have any length, to what fits in a message. */
 export function truncateFileText(text: string): string {
-  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+  const quotedText = truncateText(text, MAX_QUOTED_LENGTH);
+  return quotedText === text ? text : `${quotedText}…`;
 }
 
 /** Supplies the message of each check that declares none. */
 export function getDefaultIssueMessage(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined) return "This value is missing.";
   if (issue.code === "invalid_value") return `Use one of ${issue.values.join(", ")}.`;
-  if (issue.code === "invalid_type" && issue.expected === "number") return "Use a number.";
-  if (issue.code === "invalid_type" && issue.expected === "string") return "Use text in quotes.";
-  return "This value isn't valid.";
+  if (issue.code === "invalid_key" && issue.issues[0]) return issue.issues[0].message;
+  const typeMessage = issue.code === "invalid_type" ? TYPE_MESSAGES[issue.expected] : undefined;
+  return typeMessage ?? "This value isn't valid.";
+}
+
+/** "jobNumber" reads "job number". A designator prefix, such as "MF", keeps its case. */
+function formatKey(key: string): string {
+  return truncateFileText(key === key.toUpperCase() ? key : lowerCase(key));
 }
 
 /** Prefixes the message with its location: the path sheets.0.symbols.2.note reads "Sheet 1, symbol 3, note". */
@@ -32,7 +48,7 @@ export function formatFirstIssue({ issues: [issue] }: z.ZodError): string {
     if (typeof key !== "string") return [];
     const nextKey = path[index + 1];
     if (typeof nextKey === "number") return `${ITEM_NAMES.get(key) ?? key} ${nextKey + 1}`;
-    return lowerCase(truncateFileText(key));
+    return formatKey(key);
   });
   return locations.length === 0 ? message : `${upperFirst(locations.join(", "))}: ${message}`;
 }

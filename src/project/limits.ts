@@ -5,6 +5,8 @@ export const MAX_BENDS_PER_CONNECTION = 50;
 
 export const MIN_COORDINATE = -2000;
 export const MAX_COORDINATE = 10_000;
+/** The coordinate limits apply to the origin of a symbol. Its bounds, and the lines around them, extend beyond. */
+export const ROUTE_MARGIN = 3000;
 
 export const MAX_PROJECT_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 200;
