@@ -4,25 +4,21 @@ import { join } from "node:path";
 import { sortBy, uniq, uniqBy } from "es-toolkit";
 import { z } from "zod";
 import { dependencies } from "../package.json";
+import { listNativeBundles, readJson } from "./native-bundles";
 
-const BUNDLE_DIRECTORY = "dist";
 const OUTPUT_PATH = "src/screens/about/licenses.json";
 
 /** Greedy, so that it matches the innermost package of a nested installation. */
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/.][^/]*/;
-const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
+const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)(?!\.WTFPL)/i;
+/** The WTFPL contains profanity. It requires no notice, and the packages that ship its text offer a second license. */
+const WTFPL_SECTION_PATTERN = /## WTFPL[^#]*/;
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const manifestSchema = z.object({ name: z.string(), license: z.string() });
 
-function readJson(path: string): unknown {
-  return JSON.parse(readFileSync(path, "utf8"));
-}
-
 function listBundledPackageDirectories(): string[] {
-  return readdirSync(BUNDLE_DIRECTORY, { recursive: true, encoding: "utf8" })
-    .filter((path) => path.endsWith(".map"))
-    .flatMap((path) => sourceMapSchema.parse(readJson(join(BUNDLE_DIRECTORY, path))).sources)
+  return listNativeBundles()
+    .flatMap(({ sources }) => sources)
     .flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []);
 }
 
@@ -40,7 +36,8 @@ function readLicense(packageDirectory: string) {
   const { name, license } = manifestSchema.parse(readJson(join(packageDirectory, "package.json")));
   const texts = readdirSync(packageDirectory)
     .filter((fileName) => LICENSE_FILE_PATTERN.test(fileName))
-    .map((fileName) => unwrapParagraphs(readFileSync(join(packageDirectory, fileName), "utf8")));
+    .map((fileName) => readFileSync(join(packageDirectory, fileName), "utf8"))
+    .map((text) => unwrapParagraphs(text.replace(WTFPL_SECTION_PATTERN, "")));
   return { name, license, text: texts.join("\n\n") || `${name} is published under the ${license} license.` };
 }
 
