@@ -5,7 +5,7 @@ import { buildPumpCircuit } from "./pump-circuit";
 import { advanceTime, createFakeServices, PHONE_SIZE, renderApp } from "./render-app";
 import { readSavedProjects, saveProjects } from "./saved-projects";
 
-const AUTOSAVE_TIMEOUT = 1100;
+export const AUTOSAVE_TIMEOUT = 1100;
 
 /** Starts the app on the editor of a saved `project`. `services` overrides any of the fakes. */
 export async function openEditor({ project = buildPumpCircuit(), services = {}, windowSize = PHONE_SIZE } = {}) {

@@ -1,5 +1,6 @@
 import { add } from "date-fns/add";
 import { daysInWeek } from "date-fns/constants";
+import { formatCount } from "@/text/format-count";
 import type { Period } from "./types";
 
 /** The stores use one unit per period, except that Google Play combines weeks with days, as in "P4W2D". */
@@ -20,5 +21,5 @@ export function addPeriod(time: number, { count, unit }: Period): Date {
 }
 
 export function formatPeriod({ count, unit }: Period): string {
-  return `${count} ${unit}${count === 1 ? "" : "s"}`;
+  return formatCount(count, unit);
 }

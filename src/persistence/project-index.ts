@@ -43,7 +43,7 @@ export function createProjectIndex({ repository, keyValueStore, writeThumbnail, 
   }
 
   function indexSavedProject(project: Project): void {
-    // The fingerprint is recorded last, so that it also vouches for the thumbnail.
+    // The fingerprint is recorded last, so a current fingerprint implies a current thumbnail.
     const [, fingerprint] = attempt(() => {
       writeThumbnail(project);
       return repository.getFingerprint(project.id);

@@ -122,7 +122,7 @@ describe("saving", () => {
 
 describe("index", () => {
   test.each([
-    ["missing", (keyValueStore) => keyValueStore.removeItem(PROJECT_INDEX_KEY)],
+    ["missing", (keyValueStore) => jest.spyOn(keyValueStore, "getItem").mockResolvedValue(null)],
     ["truncated", (keyValueStore) => keyValueStore.setItem(PROJECT_INDEX_KEY, '[{"id":"pr')],
     ["malformed", (keyValueStore) => keyValueStore.setItem(PROJECT_INDEX_KEY, '[{"id":7}]')],
     ["unreadable", (keyValueStore) => jest.spyOn(keyValueStore, "getItem").mockRejectedValue(new Error("Injected."))],

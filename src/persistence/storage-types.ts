@@ -25,5 +25,4 @@ export interface FileStore {
 export interface KeyValueStore {
   readonly getItem: (key: string) => Promise<string | null>;
   readonly setItem: (key: string, value: string) => Promise<void>;
-  readonly removeItem: (key: string) => Promise<void>;
 }

@@ -18,10 +18,10 @@ export function createAppStores(services: Services) {
 /** Loads stored state and subscribes to system events. Returns a function that unsubscribes. */
 export function startAppStores({ entitlement, settings, projects }: AppStores): () => void {
   void settings.getState().loadSettings();
-  const stopEntitlement = entitlement.getState().start();
-  const stopProjects = projects.getState().start();
+  const stopStatusChecks = entitlement.getState().startStatusChecks();
+  const stopPersistence = projects.getState().startPersistence();
   return () => {
-    stopEntitlement();
-    stopProjects();
+    stopStatusChecks();
+    stopPersistence();
   };
 }

@@ -15,7 +15,7 @@ function createServices(script = {}) {
 
 async function startStore(services) {
   const { getState } = createEntitlementStore({ services });
-  const stopStore = getState().start();
+  const stopStore = getState().startStatusChecks();
   await jest.advanceTimersByTimeAsync(0);
   return { ...services, getState, stopStore };
 }

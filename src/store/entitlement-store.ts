@@ -26,7 +26,7 @@ export interface EntitlementState extends AccessSnapshot {
   /** True from a refused `requireAccess` call until `resolvePaywallRequest`. */
   readonly isPaywallRequested: boolean;
   /** Reads the cache, checks the status and subscribes to the refresh triggers. Returns the cleanup function. */
-  readonly start: () => () => void;
+  readonly startStatusChecks: () => () => void;
   /** Checks the status and, for a user without access, loads the offer. */
   readonly refreshStatus: () => Promise<void>;
   /** Returns false and opens the Paywall when the user has no access. `resumeAction` then runs after a purchase. */
@@ -99,7 +99,7 @@ export function createEntitlementStore({ services }: EntitlementDependencies): E
       isPaywallRequested: false,
       refreshStatus,
 
-      start() {
+      startStatusChecks() {
         const requestRefresh = () => void refreshStatus();
         requestRefresh();
         void monitor.loadCache().then(() => set({ isLoaded: true }));

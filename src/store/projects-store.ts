@@ -20,7 +20,7 @@ interface ProjectsState extends ProjectActions {
   readonly saveStatuses: Readonly<Record<string, SaveStatus>>;
   readonly isImporting: boolean;
   /** Loads the list and saves whenever the app leaves the foreground. Returns a function that unsubscribes. */
-  readonly start: () => () => void;
+  readonly startPersistence: () => () => void;
   readonly loadList: () => Promise<void>;
   /** Tells the user when it falls back to an earlier save. */
   readonly loadProject: (projectId: string, options?: LoadOptions) => LoadResult;
@@ -94,7 +94,7 @@ export function createProjectsStore(
       scheduleSave,
       flushSaves: storage.flushSaves,
 
-      start() {
+      startPersistence() {
         void get().loadList();
         // The iOS app switcher can end the app while it is "inactive", and Android stops timers in the background.
         const subscription = AppState.addEventListener("change", (appState) => {

@@ -1,10 +1,6 @@
+import { createFakeKeyValueStore } from "@test/fakes/storage-services";
 import { createNotificationStore } from "./notification-store";
 import { createSettingsStore } from "./settings-store";
-
-function createKeyValueStore(initialText = null) {
-  let text = initialText;
-  return { getItem: async () => text, setItem: jest.fn(async (_key, value) => void (text = value)) };
-}
 
 async function loadStore(keyValueStore, notifications = createNotificationStore()) {
   const store = createSettingsStore({ services: { keyValueStore }, notifications });
@@ -13,7 +9,7 @@ async function loadStore(keyValueStore, notifications = createNotificationStore(
 }
 
 test("a changed setting is loaded at the next start", async () => {
-  const keyValueStore = createKeyValueStore();
+  const keyValueStore = createFakeKeyValueStore();
   (await loadStore(keyValueStore)).getState().updateSettings({ isGridVisible: false });
 
   const store = await loadStore(keyValueStore);
@@ -22,22 +18,22 @@ test("a changed setting is loaded at the next start", async () => {
 });
 
 test("one invalid setting does not reset the others", async () => {
-  const store = await loadStore(createKeyValueStore('{"defaultConvention":"ANSI","defaultPaperSize":"B5"}'));
+  const store = await loadStore({ getItem: async () => '{"defaultConvention":"ANSI","defaultPaperSize":"B5"}' });
 
   expect(store.getState()).toMatchObject({ defaultConvention: "ANSI", defaultPaperSize: "A4" });
 });
 
 test("unreadable settings load as the defaults", async () => {
-  const store = await loadStore(createKeyValueStore("{"));
+  const store = await loadStore({ getItem: async () => "{" });
 
   expect(store.getState()).toMatchObject({ isLoaded: true, isGridVisible: true });
 });
 
 test("a failed write shows a message", async () => {
-  const keyValueStore = createKeyValueStore();
+  const keyValueStore = createFakeKeyValueStore();
   const notifications = createNotificationStore();
   const store = await loadStore(keyValueStore, notifications);
-  keyValueStore.setItem.mockRejectedValue(new Error("SQLITE_FULL"));
+  jest.spyOn(keyValueStore, "setItem").mockRejectedValue(new Error("SQLITE_FULL"));
 
   store.getState().updateSettings({ isGridVisible: false });
   await new Promise(setImmediate);
@@ -46,7 +42,7 @@ test("a failed write shows a message", async () => {
 });
 
 test("using a symbol again moves it to the front of the recent symbols", async () => {
-  const store = await loadStore(createKeyValueStore());
+  const store = await loadStore(createFakeKeyValueStore());
 
   for (const defKey of ["relief", "check", "relief"]) store.getState().recordRecentSymbol(defKey);
 

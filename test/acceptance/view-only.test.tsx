@@ -4,7 +4,7 @@ import { getRotateHandle } from "@/editor/selection-geometry";
 import { getBoxCenter } from "@/geometry/box";
 import { buildProject, buildSheet, buildSymbol } from "@test/builders";
 import { dragOnCanvas, getRenderedCamera, longPressSymbol, tapCanvas, tapPort, tapSymbol } from "@test/canvas-driver";
-import { openEditor, pressButton, pressControl } from "@test/editor-driver";
+import { AUTOSAVE_TIMEOUT, openEditor, pressButton, pressControl } from "@test/editor-driver";
 import { createFakeBillingServices } from "@test/fakes/billing-services";
 import { buildPumpCircuit, PUMP } from "@test/pump-circuit";
 import { advanceTime, createFakeServices, renderApp } from "@test/render-app";
@@ -14,7 +14,6 @@ import { buildTouchContext, EMPTY_POINT, getDesignatorBounds, RETRACT_BEND } fro
 
 const PROJECT = buildPumpCircuit();
 const EXPORT_URL = `/project/${PROJECT.id}/export`;
-const AUTOSAVE_TIMEOUT = 1100;
 
 function renderSavedProject(initialUrl, subscription) {
   const services = { ...createFakeServices(), ...createFakeBillingServices({ subscription }) };

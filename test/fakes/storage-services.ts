@@ -37,7 +37,6 @@ export function createFakeKeyValueStore(): KeyValueStore {
   return {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
   };
 }
 
