@@ -26,6 +26,10 @@ test.each([
   ["return filter", "filter-bypass"],
   ["cyl", "cylinder-double-acting"],
   ["press gau", "gauge-pressure"],
+  ["pump motor", "pump-electric-motor"],
+  ["control valve", TANDEM_LEVER_VALVE],
+  ["suction filter", "strainer"],
+  ["sight glass", "gauge-level"],
 ])("the first result for %j is %s", (query, expectedKey) => {
   expect(searchKeys(query)[0]).toBe(expectedKey);
 });
@@ -45,9 +49,42 @@ test.each([
   ["hydraulic cylinder", "cylinder"],
   ["accumalator", "accumulator"],
   ["guage", "gauge"],
+  ["hydralic pump", "pump"],
+  ["hyd pump w/ engine", "pump engine"],
+  ["DA cylinder", "double acting cylinder"],
+  ["dbl acting cylinder", "double acting cylinder"],
+  ["3 position valve", "4/3 valve"],
+  ["CETOP 3", "d03"],
+  ["24VDC motor", "24 volt motor"],
 ])("%j finds the same symbols as %j", (query, cleanQuery) => {
   expect(searchKeys(cleanQuery)).not.toEqual([]);
   expect(searchKeys(query)).toEqual(searchKeys(cleanQuery));
+});
+
+test.each([
+  ["1/2 check valve", "check valve"],
+  ['hose 3/8"', "hose"],
+  ["22 GPM pump", "pump"],
+  ["5hp motor", "motor"],
+  ["tank 10 gallons", "tank"],
+  ["cylinder 3.5 x 24", "cylinder"],
+])("the size in %j is ignored", (query, partName) => {
+  expect(searchKeys(query)).toEqual(searchKeys(partName));
+});
+
+test.each([
+  ["honda engine", "engine"],
+  ["return line filter", "return filter"],
+])("a modifier in %j that leaves no match is ignored", (query, matchedQuery) => {
+  expect(searchKeys(query)).toEqual(searchKeys(matchedQuery));
+});
+
+test("a count matches only together with its noun", () => {
+  expect(searchKeys("2 spool")).toEqual(["valve-monoblock-2", "valve-loader"]);
+});
+
+test('"pto" does not match "p to t"', () => {
+  expect(searchKeys("pto")).toEqual(["power-take-off", "pump-fixed"]);
 });
 
 test("every symbol is the first result for its own name", () => {

@@ -2,7 +2,7 @@ import { memoize, once, sumBy, uniq } from "es-toolkit";
 import MiniSearch, { type SearchOptions } from "minisearch";
 import { CATEGORY_DETAILS, SYMBOL_CATEGORIES } from "./categories";
 import { SYMBOL_LIBRARY } from "./library";
-import { joinAdjacentTerms, mergeCompoundTerms, removeStopWords, splitTerms } from "./search-terms";
+import { joinAdjacentTerms, mergeCompoundTerms, removeSizes, removeStopWords, splitTerms } from "./search-terms";
 import type { SymbolDefinition } from "./types";
 import { collapseVariants, getCategorySymbols, getVariantGroupKey } from "./variants";
 
@@ -105,14 +105,22 @@ const findEntryIds = memoize((prefix: string): ReadonlySet<unknown> => {
   return new Set(results.map((result): unknown => result.id));
 });
 
-function findMatches(terms: readonly string[]): SymbolDefinition[] {
+function findEntries(terms: readonly string[]): SearchEntry[] {
   const idSets = terms.map((term) => findEntryIds(term));
+  return getSearchIndex().entries.filter((entry) => idSets.every((ids) => ids.has(entry.id)));
+}
+
+function rankEntries(terms: readonly string[]): SearchEntry[] {
   const letterCount = countLetters(terms);
-  return getSearchIndex()
-    .entries.filter((entry) => idSets.every((ids) => ids.has(entry.id)))
+  return findEntries(terms)
     .map((entry) => ({ entry, rank: getMatchRank(entry, terms, letterCount) }))
     .sort((first, second) => first.rank - second.rank || first.entry.tileIndex - second.entry.tileIndex)
-    .map((match) => match.entry.definition);
+    .map((match) => match.entry);
+}
+
+/** A count forms a compound with its noun, so that "3 way" does not match a 4-way valve with 3 detents. */
+function isCompound(term: string): boolean {
+  return getSearchIndex().vocabulary.has(term) || (/^\d\p{L}/u.test(term) && findEntryIds(term).size > 0);
 }
 
 function correctSpelling(term: string): string {
@@ -120,11 +128,24 @@ function correctSpelling(term: string): string {
   return getSearchIndex().termIndex.search(term, CORRECTION_OPTIONS)[0]?.terms[0] ?? term;
 }
 
-/** Returns the symbols that match every term of `query`, best first. Each spool appears once, with its best operator. */
-export function searchSymbols(query: string): SymbolDefinition[] {
-  const terms = mergeCompoundTerms(removeStopWords(splitTerms(query)), getSearchIndex().vocabulary);
-  if (terms.length === 0) return [];
+function parseQuery(query: string): readonly string[] {
+  const terms = mergeCompoundTerms(removeStopWords(splitTerms(removeSizes(query))), isCompound);
+  // A correction can yield a stop word, as "hydralic" does.
+  return removeStopWords(terms.map(correctSpelling));
+}
 
-  const matches = findMatches(terms);
-  return collapseVariants(matches.length > 0 ? matches : findMatches(terms.map(correctSpelling)));
+/** The last term names the part. Each term before it is kept only if a match remains: "honda engine" is "engine". */
+function omitUnmatchedModifiers(terms: readonly string[]): string[] {
+  const keptTerms = terms.slice(-1);
+  for (const modifier of terms.slice(0, -1).reverse()) {
+    if (findEntries([modifier, ...keptTerms]).length > 0) keptTerms.unshift(modifier);
+  }
+  return keptTerms;
+}
+
+/** Returns the symbols that match `query`, best first. Each spool appears once, with its best operator. */
+export function searchSymbols(query: string): SymbolDefinition[] {
+  const terms = omitUnmatchedModifiers(parseQuery(query));
+  if (terms.length === 0) return [];
+  return collapseVariants(rankEntries(terms).map((entry) => entry.definition));
 }

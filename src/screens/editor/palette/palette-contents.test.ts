@@ -1,4 +1,5 @@
 import { SYMBOL_CATEGORIES } from "@/symbols/categories";
+import { SPOOLS } from "@/symbols/definitions/spools/spool-list";
 import { SYMBOL_LIBRARY } from "@/symbols/library";
 import { getPaletteContents, getReplacementContents } from "./palette-contents";
 
@@ -24,7 +25,7 @@ test("the directional valves tab shows each spool once, with its commonest opera
   const { definitions } = getPaletteContents({ tab: "directionalValve" }, []);
 
   expect(definitions.flatMap(({ combination }) => combination ?? [])).toEqual(
-    SYMBOL_LIBRARY.spools.map(({ key, operatorKeys }) => ({ spoolKey: key, operatorKey: operatorKeys[0] })),
+    SPOOLS.map(({ key, operatorKeys }) => ({ spoolKey: key, operatorKey: operatorKeys[0] })),
   );
 });
 
@@ -46,6 +47,20 @@ test("a search offers only the operators of the spools that it found", () => {
   const { operatorGroups } = getPaletteContents({ tab: "pump", query: "3/3 tandem" }, []);
 
   expect(operatorGroups.map(({ title }) => title)).toEqual(["Lever", "Air", "Lever, 1 detent"]);
+});
+
+test.each(["tank", "motor", "electric motor", "cylinder"])("%j finds a few spools and offers no operator", (query) => {
+  const { definitions, operatorGroups } = getPaletteContents({ tab: "pump", query }, []);
+
+  expect(definitions.some(({ combination }) => combination)).toBe(true);
+  expect(operatorGroups).toEqual([]);
+});
+
+test("a search that finds mostly spools offers operators although another symbol is first", () => {
+  const { definitions, operatorGroups } = getPaletteContents({ tab: "pump", query: "3 way valve" }, []);
+
+  expect(definitions[0].combination).toBeUndefined();
+  expect(operatorGroups).not.toEqual([]);
 });
 
 test("a tab without spools offers no operator", () => {

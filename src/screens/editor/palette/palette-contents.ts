@@ -5,6 +5,9 @@ import { searchSymbols } from "@/symbols/search";
 import type { SymbolDefinition } from "@/symbols/types";
 import { getCategorySymbols } from "@/symbols/variants";
 
+/** A list that does not start with a spool offers operators when at least this fraction of it is spools. */
+const MIN_SPOOL_FRACTION = 2 / 3;
+
 export interface PaletteFilter {
   readonly tab: SymbolCategory | "recent";
   /** Absent while the search field is closed. A query that is not blank overrides `tab`. */
@@ -23,7 +26,14 @@ export function hasQuery({ query = "" }: Pick<PaletteFilter, "query">): boolean 
   return query.trim() !== "";
 }
 
+/** False for "tank", whose results include a few spools with a port to tank. */
+function isSpoolList(definitions: readonly SymbolDefinition[]): boolean {
+  const spools = definitions.filter((definition) => definition.combination);
+  return spools[0] === definitions[0] || spools.length >= MIN_SPOOL_FRACTION * definitions.length;
+}
+
 function buildContents(definitions: readonly SymbolDefinition[], operatorGroup?: OperatorGroup): PaletteContents {
+  if (!isSpoolList(definitions)) return { definitions, operatorGroups: [] };
   return {
     definitions: operatorGroup ? applyOperatorGroup(definitions, operatorGroup) : definitions,
     operatorGroups: getAvailableOperatorGroups(definitions),

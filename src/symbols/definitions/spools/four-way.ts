@@ -14,7 +14,7 @@ export const FOUR_WAY_SPOOLS: readonly SpoolSource[] = [
   {
     key: "4-3-tandem",
     name: "valve, 4/3 tandem center",
-    aliases: ["4-way", "cylinder spool", "p to t", "open center system", "d03"],
+    aliases: ["4-way", "cylinder spool", "p to t", "open center system", "d03", "control valve", "spool valve"],
     ...FOUR_WAY_LAYOUT,
     positions: [PARALLEL_POSITION, { flowPaths: [["P", "T"]] }, CROSSED_POSITION],
     normalPosition: 1,

@@ -14,7 +14,7 @@ export const CYLINDER_SINGLE_ACTING = defineSymbol({
   key: "cylinder-single-acting",
   category: "actuator",
   name: "cylinder, single acting",
-  aliases: ["gravity down", "load return", "hoist cylinder", "push cylinder"],
+  aliases: ["gravity down", "load return", "hoist cylinder", "push cylinder", "one-way cylinder"],
   ports: [CAP_END_PORT],
   behavior: { roles: { load: ["A"] } },
   drawing: [drawCylinder(), drawVent(40)],

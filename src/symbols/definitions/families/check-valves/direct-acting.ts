@@ -12,7 +12,7 @@ export const CHECK = defineSymbol({
   key: "check",
   category: "checkValve",
   name: "valve, check",
-  aliases: ["non-return", "one-way valve", "inline check"],
+  aliases: ["non-return", "nrv", "one-way valve", "inline check"],
   ports: [
     definePort("IN", ["P", "IN"], [0, CHECK_ELEMENT.inletY], [0, 30]),
     definePort("OUT", ["A", "OUT"], [0, CHECK_ELEMENT.outletY], [0, -30]),

@@ -54,7 +54,7 @@ export const RESERVOIR_EQUIPPED = defineSymbol({
   key: "reservoir-equipped",
   category: "conditioningStorage",
   name: "reservoir, with strainer and breather",
-  aliases: ["complete tank", "tank assembly", "sight glass"],
+  aliases: ["complete tank", "tank assembly", "tank with sight glass"],
   ports: [defineSuctionPort(-5, -100), ...defineReturnPorts(40, -100)],
   behavior: RESERVOIR_BEHAVIOR,
   drawing: [
@@ -83,7 +83,7 @@ export const TANK_RETURN = defineSymbol({
   key: "tank-return",
   category: "conditioningStorage",
   name: "tank return",
-  aliases: ["to tank", "return to tank", "drain to tank", "small tank", "suction"],
+  aliases: ["to tank", "return to tank", "drain to tank", "small tank", "suction line", "return line"],
   notation: "tankReturn",
   ports: [definePort("IN", ["", ""], [0, 6], [0, -30])],
   behavior: { roles: { tank: ["IN"] } },

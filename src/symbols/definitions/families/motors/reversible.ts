@@ -146,8 +146,8 @@ const PUMP_MOTOR_TRIANGLES = [drawMotorTriangle(30, 13), drawOilTriangle([0, -20
 export const PUMP_MOTOR = defineSymbol({
   key: "pump-motor",
   category: "motor",
-  name: "pump-motor",
-  aliases: ["energy recovery", "motor pump unit"],
+  name: "pump-motor, combined",
+  aliases: ["energy recovery", "regenerative drive"],
   ports: DRAINED_PORTS,
   behavior: MOTOR_BEHAVIOR,
   drawing: [

@@ -46,7 +46,7 @@ export const PUMP_ELECTRIC_MOTOR = defineSymbol({
   key: "pump-electric-motor",
   category: "pump",
   name: "pump, with electric motor",
-  aliases: ["motor pump set", "close coupled", "electric pump"],
+  aliases: ["pump and motor", "motor pump set", "close coupled", "electric pump"],
   ports: definePumpPorts(),
   behavior: FIXED_PUMP_BEHAVIOR,
   drawing: drawDrivenPump(drawElectricMotor()),
