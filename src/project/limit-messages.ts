@@ -7,8 +7,9 @@ import {
   MIN_COORDINATE,
 } from "./limits";
 
+/** Inserts thousands separators. `toLocaleString` would initialize Intl while the app launches. */
 export function formatLimit(limit: number): string {
-  return limit.toLocaleString("en-US");
+  return String(limit).replace(/\B(?=(\d{3})+$)/g, ",");
 }
 
 export const COORDINATE_RANGE_TEXT = `${formatLimit(MIN_COORDINATE)} to ${formatLimit(MAX_COORDINATE)}`;
