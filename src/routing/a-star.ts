@@ -3,7 +3,7 @@ import type { Point } from "@/geometry/point";
 import { BEND_COST, getTrackCost, LOOP_COST, STEP_COST } from "./costs";
 import { AXES, type Direction, HORIZONTAL, LEFT_TURNS, RIGHT_TURNS } from "./directions";
 import { FREE, getCellPoint, type RoutingGrid } from "./grid";
-import type { Heuristic } from "./heuristic";
+import type { DirectionCosts, Heuristic } from "./heuristic";
 import type { SearchStart, SearchTarget } from "./search-ends";
 import type { TurnLines } from "./search-plan";
 
@@ -24,6 +24,9 @@ interface SearchNode extends SearchStart {
   readonly isEnd: boolean;
 }
 
+/** Replaces the cost of a state that was expanded. It is lower than any cost, so the state is not queued again. */
+const EXPANDED = -1;
+
 function getPath(grid: RoutingGrid, endNode: SearchNode): Point[] {
   const cells = [endNode.cell];
   for (let node = endNode.parent; node; node = node.parent) {
@@ -38,29 +41,34 @@ export function runAStar(grid: RoutingGrid, problem: AStarProblem): { path?: Poi
   const { netId, canOverlapNet, estimateCosts, turnLines, maxExpansionCount } = problem;
   const { bendCell, getEndCost } = problem.target;
   const queue = new FlatQueue<SearchNode>();
+  /** The lowest cost at which each state, `4 * cell + direction`, was queued. */
+  const stateCosts = new Map<number, number>();
+  const estimatesByCell = new Map<number, DirectionCosts>();
 
-  function enqueueNode(
-    parent: SearchNode | undefined,
-    cell: number,
-    direction: Direction,
-    cost: number,
-    estimate: number,
-  ) {
+  function enqueueNode(parent: SearchNode | undefined, cell: number, direction: Direction, cost: number): void {
+    const state = 4 * cell + direction;
+    if ((stateCosts.get(state) ?? Infinity) <= cost) return;
     const nextOwner = owners[2 * (cell + cellSteps[direction]) + AXES[direction]];
     if (nextOwner !== FREE && nextOwner !== netId) return;
-    queue.push({ cell, direction, cost, parent, isEnd: false }, cost + estimate);
+
+    let estimates = estimatesByCell.get(cell);
+    if (!estimates) {
+      estimates = estimateCosts(cell % columnCount, Math.floor(cell / columnCount));
+      estimatesByCell.set(cell, estimates);
+    }
+    stateCosts.set(state, cost);
+    queue.push({ cell, direction, cost, parent, isEnd: false }, cost + estimates[direction]);
   }
 
   function enqueueSuccessors(parent: SearchNode, track: number, cost: number): void {
     const { direction } = parent;
     const cell = track >> 1;
-    const estimates = estimateCosts(cell % columnCount, Math.floor(cell / columnCount));
-    enqueueNode(parent, cell, direction, cost, estimates[direction]);
+    enqueueNode(parent, cell, direction, cost);
     const crossingOwner = owners[track ^ 1];
     if (crossingOwner !== FREE && crossingOwner !== netId) return;
     const turnCost = cost + BEND_COST + getTrackCost(grid, netId, track ^ 1);
-    enqueueNode(parent, cell, LEFT_TURNS[direction], turnCost, estimates[LEFT_TURNS[direction]]);
-    enqueueNode(parent, cell, RIGHT_TURNS[direction], turnCost, estimates[RIGHT_TURNS[direction]]);
+    enqueueNode(parent, cell, LEFT_TURNS[direction], turnCost);
+    enqueueNode(parent, cell, RIGHT_TURNS[direction], turnCost);
   }
 
   /** Extends the path straight to its end, to the next turn line, or to two steps short of an occupied track. */
@@ -95,17 +103,15 @@ export function runAStar(grid: RoutingGrid, problem: AStarProblem): { path?: Poi
     }
   }
 
-  for (const { cell, direction, cost } of problem.starts) {
-    const estimates = estimateCosts(cell % columnCount, Math.floor(cell / columnCount));
-    enqueueNode(undefined, cell, direction, cost, estimates[direction]);
-  }
-  const expandedStates = new Set<number>();
-  for (let node = queue.pop(); node && expandedStates.size < maxExpansionCount; node = queue.pop()) {
-    if (node.isEnd) return { path: getPath(grid, node), expansionCount: expandedStates.size };
+  for (const { cell, direction, cost } of problem.starts) enqueueNode(undefined, cell, direction, cost);
+  let expansionCount = 0;
+  for (let node = queue.pop(); node && expansionCount < maxExpansionCount; node = queue.pop()) {
+    if (node.isEnd) return { path: getPath(grid, node), expansionCount };
     const state = 4 * node.cell + node.direction;
-    if (expandedStates.has(state)) continue;
-    expandedStates.add(state);
+    if (stateCosts.get(state) === EXPANDED) continue;
+    stateCosts.set(state, EXPANDED);
+    expansionCount++;
     expandNode(node);
   }
-  return { expansionCount: expandedStates.size };
+  return { expansionCount };
 }

@@ -4,7 +4,7 @@ import type { Goal } from "./goal";
 import type { CellRange } from "./grid";
 
 /** Indexed by Direction. */
-type DirectionCosts = readonly [right: number, down: number, left: number, up: number];
+export type DirectionCosts = readonly [right: number, down: number, left: number, up: number];
 
 /** Estimates the remaining cost of a line that leaves (column, row) in each direction. */
 export type Heuristic = (column: number, row: number) => DirectionCosts;

@@ -24,8 +24,9 @@ const SEARCH_LIMIT_PER_ROUTE = 1000;
 const MAX_SEARCH_LIMIT = 600_000;
 
 /** An edit should fit in one frame, and its other work, such as building the scene, grows with the sheet. */
-const EDIT_OPTIMIZATION_LIMIT = 1600;
-const OVERHEAD_PER_CONNECTION = 20;
+const EDIT_OPTIMIZATION_LIMIT = 1200;
+const OVERHEAD_PER_CONNECTION = 15;
+const INTERMEDIATE_LIMIT_FACTOR = 1.5;
 
 const LOAD_OPTIMIZATION_LIMIT = 100_000;
 /** With more new routes than this, optimization would reach too few of them to be worth its time. */
@@ -39,6 +40,7 @@ function getOptimizationLimit({ isEdit, connectionCount, newRouteCount }: Worklo
 export function createSearchBudget(workload: Workload): SearchBudget {
   const optimizationLimit = Math.max(0, getOptimizationLimit(workload));
   const routingLimit = Math.min(BASE_SEARCH_LIMIT + workload.newRouteCount * SEARCH_LIMIT_PER_ROUTE, MAX_SEARCH_LIMIT);
-  const intermediateLimit = workload.connectionCount < LARGE_SHEET_CONNECTION_COUNT ? 2 * optimizationLimit : 0;
+  const intermediateLimit =
+    workload.connectionCount < LARGE_SHEET_CONNECTION_COUNT ? INTERMEDIATE_LIMIT_FACTOR * optimizationLimit : 0;
   return { expansionCount: 0, optimizationLimit, intermediateLimit, searchLimit: optimizationLimit + routingLimit };
 }

@@ -3,14 +3,13 @@ import type { Point } from "@/geometry/point";
 import { type AStarProblem, runAStar } from "./a-star";
 import { centerJogs } from "./center-jogs";
 import { hasSelfContact } from "./contact";
-import { STEP_COST } from "./costs";
-import { findRangeAtCell } from "./goal";
+import { isEnclosed } from "./enclosure";
 import type { RoutingGrid } from "./grid";
 import { createHeuristic } from "./heuristic";
 import { removeCorners } from "./remove-corners";
 import type { SearchBudget } from "./search-budget";
 import { getBranchStarts, type SearchSource } from "./search-ends";
-import { createTurnLines, planSearch, type SearchPlan } from "./search-plan";
+import { createTurnLines, planSearch } from "./search-plan";
 
 export interface SearchContext {
   readonly grid: RoutingGrid;
@@ -23,31 +22,30 @@ interface SearchRequest extends Pick<AStarProblem, "netId" | "target" | "canOver
 
 /** A higher `stepEstimate` and a wider `spacing` both expand fewer nodes and may miss the cheapest path. */
 interface SearchLevel {
-  /** In grid steps. A search whose estimated length is greater skips the level. */
-  readonly maxLength: number;
   /** Grid steps between turn lines. */
   readonly spacing: number;
   /** The heuristic's cost for each remaining step, where STEP_COST would be exact. */
   readonly stepEstimate: number;
   readonly maxExpansionCount: number;
+  /** A search skips the level when it allows fewer expansions than this for each grid step of the estimated length. */
+  readonly minExpansionsPerStep: number;
 }
 
-const THOROUGH_LEVEL = { maxLength: Infinity, spacing: 2, stepEstimate: 11, maxExpansionCount: 3000 };
+const THOROUGH_LEVEL = { spacing: 2, stepEstimate: 11, maxExpansionCount: 3000, minExpansionsPerStep: 6 };
 /** Spares a long line on a small sheet the detours of a fast level, when the thorough level runs out of budget. */
-const INTERMEDIATE_LEVEL = { maxLength: Infinity, spacing: 2, stepEstimate: 16, maxExpansionCount: 1500 };
+const INTERMEDIATE_LEVEL = { spacing: 4, stepEstimate: 16, maxExpansionCount: 1500, minExpansionsPerStep: 2 };
 const FAST_LEVELS = [
-  { maxLength: 60, spacing: 4, stepEstimate: 20, maxExpansionCount: 60 },
-  { maxLength: Infinity, spacing: 12, stepEstimate: 40, maxExpansionCount: 3000 },
+  { spacing: 4, stepEstimate: 20, maxExpansionCount: 60, minExpansionsPerStep: 1 },
+  { spacing: 12, stepEstimate: 40, maxExpansionCount: 3000, minExpansionsPerStep: 0 },
 ];
 /** The first finds a long way around a row of large symbols, and the second a way through a narrow gap. */
 const FALLBACK_LEVELS = [
-  { maxLength: Infinity, spacing: 16, stepEstimate: 35, maxExpansionCount: 30_000 },
-  { maxLength: Infinity, spacing: 1, stepEstimate: 35, maxExpansionCount: 15_000 },
+  { spacing: 16, stepEstimate: 35, maxExpansionCount: 30_000, minExpansionsPerStep: 0 },
+  { spacing: 1, stepEstimate: 35, maxExpansionCount: 15_000, minExpansionsPerStep: 0 },
 ];
 const FALLBACK_EXPANSION_COUNT = sumBy(FALLBACK_LEVELS, (level) => level.maxExpansionCount);
 /** The rest of the budget is reserved for the fast levels, so that a few impossible lines cannot block the others. */
 const FALLBACK_BUDGET_SHARE = 0.7;
-const ENCLOSURE_TEST_EXPANSION_COUNT = 400;
 
 /** The work around one search takes about as long as this many expansions. */
 const SETUP_EXPANSION_COUNT = 30;
@@ -67,27 +65,6 @@ function getSearchLevels(budget: SearchBudget): SearchLevel[] {
   return levels;
 }
 
-/** A search toward an enclosed port or bend runs to its limit, but a search away from it runs out of nodes at once. */
-function isTargetEnclosed(
-  { grid, budget }: SearchContext,
-  { netId, target }: SearchRequest,
-  plan: SearchPlan,
-): boolean {
-  if (target.bendCell === undefined && plan.goals[0]?.entryDirection === undefined) return false;
-  const turnLines = createTurnLines(grid, plan, 1);
-  const { path, expansionCount } = runAStar(grid, {
-    netId,
-    starts: getBranchStarts(grid, netId, plan.goals, turnLines),
-    target: { goals: plan.origins, getEndCost: (cell) => (findRangeAtCell(grid, plan.goals, cell) ? undefined : 0) },
-    canOverlapNet: false,
-    estimateCosts: createHeuristic([plan.origins[0]], [], STEP_COST),
-    turnLines,
-    maxExpansionCount: ENCLOSURE_TEST_EXPANSION_COUNT,
-  });
-  budget.expansionCount += expansionCount;
-  return !path && expansionCount < ENCLOSURE_TEST_EXPANSION_COUNT;
-}
-
 function refinePath(grid: RoutingGrid, netId: number, path: readonly Point[]): readonly Point[] {
   const refinedPath = centerJogs(grid, netId, removeCorners(grid, netId, path));
   // The path is not on the grid yet, so its cost does not show that a moved segment touches another one.
@@ -99,11 +76,12 @@ export function findPath(context: SearchContext, request: SearchRequest): readon
   const { grid, budget } = context;
   const { netId, source, target, canOverlapNet } = request;
   if (budget.expansionCount >= budget.searchLimit) return undefined;
+  const [firstGoal, secondGoal] = target.goals;
+  if (firstGoal && !secondGoal && isEnclosed(grid, netId, firstGoal)) return undefined;
   const plan = planSearch(grid, source.goals, target.goals);
   if (!plan) return undefined;
   for (const level of getSearchLevels(budget)) {
-    if (plan.estimatedLength > level.maxLength) continue;
-    if (level === FALLBACK_LEVELS[0] && isTargetEnclosed(context, request, plan)) break;
+    if (plan.estimatedLength * level.minExpansionsPerStep > level.maxExpansionCount) continue;
     const turnLines = createTurnLines(grid, plan, level.spacing);
     const { path, expansionCount } = runAStar(grid, {
       netId,
