@@ -39,6 +39,11 @@ async function generateSymbols(): Promise<void> {
       rotated: { type: "boolean" },
     },
   });
+  const scale = Number(values.scale);
+  if (!(scale > 0)) throw new Error(`--scale is "${values.scale}"; expected a positive number.`);
+  if (values.sheets === undefined && process.argv.length > 2)
+    throw new Error("Options require --sheets OUTPUT_DIRECTORY.");
+
   const library = buildLibrary();
   writeFileSync(LIBRARY_PATH, serializeLibrary(library));
   console.log(`Wrote ${library.symbols.length} symbols to ${LIBRARY_PATH}`);
@@ -49,11 +54,15 @@ async function generateSymbols(): Promise<void> {
   }
   const pattern = new RegExp(values.match);
   const symbols = library.symbols.filter(({ key, category }) => pattern.test(key) || pattern.test(category));
+  if (symbols.length === 0) throw new Error(`--match "${values.match}" matches no key or category.`);
   return writeContactSheets(symbols, values.sheets, {
     convention: values.ansi ? "ANSI" : "ISO",
     rotation: values.rotated ? 90 : 0,
-    scale: Number(values.scale),
+    scale,
   });
 }
 
-void generateSymbols();
+generateSymbols().catch((error: unknown) => {
+  console.error(String(error));
+  process.exitCode = 1;
+});
