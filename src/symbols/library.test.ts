@@ -1,8 +1,10 @@
 import { SYMBOL_CATEGORIES } from "./categories";
 import { buildLibrary } from "./definitions/build-library";
+import { OPERATORS } from "./definitions/spools/operator-list";
+import { SPOOLS } from "./definitions/spools/spool-list";
 import { findSymbolDefinition, getSymbolDefinition, SYMBOL_LIBRARY } from "./library";
 
-const { symbols, spools, operators } = SYMBOL_LIBRARY;
+const { symbols } = SYMBOL_LIBRARY;
 
 function findDuplicates(values) {
   return values.filter((value, index) => values.indexOf(value) !== index);
@@ -35,7 +37,7 @@ test("symbols are grouped by category in the order of the palette's tabs", () =>
 });
 
 test("each spool has one symbol for each of its operators", () => {
-  const expectedCombinations = spools.flatMap((spool) =>
+  const expectedCombinations = SPOOLS.flatMap((spool) =>
     spool.operatorKeys.map((operatorKey) => ({ spoolKey: spool.key, operatorKey })),
   );
 
@@ -43,5 +45,5 @@ test("each spool has one symbol for each of its operators", () => {
 });
 
 test("the operators are exactly those that the spools refer to", () => {
-  expect(new Set(operators.map(({ key }) => key))).toEqual(new Set(spools.flatMap((spool) => spool.operatorKeys)));
+  expect(new Set(OPERATORS.map(({ key }) => key))).toEqual(new Set(SPOOLS.flatMap((spool) => spool.operatorKeys)));
 });

@@ -65,21 +65,7 @@ export interface SymbolDefinition {
   readonly notation?: "tankReturn" | "outgoingConnector" | "incomingConnector";
 }
 
-export interface SpoolDefinition {
-  readonly key: string;
-  readonly name: string;
-  /** Operators that exist for this spool, commonest first. */
-  readonly operatorKeys: readonly string[];
-}
-
-export interface OperatorDefinition {
-  readonly key: string;
-  readonly name: string;
-}
-
-/** Contents of symbols.json. Within a category, `symbols` and `spools` are ordered commonest first. */
+/** Contents of symbols.json. Within a category, `symbols` are ordered commonest first. */
 export interface SymbolLibrary {
   readonly symbols: readonly SymbolDefinition[];
-  readonly spools: readonly SpoolDefinition[];
-  readonly operators: readonly OperatorDefinition[];
 }

@@ -18,8 +18,6 @@ import { SHUTOFF_VALVES } from "./families/shutoff-valves";
 import { AUTO_CYCLE_VALVE, LOG_SPLITTER_VALVE } from "./families/splitter-valves";
 import { SPOOL_VALVES } from "./families/spool-valves";
 import { STEERING_UNITS } from "./families/steering-units";
-import { OPERATORS } from "./spools/operator-list";
-import { SPOOLS } from "./spools/spool-list";
 
 /** The palette lists the symbols of a category in this order, so the commonest come first. */
 const FAMILIES: readonly (SymbolDefinition | readonly SymbolDefinition[])[] = [
@@ -54,7 +52,5 @@ export function buildLibrary(): SymbolLibrary {
   const symbols = FAMILIES.flat();
   return {
     symbols: SYMBOL_CATEGORIES.flatMap((category) => symbols.filter((symbol) => symbol.category === category)),
-    spools: SPOOLS.map(({ key, name, operatorKeys }) => ({ key, name, operatorKeys })),
-    operators: OPERATORS.map(({ key, name }) => ({ key, name })),
   };
 }

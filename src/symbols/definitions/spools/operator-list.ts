@@ -1,5 +1,4 @@
 import type { HydraulicBehavior } from "@/symbols/behavior";
-import type { OperatorDefinition } from "@/symbols/types";
 import { definePort, type PortLabels, type PortSource } from "../define-symbol";
 import type { Drawing } from "../drawing/elements";
 import { drawPath } from "../drawing/shapes";
@@ -36,7 +35,9 @@ export interface OperatorEnds {
   readonly isProportional?: boolean;
 }
 
-export interface OperatorSource extends OperatorDefinition, OperatorEnds {
+export interface OperatorSource extends OperatorEnds {
+  readonly key: string;
+  readonly name: string;
   readonly aliases: readonly string[];
   /** Receives the x coordinates of the spool's end faces. */
   readonly definePorts?: (left: number, right: number) => PortSource[];

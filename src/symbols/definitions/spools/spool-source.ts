@@ -1,4 +1,3 @@
-import type { SpoolDefinition } from "@/symbols/types";
 import type { PortLabels } from "../define-symbol";
 import type { Spool, SpoolPort, SpoolPosition } from "../primitives/spool";
 
@@ -6,7 +5,11 @@ export interface LabeledSpoolPort extends SpoolPort {
   readonly labels: PortLabels;
 }
 
-export interface SpoolSource extends Spool, SpoolDefinition {
+export interface SpoolSource extends Spool {
+  readonly key: string;
+  readonly name: string;
+  /** Operators that exist for this spool, commonest first. */
+  readonly operatorKeys: readonly string[];
   readonly aliases: readonly string[];
   readonly ports: readonly LabeledSpoolPort[];
 }
