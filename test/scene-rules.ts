@@ -11,6 +11,7 @@ function getDrawingBoxes(sheet: Sheet, scene: Scene) {
   const segments = sheet.connections.flatMap(({ route, isRouteBlocked }) => (isRouteBlocked ? [] : getSegments(route)));
   return [
     ...sheet.symbols.map((symbol) => getSymbolGeometry(symbol).bounds),
+    ...sheet.symbols.flatMap((symbol) => getSymbolGeometry(symbol).ports.flatMap((port) => port.labelBounds ?? [])),
     ...segments.map(({ start, end }) => getBoxFromCorners(start, end)),
     ...scene.labels.map((label) => label.bounds),
   ];
@@ -19,9 +20,7 @@ function getDrawingBoxes(sheet: Sheet, scene: Scene) {
 /** Returns the designator labels that overlap a symbol, a line or another label. */
 export function findLabelCollisions(sheet: Sheet, scene: Scene) {
   const boxes = getDrawingBoxes(sheet, scene);
-  return scene.labels.filter(
-    ({ kind, bounds }) => kind === "designator" && boxes.some((box) => box !== bounds && hasOverlap(box, bounds)),
-  );
+  return scene.labels.filter(({ bounds }) => boxes.some((box) => box !== bounds && hasOverlap(box, bounds)));
 }
 
 export function findPageViolations(sheet: Sheet, scene: Scene): string[] {

@@ -17,13 +17,30 @@ function formatTextContent({ text, boldPrefixLength }: SceneText): string {
   return `<tspan font-weight="bold">${escape(text.slice(0, boldPrefixLength))}</tspan>${escape(text.slice(boldPrefixLength))}`;
 }
 
-function formatText(sceneText: SceneText): string {
-  const { x, y, width, fontSize, fontWeight, color } = sceneText;
-  const position = `x="${roundLength(x)}" y="${roundLength(y)}"`;
-  const font = `font-size="${roundLength(fontSize)}"${fontWeight === "bold" ? ' font-weight="bold"' : ""}`;
+function formatText(text: SceneText): string {
   // textLength keeps a line inside its measured bounds when a fallback font draws it.
-  const length = `textLength="${roundLength(width)}" lengthAdjust="spacingAndGlyphs"`;
-  return `<text ${position} ${font} ${length} fill="${tokens.colors[color]}">${formatTextContent(sceneText)}</text>`;
+  const attributes = `x="${roundLength(text.x)}" y="${roundLength(text.y)}" textLength="${roundLength(text.width)}"`;
+  return `<text ${attributes} lengthAdjust="spacingAndGlyphs">${formatTextContent(text)}</text>`;
+}
+
+function formatTextStyle({ fontSize, fontWeight, color }: SceneText): string {
+  const cssFontWeight = fontWeight === "bold" ? "bold" : "normal";
+  return `font-size="${roundLength(fontSize)}" font-weight="${cssFontWeight}" fill="${tokens.colors[color]}"`;
+}
+
+function hasSameStyle(first: SceneText, second: SceneText): boolean {
+  return first.fontSize === second.fontSize && first.fontWeight === second.fontWeight && first.color === second.color;
+}
+
+/** Consecutive texts of one style share its attributes. Their order is kept, because it is the reading order of the PDF. */
+function formatTextGroups(texts: readonly SceneText[]): string[] {
+  const groups: { firstText: SceneText; elements: string[] }[] = [];
+  for (const text of texts) {
+    const group = groups.at(-1);
+    if (group && hasSameStyle(group.firstText, text)) group.elements.push(formatText(text));
+    else groups.push({ firstText: text, elements: [formatText(text)] });
+  }
+  return groups.map(({ firstText, elements }) => `<g ${formatTextStyle(firstText)}>${elements.join("")}</g>`);
 }
 
 /** Returns an `<svg>` element that shows `viewBox` of `scene`. Its text inherits the font family of its parent. */
@@ -32,7 +49,7 @@ export function formatSceneSvg(scene: Pick<Scene, "items">, viewBox: Box): strin
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${formatViewBox(viewBox)}" stroke-linejoin="round">`,
     ...paths.map(formatPath),
-    ...texts.map(formatText),
+    ...formatTextGroups(texts),
     "</svg>",
   ].join("");
 }

@@ -1,4 +1,4 @@
-import { type Box, getBoxFromCorners } from "./box";
+import type { Box } from "./box";
 import type { Side } from "./placement";
 import type { Point } from "./point";
 
@@ -10,17 +10,34 @@ export function getBoxEdges({ x, y, width, height }: Box): BoxEdges {
   return { left: Math.floor(x), top: Math.floor(y), right: Math.ceil(x + width), bottom: Math.ceil(y + height) };
 }
 
-/** Rounds outward to integers. */
 export function getEdgesFromCorners(first: Point, second: Point): BoxEdges {
-  return getBoxEdges(getBoxFromCorners(first, second));
+  return {
+    left: Math.min(first.x, second.x),
+    top: Math.min(first.y, second.y),
+    right: Math.max(first.x, second.x),
+    bottom: Math.max(first.y, second.y),
+  };
 }
 
 export function getBoxFromEdges({ left, top, right, bottom }: BoxEdges): Box {
   return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
+export function isSameEdges(first: BoxEdges, second: BoxEdges): boolean {
+  return (
+    first.left === second.left &&
+    first.top === second.top &&
+    first.right === second.right &&
+    first.bottom === second.bottom
+  );
+}
+
 export function expandEdges({ left, top, right, bottom }: BoxEdges, margin: number): BoxEdges {
   return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}
+
+export function translateEdges({ left, top, right, bottom }: BoxEdges, { x, y }: Point): BoxEdges {
+  return { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
 }
 
 /** Rectangles that only touch do not overlap. */
@@ -30,16 +47,20 @@ export function hasEdgesOverlap(first: BoxEdges, second: BoxEdges): boolean {
   );
 }
 
-/** Returns the smallest rectangle that contains `first` and all of `others`. */
-export function getUnionEdges(first: BoxEdges, others: readonly BoxEdges[]): BoxEdges {
-  let { left, top, right, bottom } = first;
-  for (const other of others) {
-    if (other.left < left) left = other.left;
-    if (other.top < top) top = other.top;
-    if (other.right > right) right = other.right;
-    if (other.bottom > bottom) bottom = other.bottom;
-  }
-  return { left, top, right, bottom };
+export function containsEdges(outer: BoxEdges, inner: BoxEdges): boolean {
+  return (
+    outer.left <= inner.left && outer.top <= inner.top && inner.right <= outer.right && inner.bottom <= outer.bottom
+  );
+}
+
+/** Returns the smallest rectangle that contains both. */
+export function getUnionEdges(first: BoxEdges, second: BoxEdges): BoxEdges {
+  return {
+    left: Math.min(first.left, second.left),
+    top: Math.min(first.top, second.top),
+    right: Math.max(first.right, second.right),
+    bottom: Math.max(first.bottom, second.bottom),
+  };
 }
 
 export function shiftEdges({ left, top, right, bottom }: BoxEdges, direction: Side, distance: number): BoxEdges {

@@ -5,35 +5,20 @@ const CELL_SIZE_EXPONENT = 8;
 /** A cell key is `row * KEY_ROW_LENGTH + column`. A row of this many cells exceeds the coordinate limits. */
 const KEY_ROW_LENGTH = 4096;
 
-function getCellKeys({ left, top, right, bottom }: BoxEdges): number[] {
-  const keys: number[] = [];
-  for (let row = top >> CELL_SIZE_EXPONENT; row <= bottom >> CELL_SIZE_EXPONENT; row++) {
-    for (let column = left >> CELL_SIZE_EXPONENT; column <= right >> CELL_SIZE_EXPONENT; column++) {
-      keys.push(row * KEY_ROW_LENGTH + column);
-    }
-  }
-  return keys;
-}
-
 /** A uniform grid that finds the rectangles in an area. */
 export class BoxIndex<Entry extends BoxEdges> {
   private readonly cells = new Map<number, Entry[]>();
 
   insert(entry: Entry): void {
-    for (const key of getCellKeys(entry)) {
-      const cell = this.cells.get(key);
-      if (cell) cell.push(entry);
-      else this.cells.set(key, [entry]);
-    }
+    this.forEachCell(entry, (cell) => cell.push(entry));
   }
 
   /** `entry` is compared by identity. */
   remove(entry: Entry): void {
-    for (const key of getCellKeys(entry)) {
-      const cell = this.cells.get(key) ?? [];
+    this.forEachCell(entry, (cell) => {
       const index = cell.indexOf(entry);
       if (index >= 0) cell.splice(index, 1);
-    }
+    });
   }
 
   /** Returns any one entry that overlaps the area and satisfies `predicate`. */
@@ -54,13 +39,25 @@ export class BoxIndex<Entry extends BoxEdges> {
     return undefined;
   }
 
-  /** Returns each entry that overlaps `area` once, in no specified order. */
-  findAll(area: BoxEdges): Entry[] {
+  /** Returns each entry that overlaps `area` and satisfies `predicate` once, in no specified order. */
+  filter(area: BoxEdges, predicate: (entry: Entry) => boolean): Entry[] {
     const entries = new Set<Entry>();
     this.find(area, (entry) => {
-      entries.add(entry);
+      if (predicate(entry)) entries.add(entry);
       return false;
     });
     return [...entries];
+  }
+
+  /** Creates the cells that do not exist. */
+  private forEachCell({ left, top, right, bottom }: BoxEdges, visitCell: (cell: Entry[]) => void): void {
+    for (let row = top >> CELL_SIZE_EXPONENT; row <= bottom >> CELL_SIZE_EXPONENT; row++) {
+      for (let column = left >> CELL_SIZE_EXPONENT; column <= right >> CELL_SIZE_EXPONENT; column++) {
+        const key = row * KEY_ROW_LENGTH + column;
+        const cell = this.cells.get(key) ?? [];
+        if (cell.length === 0) this.cells.set(key, cell);
+        visitCell(cell);
+      }
+    }
   }
 }

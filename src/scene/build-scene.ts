@@ -9,7 +9,7 @@ import { buildTitleBlockItem, listTitleBlockCells } from "./page/title-block";
 import { getFrameSize } from "./paper";
 import { formatBox } from "./path-data";
 import { createPagePath, PAGE_STYLES } from "./path-styles";
-import type { Scene, SceneItem } from "./types";
+import type { Scene, SceneItem, SceneLabel } from "./types";
 
 /** A builder holds one scene and its parts, so this bounds the memory of all cached scenes. */
 const MAX_BUILDER_COUNT = 5;
@@ -30,6 +30,7 @@ function createSceneBuilder(): SceneBuilder {
   const { getLegendLayout, getLegendItems } = createLegendBuilder();
   const memoizeTitleBlock = createMemo<SceneItem>();
   const memoizeScene = createMemo<Scene>();
+  const memoizeByProject = createMemo<Scene>();
 
   function getTitleBlockItem(project: Project, sheet: Sheet, { titleBlock: bounds, scale }: PageLayout): SceneItem {
     const cells = listTitleBlockCells(project, sheet);
@@ -39,7 +40,7 @@ function createSceneBuilder(): SceneBuilder {
 
   function assembleScene(project: Project, sheet: Sheet, labelNotes: readonly string[]): Scene {
     const drawing = layOutDrawing(sheet, labelNotes);
-    const { bounds, areas, labels, nets } = drawing;
+    const { bounds, areas, placedLabels } = drawing;
     const frameSize = getFrameSize(project);
     const legendLayout = getLegendLayout(sheet, frameSize);
     const pageLayout = layOutPage({ frame: frameSize, legend: legendLayout }, bounds && { bounds, areas });
@@ -49,16 +50,24 @@ function createSceneBuilder(): SceneBuilder {
       getTitleBlockItem(project, sheet, pageLayout),
       buildFrameItem(pageLayout),
     );
-    return { ...pageLayout, drawingBounds: bounds, items, labels, junctions: nets.flatMap((net) => net.junctions) };
+    const labels = placedLabels.map((label): SceneLabel => ({
+      symbolId: label.symbol.id,
+      kind: "designator",
+      bounds: label.bounds,
+    }));
+    return { ...pageLayout, drawingBounds: bounds, items, labels };
   }
 
-  return (project, sheet) => {
+  function getScene(project: Project, sheet: Sheet): Scene {
     const { convention, paperSize, orientation, titleBlock, sheets } = project;
     const labelNotes = sheet.symbols.map((symbol) => getLabelNote(project, symbol));
     // Lists everything that assembleScene reads from `project`.
     const projectInputs = [convention, paperSize, orientation, titleBlock, sheets.indexOf(sheet), sheets.length];
     return memoizeScene(() => assembleScene(project, sheet, labelNotes), [sheet, labelNotes, projectInputs]);
-  };
+  }
+
+  // Store selectors call buildScene many times with one project, and getScene reads every symbol.
+  return (project, sheet) => memoizeByProject(() => getScene(project, sheet), [project]);
 }
 
 function getSceneBuilder(sheetId: string): SceneBuilder {

@@ -74,6 +74,9 @@ export function buildDisplayList(items: readonly SceneItem[], options: DisplayLi
   const cullingBox = expandBox(viewport, MAX_JUNCTION_RADIUS);
   const visibleItems = items.filter((item) => hasOverlap(item.bounds, cullingBox));
   const paths = mergePaths(visibleItems);
-  const legibleTexts = visibleItems.flatMap((item) => item.texts).filter((text) => text.fontSize * zoom >= minFontSize);
+  const legibleTexts: SceneText[] = [];
+  for (const item of visibleItems) {
+    for (const text of item.texts) if (text.fontSize * zoom >= minFontSize) legibleTexts.push(text);
+  }
   return { paths, texts: limitTexts(legibleTexts, viewport, maxElementCount - paths.length) };
 }

@@ -1,7 +1,6 @@
 import type { Box } from "@/geometry/box";
-import { getBoxFromEdges, getUnionEdges } from "@/geometry/box-edges";
+import { containsEdges, getBoxFromEdges, getUnionEdges } from "@/geometry/box-edges";
 import { formatLinkDestination, getLinkDestination } from "@/project/sheet-links";
-import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { Connection, Convention, Project, Sheet, SymbolInstance } from "@/project/types";
 import { getNetGeometries, type NetGeometry, type NetGeometryCache } from "@/routing/net-geometry";
 import { buildLabelItem, type PlacedLabel } from "./labels/label-text";
@@ -11,7 +10,7 @@ import { buildBlockedConnectionItem, buildNetItem, getBlockedCurve } from "./lin
 import { createListMemo } from "./memoize";
 import { getLineWeightFactor } from "./path-styles";
 import { buildSymbolItem } from "./symbol-item";
-import type { SceneItem, SceneLabel } from "./types";
+import type { SceneItem } from "./types";
 
 /** The positions of a sheet's symbols, lines and labels. They depend on neither the convention nor the paper. */
 interface DrawingLayout {
@@ -19,7 +18,6 @@ interface DrawingLayout {
   readonly nets: readonly NetGeometry[];
   readonly blockedConnections: readonly Connection[];
   readonly placedLabels: readonly PlacedLabel[];
-  readonly labels: readonly SceneLabel[];
   /** Everything that must be on the page. */
   readonly areas: readonly OccupiedArea[];
   /** The union of `areas`. */
@@ -32,21 +30,15 @@ export function getLabelNote(project: Project, symbol: SymbolInstance): string {
   return destination ? `${formatLinkDestination(destination)}\n${symbol.note}` : symbol.note;
 }
 
-function listPortLabels(symbol: SymbolInstance): SceneLabel[] {
-  const portLabels: SceneLabel[] = [];
-  for (const { labelBounds } of getSymbolGeometry(symbol).ports) {
-    if (labelBounds) portLabels.push({ symbolId: symbol.id, kind: "port", bounds: labelBounds });
-  }
-  return portLabels;
-}
-
 function getBlockedConnectionArea({ route = [] }: Connection): OccupiedArea {
   return getPolylineArea(getBlockedCurve(route));
 }
 
 function getAreaBounds(areas: readonly OccupiedArea[]): Box | undefined {
-  const edges = areas.map((area) => area.edges);
-  return edges[0] && getBoxFromEdges(getUnionEdges(edges[0], edges));
+  let union = areas[0]?.edges;
+  if (!union) return undefined;
+  for (const { edges } of areas) if (!containsEdges(union, edges)) union = getUnionEdges(union, edges);
+  return getBoxFromEdges(union);
 }
 
 /** Builds the drawing of one sheet, and reuses its earlier work for each symbol and net that has not changed. */
@@ -56,7 +48,6 @@ export function createDrawingBuilder() {
   const mapSymbolAreas = createListMemo<SymbolInstance, OccupiedArea>();
   const mapNetAreas = createListMemo<NetGeometry, OccupiedArea>();
   const mapBlockedAreas = createListMemo<Connection, OccupiedArea>();
-  const mapPortLabels = createListMemo<SymbolInstance, SceneLabel[]>();
   const mapSymbolItems = createListMemo<SymbolInstance, SceneItem>();
   const mapNetItems = createListMemo<NetGeometry, SceneItem>();
   const mapBlockedItems = createListMemo<Connection, SceneItem>();
@@ -70,15 +61,11 @@ export function createDrawingBuilder() {
     const symbolAndNetAreas = mapSymbolAreas(symbols, getSymbolArea).concat(mapNetAreas(nets, getNetArea));
     const labelRequests = symbols.map((symbol, index) => ({ symbol, note: labelNotes[index] ?? "" }));
     const placedLabels = labelPlacer.placeLabels(labelRequests, symbolAndNetAreas);
-
-    const labels = placedLabels
-      .map(({ symbol, bounds }): SceneLabel => ({ symbolId: symbol.id, kind: "designator", bounds }))
-      .concat(...mapPortLabels(symbols, listPortLabels));
     const areas = symbolAndNetAreas.concat(
       placedLabels.map((label) => label.area),
       mapBlockedAreas(blockedConnections, getBlockedConnectionArea),
     );
-    return { symbols, nets, blockedConnections, placedLabels, labels, areas, bounds: getAreaBounds(areas) };
+    return { symbols, nets, blockedConnections, placedLabels, areas, bounds: getAreaBounds(areas) };
   }
 
   function buildDrawingItems(layout: DrawingLayout, convention: Convention, scale: number): SceneItem[] {

@@ -1,9 +1,11 @@
 import { getSegments } from "@/geometry/polyline";
 import { UNITS_PER_MILLIMETER } from "@/geometry/units";
+import { getNetGeometries } from "@/routing/net-geometry";
+import { repairRoutes } from "@/routing/repair-routes";
 import { buildConnection, buildProject, buildSheet, buildSymbol } from "@test/builders";
 import { buildPumpGrid, buildSheetScene, findPaths } from "@test/scene-builders";
 import { buildScene } from "./build-scene";
-import { buildPolylineItem, getBlockedCurve } from "./line-items";
+import { buildNetItem, buildPolylineItem, getBlockedCurve } from "./line-items";
 import { formatCircle, formatPolyline } from "./path-data";
 import { buildSymbolItem } from "./symbol-item";
 
@@ -43,10 +45,13 @@ test("below 40% print scale a line thins in proportion", () => {
 
 test("a tee has one dot", () => {
   const connections = [buildConnection("pump-1.P", "pump-2.P"), buildConnection("pump-1.P", "pump-3.P")];
+  const [net] = getNetGeometries(repairRoutes(buildSheet({ symbols: buildPumpGrid(3), connections })));
 
-  const scene = buildSheetScene({ symbols: buildPumpGrid(3), connections }, { paperSize: "A3" });
+  const { paths } = buildNetItem(net, 1);
 
-  expect(findPaths(scene, "junction")).toMatchObject([{ pathData: formatCircle(scene.junctions[0], 3) }]);
+  expect(paths.filter(({ styleName }) => styleName === "junction")).toMatchObject([
+    { pathData: formatCircle(net.junctions[0], 3) },
+  ]);
 });
 
 test("the curve of a blocked connection joins its ports without a horizontal or vertical segment", () => {

@@ -5,7 +5,7 @@ import type { Connection } from "@/project/types";
 import type { LinePolyline } from "@/routing/merge-routes";
 import type { NetGeometry } from "@/routing/net-geometry";
 import { formatPolyline } from "./path-data";
-import { createConnectionPath, createJunctionPaths } from "./path-styles";
+import { createConnectionPath, createJunctionPath } from "./path-styles";
 import type { SceneItem, ScenePath } from "./types";
 
 const CURVE_SEGMENT_COUNT = 32;
@@ -41,11 +41,7 @@ export function buildBlockedConnectionItem({ id, lineType, route = [] }: Connect
 }
 
 export function buildNetItem({ bounds, connectionIds, polylines, junctions }: NetGeometry, scale: number): SceneItem {
-  const linePaths = polylines.map((polyline) => buildPolylinePath(polyline, scale));
-  return {
-    bounds,
-    connectionIds,
-    paths: linePaths.concat(createJunctionPaths("junction", junctions, scale)),
-    texts: [],
-  };
+  const paths = polylines.map((polyline) => buildPolylinePath(polyline, scale));
+  if (junctions.length > 0) paths.push(createJunctionPath("junction", junctions, scale));
+  return { bounds, connectionIds, paths, texts: [] };
 }

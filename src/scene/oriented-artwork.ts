@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import type { Placement } from "@/geometry/placement";
 import type { SymbolPlacement } from "@/project/symbol-geometry";
 import { getSymbolDefinition } from "@/symbols/library";
@@ -11,9 +12,6 @@ interface OrientedPath {
   readonly relativePathData: string;
 }
 
-// Holds at most eight entries per symbol definition.
-const pathsByOrientation = new Map<string, readonly OrientedPath[]>();
-
 /**
  * Applies the mirror and rotation of `transformPoint` to relative path data. They only swap and negate coordinates, so
  * no number is parsed: svgpath would take most of the time that opening a full sheet may use.
@@ -26,17 +24,13 @@ function orientPathData(pathData: string, { rotation, isMirrored }: Placement): 
   return pathData.replace(POINT_PATTERN, replacements[rotation]).replaceAll("--", "");
 }
 
-/** Returns the artwork after the mirror and rotation of `placement`. Every position shares the result. */
-export function getOrientedPaths(placement: SymbolPlacement): readonly OrientedPath[] {
-  const cacheKey = `${placement.defKey} ${placement.rotation} ${placement.isMirrored ? "mirrored" : ""}`;
-  const cachedPaths = pathsByOrientation.get(cacheKey);
-  if (cachedPaths) return cachedPaths;
-
-  const { artwork } = getSymbolDefinition(placement.defKey);
-  const paths = ARTWORK_STYLES.flatMap((style) => {
+/** `orientation` must come from `getOrientation`. */
+export const getOrientedPaths = memoize((orientation: SymbolPlacement): readonly OrientedPath[] => {
+  const { artwork } = getSymbolDefinition(orientation.defKey);
+  const paths: OrientedPath[] = [];
+  for (const style of ARTWORK_STYLES) {
     const pathData = artwork[style];
-    return pathData ? { style, relativePathData: orientPathData(pathData, placement) } : [];
-  });
-  pathsByOrientation.set(cacheKey, paths);
+    if (pathData) paths.push({ style, relativePathData: orientPathData(pathData, orientation) });
+  }
   return paths;
-}
+});

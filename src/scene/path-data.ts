@@ -10,6 +10,10 @@ function formatPoint({ x, y }: Point): string {
   return `${roundLength(x)} ${roundLength(y)}`;
 }
 
+export function formatMove(point: Point): string {
+  return `M${formatPoint(point)}`;
+}
+
 export function formatPolyline(points: readonly Point[]): string {
   return points.length === 0 ? "" : `M${points.map(formatPoint).join("L")}`;
 }
@@ -18,10 +22,15 @@ export function formatBox(box: Box): string {
   return `M${formatPoint(box)}h${roundLength(box.width)}v${roundLength(box.height)}h${roundLength(-box.width)}z`;
 }
 
+export function formatCircles(centers: readonly Point[], radius: number): string {
+  const roundedRadius = roundLength(radius);
+  const arc = `a${roundedRadius} ${roundedRadius} 0 0 1`;
+  const circle = `m${-roundedRadius} 0${arc} ${2 * roundedRadius} 0${arc} ${-2 * roundedRadius} 0z`;
+  return centers.map((center) => formatMove(center) + circle).join("");
+}
+
 export function formatCircle(center: Point, radius: number): string {
-  const arc = `a${roundLength(radius)} ${roundLength(radius)} 0 0 1`;
-  const diameter = 2 * roundLength(radius);
-  return `M${formatPoint({ x: center.x - radius, y: center.y })}${arc} ${diameter} 0${arc} ${-diameter} 0z`;
+  return formatCircles([center], radius);
 }
 
 export function formatViewBox(box: Box): string {

@@ -1,7 +1,7 @@
 import type { Point } from "@/geometry/point";
 import { ARTWORK_STROKES, CONNECTION_STROKES, JUNCTION_RADIUS, type Stroke } from "@/symbols/strokes";
 import type { ArtworkStyle, LineType } from "@/symbols/types";
-import { formatCircle } from "./path-data";
+import { formatCircles } from "./path-data";
 import type { ScenePath } from "./types";
 
 /** Below this print scale, lines of exact weight on adjacent grid lines would merge. */
@@ -45,12 +45,10 @@ export function createConnectionPath(lineType: LineType, pathData: string, scale
   return { styleName: `connection-${lineType}`, pathData, stroke, lineCap, color: "sheetForeground" };
 }
 
-/** Returns one path with a dot at each of `centers`, or no path when `centers` is empty. */
-export function createJunctionPaths(styleName: string, centers: readonly Point[], scale: number): ScenePath[] {
-  if (centers.length === 0) return [];
+/** Returns one path with a dot at each of `centers`. */
+export function createJunctionPath(styleName: string, centers: readonly Point[], scale: number): ScenePath {
   const radius = JUNCTION_RADIUS * getLineWeightFactor(scale);
-  const pathData = centers.map((center) => formatCircle(center, radius)).join("");
-  return [{ styleName, pathData, color: "sheetForeground" }];
+  return { styleName, pathData: formatCircles(centers, radius), color: "sheetForeground" };
 }
 
 /** Returns a path of the frame, legend or title block. It has the same width on paper at every print scale. */

@@ -1,5 +1,5 @@
 import { clamp, memoize } from "es-toolkit";
-import { type Box, getUnionBox } from "@/geometry/box";
+import { type Box, getUnionBox, translateBox } from "@/geometry/box";
 import { SIDE_DIRECTIONS, transformPoint } from "@/geometry/placement";
 import { GRID_STEP } from "@/geometry/units";
 import { getPortLabel } from "@/project/port-label";
@@ -8,10 +8,11 @@ import type { Convention } from "@/project/types";
 import { getSymbolDefinition } from "@/symbols/library";
 import { type ArtworkLetter, PORT_LABEL_FONT_SIZE } from "@/symbols/types";
 import { createMeasuredText } from "@/text/wrap-text";
+import { getOrientation } from "./orientation";
 import { getOrientedPaths } from "./oriented-artwork";
-import { formatPolyline } from "./path-data";
-import { createArtworkPath, createJunctionPaths } from "./path-styles";
-import { createSceneText, getCenteredBaseline, type TextStyle } from "./scene-text";
+import { formatMove } from "./path-data";
+import { createArtworkPath, createJunctionPath } from "./path-styles";
+import { createSceneText, getCenteredBaseline, type TextStyle, translateText } from "./scene-text";
 import type { SceneItem, ScenePath, SceneText } from "./types";
 
 const PORT_LABEL_STYLE: TextStyle = {
@@ -40,37 +41,48 @@ function buildPortLabelText(label: string, port: PortGeometry, labelBounds: Box)
   return createSceneText(line, PORT_LABEL_STYLE, x, baselineY);
 }
 
-/** Returns the paths and letters of a symbol at print scale `scale`. */
-export function buildSymbolArtwork(
-  placement: SymbolPlacement,
-  scale: number,
-): { paths: ScenePath[]; texts: SceneText[] } {
-  const { junctions, letters } = getSymbolDefinition(placement.defKey).artwork;
-  const moveToOrigin = formatPolyline([placement]);
-  const artworkPaths = getOrientedPaths(placement).map(({ style, relativePathData }) =>
+/** Returns the bounds with the port labels, and a function that returns the letters and port labels. */
+const layOutTexts = memoize((orientation: SymbolPlacement) => {
+  const { bounds, ports } = getSymbolGeometry(orientation);
+  const { letters } = getSymbolDefinition(orientation.defKey).artwork;
+
+  function buildTexts(convention: Convention): readonly SceneText[] {
+    const texts = letters.map((letter) => buildLetterText(letter, orientation));
+    for (const port of ports) {
+      const label = getPortLabel(port.definition, convention);
+      if (port.labelBounds && label !== "") texts.push(buildPortLabelText(label, port, port.labelBounds));
+    }
+    return texts;
+  }
+
+  const labelBounds = ports.map((port) => port.labelBounds ?? bounds);
+  return { bounds: getUnionBox([bounds, ...labelBounds]) ?? bounds, getTexts: memoize(buildTexts) };
+});
+
+function buildSymbolPaths(symbol: SymbolPlacement, orientation: SymbolPlacement, scale: number): ScenePath[] {
+  const moveToOrigin = formatMove(symbol);
+  const paths = getOrientedPaths(orientation).map(({ style, relativePathData }) =>
     createArtworkPath(style, moveToOrigin + relativePathData, scale),
   );
-  const junctionCenters = junctions.map((center) => transformPoint(center, placement));
-  return {
-    paths: artworkPaths.concat(createJunctionPaths("symbol-junction", junctionCenters, scale)),
-    texts: letters.map((letter) => buildLetterText(letter, placement)),
-  };
+  const junctions = getSymbolDefinition(symbol.defKey).artwork.junctions.map((center) =>
+    transformPoint(center, symbol),
+  );
+  if (junctions.length > 0) paths.push(createJunctionPath("symbol-junction", junctions, scale));
+  return paths;
 }
 
-/** Returns a symbol's artwork and port labels. `symbol` has no `id` until it is placed on a sheet. */
+/** Returns a symbol's artwork and port labels at print scale `scale`. `symbol` has no `id` until it is on a sheet. */
 export function buildSymbolItem(
   symbol: SymbolPlacement & { readonly id?: string },
   convention: Convention,
   scale: number,
 ): SceneItem {
-  const { bounds, ports } = getSymbolGeometry(symbol);
-  const { paths, texts } = buildSymbolArtwork(symbol, scale);
-  const boxes = [bounds];
-  for (const port of ports) {
-    if (!port.labelBounds) continue;
-    boxes.push(port.labelBounds);
-    const label = getPortLabel(port.definition, convention);
-    if (label !== "") texts.push(buildPortLabelText(label, port, port.labelBounds));
-  }
-  return { bounds: getUnionBox(boxes) ?? bounds, symbolId: symbol.id, paths, texts };
+  const orientation = getOrientation(symbol);
+  const { bounds, getTexts } = layOutTexts(orientation);
+  return {
+    bounds: translateBox(bounds, symbol),
+    symbolId: symbol.id,
+    paths: buildSymbolPaths(symbol, orientation, scale),
+    texts: getTexts(convention).map((text) => translateText(text, symbol)),
+  };
 }

@@ -4,7 +4,7 @@ import { getSymbolDefinition } from "@/symbols/library";
 import { ARTWORK_STROKES } from "@/symbols/strokes";
 import type { DisplayList } from "./display-list";
 import { scaleStroke } from "./path-styles";
-import { buildSymbolArtwork } from "./symbol-item";
+import { buildSymbolItem } from "./symbol-item";
 
 /** In screen points. It keeps strokes on the edge of the symbol's bounds inside the view. */
 const PADDING = 1;
@@ -32,13 +32,13 @@ export function buildSymbolPreview(
   const height = size.height / zoom;
 
   const strokeFactor = clamp(MIN_OUTLINE_WIDTH / (ARTWORK_STROKES.outline.width * zoom), 1, MAX_STROKE_FACTOR);
-  const artwork = buildSymbolArtwork({ defKey, x: 0, y: 0, rotation: 0 }, 1);
-  const paths = artwork.paths.map((path) => ({
+  const item = buildSymbolItem({ defKey, x: 0, y: 0, rotation: 0 }, "ISO", 1);
+  const paths = item.paths.map((path) => ({
     ...path,
     stroke: path.stroke && scaleStroke(path.stroke, strokeFactor),
   }));
   return {
     viewBox: { x: center.x - width / 2, y: center.y - height / 2, width, height },
-    displayList: { paths, texts: artwork.texts },
+    displayList: { paths, texts: item.texts.filter((text) => text.kind === "letter") },
   };
 }

@@ -42,10 +42,10 @@ export interface SceneItem {
   readonly texts: readonly SceneText[];
 }
 
+/** A designator with its note. */
 export interface SceneLabel {
   readonly symbolId: string;
-  /** A designator label includes its note. */
-  readonly kind: "designator" | "port";
+  readonly kind: "designator";
   readonly bounds: Box;
 }
 
@@ -62,5 +62,4 @@ export interface Scene {
   readonly drawingBounds?: Box;
   readonly items: readonly SceneItem[];
   readonly labels: readonly SceneLabel[];
-  readonly junctions: readonly Point[];
 }

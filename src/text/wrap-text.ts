@@ -91,6 +91,7 @@ function splitWord(word: string, { fontSize, fontWeight }: Font, maxWidth: numbe
  * Normalizes spaces and omits blank lines.
  */
 export function wrapText(text: string, font: Font, maxWidth: number): MeasuredText[] {
+  if (text === "") return [];
   const lines: MeasuredText[] = [];
   for (const paragraph of measureParagraphs(text, font.fontWeight)) {
     for (const line of joinParts(paragraph, font.fontSize, maxWidth)) {

@@ -5,11 +5,13 @@ import {
   getShiftBeyond,
   hasEdgesOverlap,
   shiftEdges,
+  translateEdges,
 } from "@/geometry/box-edges";
 import type { Side } from "@/geometry/placement";
-import { getCenteredEdges, type LabelAnchor } from "./label-anchor";
+import { getCenteredEdges, type LabelAnchor, type SymbolSide } from "./label-anchor";
 import type { LabelText } from "./label-text";
-import { CLEARANCES, getPortExitObstacle, type Obstacle } from "./obstacles";
+import type { ObstacleQueries } from "./obstacle-queries";
+import { CLEARANCES, type Obstacle } from "./obstacles";
 
 // Costs are integers, so that no rounding error decides between two positions.
 
@@ -23,20 +25,19 @@ const AMBIGUITY_COST = 700;
 /** An unambiguous label is at least this much nearer to its own symbol than to any other. */
 const AMBIGUITY_MARGIN = 5;
 
-/** The directions along each side, in order of preference. */
-const SHIFT_DIRECTIONS: Record<Side, readonly Side[]> = {
-  left: ["bottom", "top"],
-  top: ["right", "left"],
-  right: ["bottom", "top"],
-  bottom: ["right", "left"],
+/** The directions along each side. `preferred` wins between positions of equal cost. */
+const SHIFT_DIRECTIONS: Record<Side, { preferred: Side; opposite: Side }> = {
+  left: { preferred: "bottom", opposite: "top" },
+  top: { preferred: "right", opposite: "left" },
+  right: { preferred: "bottom", opposite: "top" },
+  bottom: { preferred: "right", opposite: "left" },
 };
 
-/** Returns any one obstacle that overlaps `area` and satisfies `predicate`. */
-export type FindObstacle = (area: BoxEdges, predicate?: (obstacle: Obstacle) => boolean) => Obstacle | undefined;
-
-export interface LabelSearch {
+interface LabelSearch {
   readonly anchor: LabelAnchor;
-  readonly findObstacle: FindObstacle;
+  readonly queries: ObstacleQueries;
+  /** A label may pass the corner of its symbol by this distance. */
+  readonly maxGap: number;
 }
 
 export interface LabelPosition {
@@ -44,106 +45,109 @@ export interface LabelPosition {
   readonly edges: BoxEdges;
 }
 
-/** The positions of `text` beside `side` of the symbol, from its center toward `direction`, at each of `gaps`. */
-interface Region {
-  readonly text: LabelText;
-  readonly side: Side;
-  readonly direction: Side;
-  readonly gaps: readonly number[];
-  /** The cost of the side and the text. */
-  readonly baseCost: number;
-}
-
 interface ScoredPosition extends LabelPosition {
   readonly cost: number;
 }
 
-type FindBlocker = (labelEdges: BoxEdges) => BoxEdges | undefined;
+/** The positions of `text` beside one side of the symbol, from its center toward `direction`. */
+interface Region {
+  readonly text: LabelText;
+  readonly symbolSide: SymbolSide;
+  readonly direction: Side;
+  /** The cost of the side and the text. */
+  readonly baseCost: number;
+  /** Every position at a smaller gap is known to be blocked. */
+  minGap: number;
+}
 
-type ShiftResult =
-  | { readonly isFree: true; readonly edges: BoxEdges; readonly shift: number }
-  /** The same blockers cover every shift until the gap has grown by `minGapIncrease`. */
-  | { readonly isFree: false; readonly minGapIncrease: number };
-
-/** Shifts `centeredEdges` beyond one blocker after another. The first free shift does not depend on their order. */
-function findFreeShift(
-  region: Region,
-  centeredEdges: BoxEdges,
-  maxShift: number,
-  findBlocker: FindBlocker,
-): ShiftResult {
-  let minGapIncrease = Infinity;
-  let shift = 0;
-  while (shift <= maxShift) {
-    const edges = shiftEdges(centeredEdges, region.direction, shift);
-    const blocker = findBlocker(edges);
-    if (!blocker) return { isFree: true, edges, shift };
-    shift = getShiftBeyond(centeredEdges, region.direction, blocker);
-    minGapIncrease = Math.min(minGapIncrease, getShiftBeyond(centeredEdges, region.side, blocker));
-  }
-  return { isFree: false, minGapIncrease };
+function findBlocker({ anchor, queries }: LabelSearch, { portExits }: SymbolSide, labelEdges: BoxEdges) {
+  return (
+    queries.findObstacle(labelEdges) ??
+    portExits.map((edges) => translateEdges(edges, anchor.symbol)).find((edges) => hasEdgesOverlap(edges, labelEdges))
+  );
 }
 
 /** Returns the area around another symbol in which a label at `gap` from its own symbol is ambiguous. */
-function findAmbiguousArea({ anchor, findObstacle }: LabelSearch, labelEdges: BoxEdges, gap: number) {
+function findAmbiguousArea({ anchor, queries }: LabelSearch, labelEdges: BoxEdges, gap: number) {
   const margin = gap + AMBIGUITY_MARGIN - CLEARANCES.symbol;
   const isOtherSymbol = ({ kind, symbolId }: Obstacle) => kind === "symbol" && symbolId !== anchor.symbol.id;
-  const otherSymbol = findObstacle(expandEdges(labelEdges, margin), isOtherSymbol);
+  const otherSymbol = queries.findObstacle(expandEdges(labelEdges, margin), isOtherSymbol);
   return otherSymbol && expandEdges(otherSymbol, margin);
 }
 
-/** Returns the free position of lowest cost in `region`, or `previousBest` when no position costs less. */
-function searchRegion(search: LabelSearch, region: Region, findBlocker: FindBlocker, previousBest?: ScoredPosition) {
+/**
+ * Shifts the label beyond one blocker after another, which reaches the same free positions in any order of blockers.
+ * Returns the one of lowest cost if that is below `costLimit`. Raises `region.minGap` when none is free.
+ */
+function searchRegion(search: LabelSearch, region: Region, gap: number, costLimit: number): ScoredPosition | undefined {
   const { anchor } = search;
-  const { text, side, direction, gaps, baseCost } = region;
-  let best = previousBest;
-  let minGap = 0;
-  for (const gap of gaps) {
-    if (gap < minGap) continue;
-    const centeredCost = baseCost + gap * GAP_COST;
-    if (best && centeredCost >= best.cost) break;
-    const shiftLimit = best ? (best.cost - centeredCost) / SHIFT_COST : Infinity;
-    const centeredEdges = getCenteredEdges(anchor, text, side, gap);
+  const { text, symbolSide, direction, baseCost } = region;
+  const centeredEdges = getCenteredEdges(anchor, text, symbolSide.side, gap);
+  const maxUnambiguousShift = getShiftBeyond(centeredEdges, direction, anchor.bodyEdges);
+  const maxShift = getShiftBeyond(centeredEdges, direction, anchor.edges) + search.maxGap;
 
-    // An ambiguous label may pass the corner of the symbol by the largest gap.
-    const cornerShift = getShiftBeyond(centeredEdges, direction, anchor.edges) + (gaps.at(-1) ?? gap);
-    const nearest = findFreeShift(region, centeredEdges, Math.min(cornerShift, shiftLimit), findBlocker);
-    if (!nearest.isFree) {
-      minGap = gap + nearest.minGapIncrease;
+  let best: ScoredPosition | undefined;
+  let blockedDepth = Infinity;
+  let shift = 0;
+  while (shift <= maxShift) {
+    const isBesideBody = shift <= maxUnambiguousShift;
+    const edges = shiftEdges(centeredEdges, direction, shift);
+    const distanceCost = baseCost + getEdgesGap(edges, anchor.edges) * GAP_COST + shift * SHIFT_COST;
+    if (distanceCost + (isBesideBody ? 0 : AMBIGUITY_COST) >= (best?.cost ?? costLimit)) break;
+
+    const blocker = findBlocker(search, symbolSide, edges);
+    if (blocker) {
+      blockedDepth = Math.min(blockedDepth, getShiftBeyond(centeredEdges, symbolSide.side, blocker));
+      shift = getShiftBeyond(centeredEdges, direction, blocker);
       continue;
     }
-    const gapCost = getEdgesGap(nearest.edges, anchor.edges) * GAP_COST;
-    const nearestCost = baseCost + gapCost + nearest.shift * SHIFT_COST + AMBIGUITY_COST;
-    if (!best || nearestCost < best.cost) best = { text, edges: nearest.edges, cost: nearestCost };
+    if (!isBesideBody) return { text, edges, cost: distanceCost + AMBIGUITY_COST };
+    const ambiguousArea = findAmbiguousArea(search, edges, gap);
+    if (!ambiguousArea) return { text, edges, cost: distanceCost };
 
-    const bodyShift = getShiftBeyond(centeredEdges, direction, anchor.bodyEdges);
-    const findAnyConflict = (edges: BoxEdges) => findAmbiguousArea(search, edges, gap) ?? findBlocker(edges);
-    const unambiguous = findFreeShift(region, centeredEdges, Math.min(bodyShift, shiftLimit), findAnyConflict);
-    if (!unambiguous.isFree) continue;
-    const cost = centeredCost + unambiguous.shift * SHIFT_COST;
-    if (cost < best.cost) best = { text, edges: unambiguous.edges, cost };
+    // A position beyond ambiguousArea may still cost less.
+    if (distanceCost + AMBIGUITY_COST < costLimit) best ??= { text, edges, cost: distanceCost + AMBIGUITY_COST };
+    blockedDepth = 0;
+    shift = getShiftBeyond(centeredEdges, direction, ambiguousArea);
   }
+  region.minGap = gap + blockedDepth;
   return best;
+}
+
+function listRegions({ sides }: LabelAnchor, texts: readonly LabelText[]): Region[] {
+  const regions: Region[] = [];
+  texts.forEach((text, textIndex) => {
+    for (const symbolSide of sides) {
+      const baseCost = symbolSide.cost + textIndex * TEXT_INDEX_COST;
+      const { preferred, opposite } = SHIFT_DIRECTIONS[symbolSide.side];
+      regions.push(
+        { text, symbolSide, direction: preferred, baseCost, minGap: 0 },
+        { text, symbolSide, direction: opposite, baseCost, minGap: 0 },
+      );
+    }
+  });
+  return regions;
 }
 
 /** Returns the free position of lowest cost. `texts` is in order of preference, and `gaps` is ascending. */
 export function findFreePosition(
-  search: LabelSearch,
+  anchor: LabelAnchor,
+  queries: ObstacleQueries,
   texts: readonly LabelText[],
-  gaps: readonly [number, ...number[]],
+  gaps: readonly number[],
 ): LabelPosition | undefined {
+  const search = { anchor, queries, maxGap: Math.max(...gaps) };
+  let regions = listRegions(anchor, texts);
   let best: ScoredPosition | undefined;
-  for (const { side, cost: sideCost, ports } of search.anchor.sides) {
-    if (best && sideCost + gaps[0] * GAP_COST >= best.cost) break;
-    const portExits = ports.map(getPortExitObstacle);
-    const findBlocker = (edges: BoxEdges) =>
-      search.findObstacle(edges) ?? portExits.find((portExit) => hasEdgesOverlap(portExit, edges));
-    texts.forEach((text, textIndex) => {
-      const baseCost = sideCost + textIndex * TEXT_INDEX_COST;
-      for (const direction of SHIFT_DIRECTIONS[side]) {
-        best = searchRegion(search, { text, side, direction, gaps, baseCost }, findBlocker, best);
-      }
-    });
+  for (const gap of gaps) {
+    const remainingRegions: Region[] = [];
+    for (const region of regions) {
+      const costLimit = best?.cost ?? Infinity;
+      if (region.baseCost + gap * GAP_COST >= costLimit) continue;
+      remainingRegions.push(region);
+      if (gap >= region.minGap) best = searchRegion(search, region, gap, costLimit) ?? best;
+    }
+    regions = remainingRegions;
   }
   return best;
 }

@@ -1,9 +1,11 @@
-import { groupBy } from "es-toolkit";
-import { type BoxEdges, getBoxEdges, getShiftBeyond, shiftEdges } from "@/geometry/box-edges";
+import { groupBy, memoize } from "es-toolkit";
+import { type BoxEdges, getBoxEdges, getShiftBeyond, shiftEdges, translateEdges } from "@/geometry/box-edges";
 import type { Side } from "@/geometry/placement";
-import { getSymbolGeometry, type PortGeometry } from "@/project/symbol-geometry";
+import { getSymbolGeometry, type PortGeometry, type SymbolPlacement } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
+import { getOrientation } from "../orientation";
 import type { LabelText } from "./label-text";
+import { getPortExitObstacle } from "./obstacles";
 
 const SIDES = ["right", "left", "top", "bottom"] as const;
 const SIDE_COSTS: Record<Side, number> = { right: 0, left: 60, top: 80, bottom: 140 };
@@ -18,7 +20,8 @@ const STUB_LENGTH = 20;
 export interface SymbolSide {
   readonly side: Side;
   readonly cost: number;
-  readonly ports: readonly PortGeometry[];
+  /** Relative to the origin of the symbol. */
+  readonly portExits: readonly BoxEdges[];
 }
 
 /** What label placement needs to know about the symbol that a label belongs to. */
@@ -31,31 +34,29 @@ export interface LabelAnchor {
   readonly sides: readonly SymbolSide[];
 }
 
-export function getLabelAnchor(symbol: SymbolInstance): LabelAnchor {
-  const { x, y } = symbol;
-  const { bounds, ports } = getSymbolGeometry(symbol);
+const getOrientedAnchor = memoize((orientation: SymbolPlacement): Omit<LabelAnchor, "symbol"> => {
+  const { bounds, ports } = getSymbolGeometry(orientation);
   const edges = getBoxEdges(bounds);
   const portsBySide: Partial<Record<Side, PortGeometry[]>> = groupBy(ports, (port) => port.side);
 
   const getInset = (side: Side) => MIN_ADJACENT_LENGTH + (portsBySide[side] ? STUB_LENGTH : 0);
   const bodyEdges = {
-    left: Math.min(x, edges.left + getInset("left")),
-    top: Math.min(y, edges.top + getInset("top")),
-    right: Math.max(x, edges.right - getInset("right")),
-    bottom: Math.max(y, edges.bottom - getInset("bottom")),
-  };
-  const originDistances = {
-    left: x - edges.left,
-    top: y - edges.top,
-    right: edges.right - x,
-    bottom: edges.bottom - y,
+    left: Math.min(0, edges.left + getInset("left")),
+    top: Math.min(0, edges.top + getInset("top")),
+    right: Math.max(0, edges.right - getInset("right")),
+    bottom: Math.max(0, edges.bottom - getInset("bottom")),
   };
   const sides = SIDES.map((side) => {
-    const portCost = portsBySide[side] ? PORT_SIDE_COST : 0;
-    const cost = SIDE_COSTS[side] + originDistances[side] * ORIGIN_DISTANCE_COST + portCost;
-    return { side, cost, ports: portsBySide[side] ?? [] };
+    const portExits = portsBySide[side]?.map(getPortExitObstacle) ?? [];
+    const portCost = portExits.length > 0 ? PORT_SIDE_COST : 0;
+    return { side, cost: SIDE_COSTS[side] + Math.abs(edges[side]) * ORIGIN_DISTANCE_COST + portCost, portExits };
   });
-  return { symbol, edges, bodyEdges, sides: sides.sort((first, second) => first.cost - second.cost) };
+  return { edges, bodyEdges, sides: sides.sort((first, second) => first.cost - second.cost) };
+});
+
+export function getLabelAnchor(symbol: SymbolInstance): LabelAnchor {
+  const { edges, bodyEdges, sides } = getOrientedAnchor(getOrientation(symbol));
+  return { symbol, edges: translateEdges(edges, symbol), bodyEdges: translateEdges(bodyEdges, symbol), sides };
 }
 
 /** Returns the edges of `text` at `gap` from `side` of the symbol, centered on its origin. */

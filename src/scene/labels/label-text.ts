@@ -2,6 +2,7 @@ import type { Box, Size } from "@/geometry/box";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
 import { createMeasuredText, type MeasuredText, wrapText } from "@/text/wrap-text";
+import { getOrientation } from "../orientation";
 import { createSceneText, type TextStyle } from "../scene-text";
 import type { SceneItem } from "../types";
 import type { OccupiedArea } from "./obstacles";
@@ -64,7 +65,7 @@ export function layOutTruncatedTexts(symbol: SymbolInstance, fullText: LabelText
 
 /** Returns 1 for right-aligned lines left of the symbol, 0.5 for lines centered on it, and otherwise 0. */
 function getAlignmentFraction({ symbol, bounds }: PlacedLabel): number {
-  if (bounds.x + bounds.width <= getSymbolGeometry(symbol).bounds.x) return 1;
+  if (bounds.x + bounds.width <= symbol.x + getSymbolGeometry(getOrientation(symbol)).bounds.x) return 1;
   return Math.abs(bounds.x + bounds.width / 2 - symbol.x) < 1 ? 0.5 : 0;
 }
 

@@ -1,12 +1,14 @@
+import { memoize } from "es-toolkit";
 import { containsBox } from "@/geometry/box";
-import { type BoxEdges, getBoxEdges, getEdgesFromCorners, getUnionEdges } from "@/geometry/box-edges";
+import { type BoxEdges, getBoxEdges, getEdgesFromCorners, getUnionEdges, translateEdges } from "@/geometry/box-edges";
 import { SIDE_DIRECTIONS } from "@/geometry/placement";
 import type { Point } from "@/geometry/point";
 import { getPolylineBounds, getSegments } from "@/geometry/polyline";
 import { GRID_STEP } from "@/geometry/units";
-import { getSymbolGeometry, type PortGeometry } from "@/project/symbol-geometry";
+import { getSymbolGeometry, type PortGeometry, type SymbolPlacement } from "@/project/symbol-geometry";
 import type { SymbolInstance } from "@/project/types";
 import type { NetGeometry } from "@/routing/net-geometry";
+import { getOrientation } from "../orientation";
 import { MAX_JUNCTION_RADIUS } from "../path-styles";
 
 /** Minimum distance from a label to a symbol's bounds, a port label, another label, or the center of a line or dot. */
@@ -49,17 +51,21 @@ export function getPortExitObstacle(port: PortGeometry): Obstacle {
   return createObstacle("line", getEdgesFromCorners(port, end));
 }
 
-export function getSymbolArea(symbol: SymbolInstance): OccupiedArea {
-  const { bounds, ports } = getSymbolGeometry(symbol);
-  let edges = getBoxEdges(bounds);
-  const obstacles = [createObstacle("symbol", edges, symbol.id)];
+const getOrientedEdges = memoize((orientation: SymbolPlacement) => {
+  const { bounds, ports } = getSymbolGeometry(orientation);
+  const symbolEdges = getBoxEdges(bounds);
+  const protrudingLabels: BoxEdges[] = [];
   for (const { labelBounds } of ports) {
-    if (!labelBounds || containsBox(bounds, labelBounds)) continue;
-    const labelEdges = getBoxEdges(labelBounds);
-    edges = getUnionEdges(edges, [labelEdges]);
-    obstacles.push(createObstacle("portLabel", labelEdges));
+    if (labelBounds && !containsBox(bounds, labelBounds)) protrudingLabels.push(getBoxEdges(labelBounds));
   }
-  return { edges, obstacles };
+  return { symbolEdges, protrudingLabels, unionEdges: protrudingLabels.reduce(getUnionEdges, symbolEdges) };
+});
+
+export function getSymbolArea(symbol: SymbolInstance): OccupiedArea {
+  const { symbolEdges, protrudingLabels, unionEdges } = getOrientedEdges(getOrientation(symbol));
+  const obstacles = protrudingLabels.map((edges) => createObstacle("portLabel", translateEdges(edges, symbol)));
+  obstacles.push(createObstacle("symbol", translateEdges(symbolEdges, symbol), symbol.id));
+  return { edges: translateEdges(unionEdges, symbol), obstacles };
 }
 
 function getLineObstacles(points: readonly Point[]): Obstacle[] {

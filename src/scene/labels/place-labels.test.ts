@@ -11,7 +11,7 @@ const pumpBounds = getSymbolGeometry(pump).bounds;
 const pumpRight = pumpBounds.x + pumpBounds.width;
 
 function getLabelBounds(scene, symbolId = "pump") {
-  return scene.labels.find((label) => label.symbolId === symbolId && label.kind === "designator").bounds;
+  return scene.labels.find((label) => label.symbolId === symbolId).bounds;
 }
 
 test("a label is centered on the right of an isolated pump", () => {

@@ -1,12 +1,12 @@
 import { difference, partition } from "es-toolkit";
-import { isSameBox } from "@/geometry/box";
-import { type BoxEdges, getBoxFromEdges, getUnionEdges } from "@/geometry/box-edges";
+import { getBoxFromEdges, isSameEdges } from "@/geometry/box-edges";
 import { BoxIndex } from "@/geometry/box-index";
 import type { SymbolInstance } from "@/project/types";
 import { haveSameElements } from "../memoize";
 import type { PlacedLabel } from "./label-text";
+import { ObstacleQueries } from "./obstacle-queries";
 import { createObstacle, type Obstacle, type OccupiedArea } from "./obstacles";
-import { type ObstacleQueries, searchLabelPosition } from "./search-label-position";
+import { searchLabelPosition } from "./search-label-position";
 
 interface LabelRequest {
   readonly symbol: SymbolInstance;
@@ -14,34 +14,8 @@ interface LabelRequest {
   readonly note: string;
 }
 
-/** A search gives the same result until one of `blockers` is removed or an obstacle is added in `freeArea`. */
-interface LabelResult extends PlacedLabel {
-  readonly note: string;
-  /** Every obstacle that a query of the search returned. */
-  readonly blockers: readonly Obstacle[];
-  /** Contains every area in which a query found no further obstacle. */
-  readonly freeArea: BoxEdges;
-}
-
-/** Returns queries that ignore the obstacles for which `isActive` is false, and the record of their answers. */
-function createRecordedQueries(index: BoxIndex<Obstacle>, isActive: (obstacle: Obstacle) => boolean) {
-  const blockers: Obstacle[] = [];
-  const freeAreas: BoxEdges[] = [];
-  const queries: ObstacleQueries = {
-    findObstacle(area, predicate) {
-      const blocker = index.find(area, predicate ? (obstacle) => predicate(obstacle) && isActive(obstacle) : isActive);
-      if (blocker) blockers.push(blocker);
-      else freeAreas.push(area);
-      return blocker;
-    },
-    listObstacles(area) {
-      const obstacles = index.findAll(area).filter(isActive);
-      blockers.push(...obstacles);
-      freeAreas.push(area);
-      return obstacles;
-    },
-  };
-  return { queries, blockers, freeAreas };
+interface LabelResult extends PlacedLabel, LabelRequest {
+  readonly queries: ObstacleQueries;
 }
 
 /**
@@ -97,27 +71,21 @@ export class LabelPlacer {
 
   private placeLabel({ symbol, note }: LabelRequest): LabelResult {
     const previous = this.previousResults.get(symbol.id);
-    if (previous && !this.isAffected(previous)) return previous;
+    if (previous?.queries.revalidate(this.addedObstacles, this.removedObstacles)) return previous;
 
-    // The index still holds the previous positions of this label and of those after it.
-    const isPlaced = ({ kind, symbolId = "" }: Obstacle) => kind !== "label" || this.results.has(symbolId);
-    const { queries, blockers, freeAreas } = createRecordedQueries(this.obstacles, isPlaced);
+    const queries = new ObstacleQueries(this.obstacles, this.isPlaced);
     const { text, edges } = searchLabelPosition(symbol, note, queries);
-    const bounds = getBoxFromEdges(edges);
-    const isUnmoved = previous !== undefined && isSameBox(previous.bounds, bounds);
+    const isUnmoved = previous !== undefined && isSameEdges(previous.area.edges, edges);
     const area = isUnmoved ? previous.area : { edges, obstacles: [createObstacle("label", edges, symbol.id)] };
     if (!isUnmoved) {
       if (previous) this.removeArea(previous.area);
       this.addArea(area);
     }
-    return { symbol, note, text, bounds, area, blockers, freeArea: getUnionEdges(edges, freeAreas) };
+    return { symbol, note, text, bounds: getBoxFromEdges(edges), area, queries };
   }
 
-  private isAffected({ blockers, freeArea }: LabelResult): boolean {
-    return (
-      this.addedObstacles.find(freeArea) !== undefined || blockers.some((blocker) => this.removedObstacles.has(blocker))
-    );
-  }
+  /** During a call, `obstacles` still holds the previous positions of the labels that are yet to be placed. */
+  private readonly isPlaced = ({ kind, symbolId = "" }: Obstacle) => kind !== "label" || this.results.has(symbolId);
 
   private addArea({ obstacles }: OccupiedArea): void {
     for (const obstacle of obstacles) {

@@ -2,10 +2,10 @@ import { minBy, sumBy } from "es-toolkit";
 import { type BoxEdges, getBoxEdges, getEdgesFromCorners, getOverlapArea } from "@/geometry/box-edges";
 import { addPoints } from "@/geometry/point";
 import type { SymbolInstance } from "@/project/types";
-import { findFreePosition, type FindObstacle, type LabelPosition } from "./free-position";
+import { findFreePosition, type LabelPosition } from "./free-position";
 import { getCenteredEdges, getLabelAnchor, type LabelAnchor } from "./label-anchor";
 import { type LabelText, layOutFullTexts, layOutTruncatedTexts } from "./label-text";
-import type { Obstacle } from "./obstacles";
+import type { ObstacleQueries } from "./obstacle-queries";
 
 const MIN_GAP = 5;
 /** Lines lie on the grid, so each gap after the first starts just beyond a possible line. */
@@ -16,20 +16,14 @@ const FAR_GAPS = [65, 85, 115, 155] as const;
 /** No position is searched for a symbol in a larger stack, where any label is ambiguous and each search is slow. */
 const MAX_STACKED_SYMBOL_COUNT = 4;
 
-export interface ObstacleQueries {
-  readonly findObstacle: FindObstacle;
-  /** Returns every obstacle that overlaps `area`. */
-  readonly listObstacles: (area: BoxEdges) => readonly Obstacle[];
+function countStackedSymbols(symbol: SymbolInstance, queries: ObstacleQueries): number {
+  return queries.listObstacles(getEdgesFromCorners(symbol, symbol), ({ kind }) => kind === "symbol").length;
 }
 
-function countStackedSymbols(symbol: SymbolInstance, { listObstacles }: ObstacleQueries): number {
-  return listObstacles(getEdgesFromCorners(symbol, symbol)).filter(({ kind }) => kind === "symbol").length;
-}
-
-function findLeastCoveredPosition(anchor: LabelAnchor, text: LabelText, { listObstacles }: ObstacleQueries) {
+function findLeastCoveredPosition(anchor: LabelAnchor, text: LabelText, queries: ObstacleQueries) {
   const edges = minBy(
     anchor.sides.map(({ side }) => getCenteredEdges(anchor, text, side, MIN_GAP)),
-    (candidate) => sumBy(listObstacles(candidate), (obstacle) => getOverlapArea(obstacle, candidate)),
+    (candidate) => sumBy(queries.listObstacles(candidate), (obstacle) => getOverlapArea(obstacle, candidate)),
   );
   return edges && { text, edges };
 }
@@ -43,18 +37,20 @@ function findBestPosition(
   fullTexts: readonly [LabelText, ...LabelText[]],
   queries: ObstacleQueries,
 ) {
-  const search = { anchor, findObstacle: queries.findObstacle };
-  const fullPosition = findFreePosition(search, fullTexts, NEAR_GAPS);
+  const fullPosition = findFreePosition(anchor, queries, fullTexts, NEAR_GAPS);
   if (fullPosition) return fullPosition;
 
   const [wideText, narrowText = wideText] = fullTexts;
   const truncatedTexts = layOutTruncatedTexts(anchor.symbol, narrowText);
   for (const text of truncatedTexts) {
-    const truncatedPosition = findFreePosition(search, [text], NEAR_GAPS);
+    const truncatedPosition = findFreePosition(anchor, queries, [text], NEAR_GAPS);
     if (truncatedPosition) return truncatedPosition;
   }
   const shortestText = truncatedTexts.at(-1) ?? wideText;
-  return findFreePosition(search, [shortestText], FAR_GAPS) ?? findLeastCoveredPosition(anchor, shortestText, queries);
+  return (
+    findFreePosition(anchor, queries, [shortestText], FAR_GAPS) ??
+    findLeastCoveredPosition(anchor, shortestText, queries)
+  );
 }
 
 /** The result depends only on `symbol`, `note` and the obstacles, and not on which of several a query returns. */

@@ -7,16 +7,16 @@ export interface LocalTransform extends Point {
   readonly factor: number;
 }
 
-function mapPointToSheet({ x, y }: Point, transform: LocalTransform): Point {
-  return { x: transform.x + x * transform.factor, y: transform.y + y * transform.factor };
+export function mapBoxToSheet(box: Box, { x, y, factor }: LocalTransform): Box {
+  return { x: x + box.x * factor, y: y + box.y * factor, width: box.width * factor, height: box.height * factor };
 }
 
-export function mapBoxToSheet(box: Box, transform: LocalTransform): Box {
-  const { x, y } = mapPointToSheet(box, transform);
-  return { x, y, width: box.width * transform.factor, height: box.height * transform.factor };
-}
-
-export function mapTextToSheet(text: SceneText, transform: LocalTransform): SceneText {
-  const { x, y } = mapPointToSheet(text, transform);
-  return { ...text, x, y, width: text.width * transform.factor, fontSize: text.fontSize * transform.factor };
+export function mapTextToSheet(text: SceneText, { x, y, factor }: LocalTransform): SceneText {
+  return {
+    ...text,
+    x: x + text.x * factor,
+    y: y + text.y * factor,
+    width: text.width * factor,
+    fontSize: text.fontSize * factor,
+  };
 }

@@ -93,6 +93,7 @@ function findLayoutAtScale(sizes: PageSizes, drawing: Drawing, scale: number): P
   const { width, height } = drawing.bounds;
   if (width * scale > sizes.frame.width || height * scale > sizes.frame.height) return undefined;
   for (const area of listDrawingAreas(sizes)) {
+    if (width * scale > area.width || height * scale > area.height) continue;
     const x = findOriginCoordinate(drawing.bounds, area, scale, "x");
     const y = findOriginCoordinate(drawing.bounds, area, scale, "y");
     if (x === undefined || y === undefined) continue;

@@ -1,5 +1,5 @@
 import type { Box } from "@/geometry/box";
-import { formatPolyline } from "../path-data";
+import { formatMove, formatPolyline, roundLength } from "../path-data";
 
 // Each edge of a table is drawn once: the remaining edges of a box belong to its neighbors or to the frame.
 
@@ -20,8 +20,5 @@ export function formatLeftAndBottomEdges({ x, y, width, height }: Box): string {
 }
 
 export function formatBottomEdge({ x, y, width, height }: Box): string {
-  return formatPolyline([
-    { x, y: y + height },
-    { x: x + width, y: y + height },
-  ]);
+  return `${formatMove({ x, y: y + height })}h${roundLength(width)}`;
 }
