@@ -27,7 +27,7 @@ export function createBrowserExportServices(): ExportServices {
   return {
     writeExportFile: (fileName, text) => registerFile(fileName, new Blob([text])),
     writePdfFile: (fileName, { html }) => registerFile(`${fileName}.html`, new Blob([html], { type: "text/html" })),
-    async writePngFile(fileName, { current: view }, { width, height }) {
+    async writePngFile(fileName, { viewRef: { current: view }, pixelSize: { width, height } }) {
       const options = { canvasWidth: width, canvasHeight: height, pixelRatio: 1 };
       const blob = view instanceof HTMLElement && (await toBlob(view, options));
       if (!blob) throw new Error(`The view for ${fileName} could not be captured.`);

@@ -8,6 +8,7 @@ jest.mock("expo-print", () => ({ printToFileAsync: jest.fn(), printAsync: jest.f
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
 
 const pdfRequest = { html: "<p>P1</p>", pageSize: { width: 842, height: 595 }, signal: new AbortController().signal };
+const pngRequest = { viewRef: { current: {} }, pixelSize: { width: 1403, height: 992 }, signal: pdfRequest.signal };
 
 function createFile(directory, name, text) {
   directory.create({ idempotent: true, intermediates: true });
@@ -69,12 +70,23 @@ test("a second PDF render waits for the first to time out", async () => {
 test("the PNG is captured with the options of the platform", async () => {
   const { uri } = createFile(Paths.cache, "capture.png", "pixels");
   captureRef.mockResolvedValue(Platform.select({ ios: uri.replace("file://", ""), android: uri }));
-  const viewRef = { current: {} };
 
-  await createExportServices().writePngFile("Press.png", viewRef, { width: 1403, height: 992 });
+  await createExportServices().writePngFile("Press.png", pngRequest);
 
   const expectedOptions = Platform.select({ ios: { useRenderInContext: true }, android: { width: 1403, height: 992 } });
-  expect(captureRef).toHaveBeenCalledWith(viewRef, { format: "png", ...expectedOptions });
+  expect(captureRef).toHaveBeenCalledWith(pngRequest.viewRef, { format: "png", ...expectedOptions });
+});
+
+test("a cancelled PNG capture that finishes late keeps the file of the next export", async () => {
+  const services = createExportServices();
+  const capture = createFile(Paths.cache, "late.png", "pixels");
+  captureRef.mockResolvedValue(Platform.select({ ios: capture.uri.replace("file://", ""), android: capture.uri }));
+  await services.writeExportFile("Press parts.csv", "Quantity");
+
+  const result = services.writePngFile("Press.png", { ...pngRequest, signal: { aborted: true } });
+
+  await expect(result).rejects.toThrow("aborted");
+  expect(listFileNames("exports")).toEqual(["Press parts.csv"]);
 });
 
 test("saving keeps a file of the same name in the picked directory", async () => {

@@ -27,12 +27,18 @@ interface PdfRequest {
   readonly signal: AbortSignal;
 }
 
+interface PngRequest {
+  /** The view is laid out at `pixelSize` divided by the device's pixel ratio. */
+  readonly viewRef: RefObject<View | null>;
+  readonly pixelSize: Size;
+  readonly signal: AbortSignal;
+}
+
 /** Each `write` function returns the URI of a temporary file, and deletes the file of the previous export. */
 export interface ExportServices {
   readonly writeExportFile: (fileName: string, text: string) => Promise<string>;
   readonly writePdfFile: (fileName: string, request: PdfRequest) => Promise<string>;
-  /** The view is laid out at `pixelSize` divided by the device's pixel ratio. */
-  readonly writePngFile: (fileName: string, viewRef: RefObject<View | null>, pixelSize: Size) => Promise<string>;
+  readonly writePngFile: (fileName: string, request: PngRequest) => Promise<string>;
   /** Resolves when the share sheet closes, whether or not the user shared the file. */
   readonly shareFile: (uri: string, type: ExportFileType) => Promise<void>;
   /** Copies the file into a directory that the user picks. Never overwrites. */
@@ -66,9 +72,15 @@ function prepareExportFile(fileName: string): File {
   return new File(directory, fileName);
 }
 
-async function moveToExportFile(sourceUri: string, fileName: string): Promise<string> {
+async function moveToExportFile(sourceUri: string, fileName: string, signal: AbortSignal): Promise<string> {
+  const source = new File(sourceUri);
+  // Native work outlives a cancellation, and must not then replace the file of a later export.
+  if (signal.aborted) {
+    source.delete();
+    throw new Error(`The export of ${fileName} was aborted.`);
+  }
   const file = prepareExportFile(fileName);
-  await new File(sourceUri).move(file);
+  await source.move(file);
   return file.uri;
 }
 
@@ -79,7 +91,7 @@ async function readAssetAsBase64(moduleId: number): Promise<string> {
 }
 
 /** iOS multiplies a requested size by the device scale, draws very large views only in context, and returns a path. */
-async function captureView(viewRef: RefObject<View | null>, pixelSize: Size): Promise<string> {
+async function captureView({ viewRef, pixelSize }: PngRequest): Promise<string> {
   if (Platform.OS === "android") return captureRef(viewRef, { format: "png", ...pixelSize });
   return `file://${await captureRef(viewRef, { format: "png", useRenderInContext: true })}`;
 }
@@ -98,19 +110,17 @@ export function createExportServices(): ExportServices {
     async writePdfFile(fileName, { html, pageSize, signal }) {
       await renderMutex.acquire();
       try {
-        // expo-print writes here, so a cancelled or timed-out render leaves its file here.
+        // expo-print writes here, so a timed-out render leaves its file here.
         deleteDirectory(new Directory(Paths.cache, "Print"));
         const options = { html, ...pageSize, textZoom: 100 };
         const { uri } = await withTimeout(() => Print.printToFileAsync(options), PDF_RENDER_TIMEOUT);
-        if (signal.aborted) throw new Error(`The export of ${fileName} was aborted.`);
-        return await moveToExportFile(uri, fileName);
+        return await moveToExportFile(uri, fileName, signal);
       } finally {
         renderMutex.release();
       }
     },
 
-    writePngFile: async (fileName, viewRef, pixelSize) =>
-      moveToExportFile(await captureView(viewRef, pixelSize), fileName),
+    writePngFile: async (fileName, request) => moveToExportFile(await captureView(request), fileName, request.signal),
 
     shareFile: (uri, type) => shareAsync(uri, EXPORT_FILE_TYPES[type]),
 

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import { createProjectRepository } from "@/persistence/project-repository";
 import { buildProject } from "@test/builders";
 import { readSavedProjects, saveProjects } from "@test/saved-projects";
@@ -20,14 +21,36 @@ test("a project is saved, overwritten by a shorter save, and deleted", () => {
   expect(services.projectFiles.listFileNames()).toEqual([]);
 });
 
+/** As the native pickers do, iOS always copies the document, and Android unless copyToCacheDirectory is false. */
+function mockPickedDocument(text) {
+  const document = new File(Paths.document, "picked.json");
+  document.write(text);
+  const copyDirectory = new Directory(Paths.cache, "picker");
+  copyDirectory.create({ idempotent: true });
+  jest.mocked(getDocumentAsync).mockImplementation(async ({ copyToCacheDirectory = true } = {}) => {
+    const file = Platform.OS === "ios" || copyToCacheDirectory ? new File(copyDirectory, document.name) : document;
+    file.write(text);
+    return { canceled: false, assets: [{ uri: file.uri }] };
+  });
+  return { document, copyDirectory };
+}
+
 test("pickFile returns the size and text of the picked file", async () => {
-  const file = new File(Paths.cache, "picked.json");
-  file.write("{}");
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri: file.uri }] });
+  mockPickedDocument("{}");
 
   const { size, readText } = await createStorageServices().pickFile();
 
   expect([size, await readText()]).toEqual([2, "{}"]);
+});
+
+test("reading a picked file keeps the user's document and leaves no copy of it", async () => {
+  const { document, copyDirectory } = mockPickedDocument("{}");
+  const { readText } = await createStorageServices().pickFile();
+
+  await readText();
+
+  expect(document.exists).toBe(true);
+  expect(copyDirectory.list()).toEqual([]);
 });
 
 test("pickFile returns undefined when the user cancels", async () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import type { StorageBackends } from "@/persistence/project-storage";
 import type { FileStore } from "@/persistence/storage-types";
 
@@ -47,13 +48,22 @@ function createFileStore(directoryName: string): FileStore {
   };
 }
 
+async function readPickedFile(file: File): Promise<string> {
+  try {
+    return await file.text();
+  } finally {
+    // The iOS picker always hands over a copy. On Android, `file` is the user's own document.
+    if (Platform.OS === "ios") file.delete();
+  }
+}
+
 async function pickFile(): Promise<PickedFile | undefined> {
   // Mail and messaging apps often save JSON under a generic media type, so the picker does not filter by type.
-  // Android would copy a file of any size on the UI thread, and neither platform deletes the copy.
+  // With copyToCacheDirectory, Android would copy a file of any size on the UI thread, and never delete the copy.
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   if (!assets?.[0]) return undefined;
   const file = new File(assets[0].uri);
-  return { size: file.size, readText: () => file.text() };
+  return { size: file.size, readText: () => readPickedFile(file) };
 }
 
 export function createStorageServices(): StorageServices {

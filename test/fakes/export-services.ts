@@ -25,7 +25,7 @@ export function createFakeExportServices() {
     printedFiles,
     writeExportFile: jest.fn((fileName, text) => registerFile({ fileName, text })),
     writePdfFile: jest.fn((fileName, { html, pageSize }) => registerFile({ fileName, text: html, size: pageSize })),
-    writePngFile: jest.fn((fileName, _viewRef, size) => registerFile({ fileName, size })),
+    writePngFile: jest.fn((fileName, { pixelSize }) => registerFile({ fileName, size: pixelSize })),
     shareFile: jest.fn(async (uri) => void sharedFiles.push(temporaryFiles.get(uri))),
     saveFile: jest.fn(async (uri) => {
       savedFiles.push(temporaryFiles.get(uri));

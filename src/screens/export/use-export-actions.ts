@@ -47,8 +47,8 @@ export function useExportActions(project: Project) {
     startExport({
       fileLabel: "PNG",
       deliveryVerb: "share",
-      createFile: () =>
-        captureSheet(buildScene(project, sheet.id), getPngSize(project, scale), getPngFileName(project, sheet)),
+      createFile: ({ signal }) =>
+        captureSheet(buildScene(project, sheet.id), getPngSize(project, scale), getPngFileName(project, sheet), signal),
       deliverFile: (uri) => services.shareFile(uri, "png"),
     });
   }

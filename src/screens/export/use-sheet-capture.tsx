@@ -19,13 +19,13 @@ export function useSheetCapture() {
   const requestCount = useRef(0);
 
   /** Resolves to the URI of the PNG file. */
-  async function captureSheet(scene: Scene, pixelSize: Size, fileName: string): Promise<string> {
+  async function captureSheet(scene: Scene, pixelSize: Size, fileName: string, signal: AbortSignal): Promise<string> {
     const id = ++requestCount.current;
     try {
       const viewRef = await new Promise<RefObject<View | null>>((onReady) =>
         setRequest({ id, scene, pixelSize, onReady }),
       );
-      return await writePngFile(fileName, viewRef, pixelSize);
+      return await writePngFile(fileName, { viewRef, pixelSize, signal });
     } finally {
       // A cancelled capture can finish after the next one has started.
       if (id === requestCount.current) setRequest(undefined);
