@@ -9,7 +9,7 @@ test("acceptance 9: the preview of 3 sheets shows 3 pages, each with a title blo
   await renderApp({ initialUrl: `/project/${project.id}`, services: saveProjects(createFakeServices(), [project]) });
 
   fireEvent.press(screen.getByRole("button", { name: "Export" }));
-  await advanceTime();
+  await advanceTime(1000);
 
   const pages = screen.getAllByRole("button", { name: /^Zoom in on/ });
   expect(pages.map((page) => getSceneTexts("titleBlock", within(page)))).toEqual([

@@ -24,7 +24,7 @@ test("a thumbnail omits illegible text", () => {
   expect(getSceneTexts("designator")).toEqual([]);
 });
 
-test("a preview draws the legend and the title block at any size", () => {
+test("a preview draws the legend and the title block even when they are illegible", () => {
   renderSheet({ symbols: buildPumpGrid(1) }, "preview");
 
   expect(getSceneTexts("legend")).toEqual(["LEGEND", "P1 – pump"]);

@@ -6,7 +6,7 @@ import { formatViewBox } from "@/scene/path-data";
 import type { Scene } from "@/scene/types";
 import { DisplayListView } from "./DisplayListView";
 
-const DETAIL_OPTIONS = { thumbnail: {}, preview: { minFontSize: 0 }, full: FULL_DETAIL };
+const DETAIL_OPTIONS = { thumbnail: {}, preview: { minFontSize: 1 }, full: FULL_DETAIL };
 
 interface SceneViewProps {
   scene: Scene;
@@ -15,7 +15,7 @@ interface SceneViewProps {
   width: number;
   height: number;
   /**
-   * "thumbnail" omits illegible text. "preview" draws text of any size, up to the element limit.
+   * "thumbnail" omits illegible text. "preview" draws text of one screen point or more, up to the element limit.
    * "full" draws everything; use it for an exported image.
    */
   detail?: keyof typeof DETAIL_OPTIONS;

@@ -1,5 +1,5 @@
 import { clamp } from "es-toolkit";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { FlatList, type NativeScrollEvent, Pressable, View } from "react-native";
 import { SceneView } from "@/components/scene/SceneView";
 import { Typography } from "@/components/Typography";
@@ -11,6 +11,8 @@ import { getPageSize } from "@/scene/paper";
 const PAGE_GAP = 10;
 /** Wider than PAGE_GAP, so the edge of the next page shows that the list scrolls. */
 const MIN_SIDE_MARGIN = 20;
+/** In milliseconds. The pages beside the centered one are drawn after the screen's transition. */
+const NEIGHBOR_PAGE_DELAY = 500;
 
 interface PagePreviewProps {
   readonly project: Project;
@@ -69,7 +71,9 @@ function PageList(props: PagePreviewProps & { readonly pageSize: Size }) {
       horizontal
       data={sheets}
       keyExtractor={(sheet) => sheet.id}
-      renderItem={({ item }) => <PreviewPage project={project} sheet={item} size={pageSize} onZoom={onZoom} />}
+      renderItem={({ item, index }) => (
+        <PreviewPage project={project} sheet={item} size={pageSize} isCentered={index === pageIndex} onZoom={onZoom} />
+      )}
       getItemLayout={(_sheets, index) => ({ index, length: pageInterval, offset: index * pageInterval })}
       initialScrollIndex={initialPageIndex}
       initialNumToRender={3}
@@ -88,10 +92,18 @@ function PageList(props: PagePreviewProps & { readonly pageSize: Size }) {
 interface PreviewPageProps extends Pick<PagePreviewProps, "project" | "onZoom"> {
   readonly sheet: Sheet;
   readonly size: Size;
+  readonly isCentered: boolean;
 }
 
-function PreviewPage({ project, sheet, size, onZoom }: PreviewPageProps) {
-  const scene = buildScene(project, sheet.id);
+/** A page mounts blank, so that the screen opens before any sheet is drawn. */
+function PreviewPage({ project, sheet, size, isCentered, onZoom }: PreviewPageProps) {
+  const [isDrawn, setIsDrawn] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsDrawn(true), isCentered ? 0 : NEIGHBOR_PAGE_DELAY);
+    return () => clearTimeout(timeoutId);
+  }, [isCentered]);
+
+  const scene = isDrawn ? buildScene(project, sheet.id) : undefined;
   return (
     <Pressable
       role="button"
@@ -100,7 +112,9 @@ function PreviewPage({ project, sheet, size, onZoom }: PreviewPageProps) {
       className="bg-sheetBackground active:opacity-90"
       style={{ marginHorizontal: PAGE_GAP / 2 }}
     >
-      <SceneView scene={scene} viewBox={scene.page} width={size.width} height={size.height} detail="preview" />
+      {scene && (
+        <SceneView scene={scene} viewBox={scene.page} width={size.width} height={size.height} detail="preview" />
+      )}
     </Pressable>
   );
 }
