@@ -2,6 +2,7 @@ import { PUMP } from "@test/pump-circuit";
 import { buildTouchContext } from "@test/touch-context";
 import { selectSymbols } from "./selection";
 import { getRotateHandle } from "./selection-geometry";
+import { BUTTON_CLEARANCE } from "./viewport";
 
 test.each([
   ["in the middle", { x: 195, y: 320 }, { isRight: true, isAbove: true }],
@@ -13,4 +14,13 @@ test.each([
   const { center } = getRotateHandle({ ...buildTouchContext({ selection: selectSymbols([PUMP.id]) }), visibleBounds });
 
   expect({ isRight: center.x > PUMP.x, isAbove: center.y < PUMP.y }).toEqual(expectedCorner);
+});
+
+test("the rotate handle clears the floating buttons when they cover every corner of the selection", () => {
+  const visibleBounds = { x: PUMP.x - 240, y: PUMP.y - 100, width: 320, height: 200 };
+
+  const { center } = getRotateHandle({ ...buildTouchContext({ selection: selectSymbols([PUMP.id]) }), visibleBounds });
+
+  expect(center.y - visibleBounds.y).toBeGreaterThan(BUTTON_CLEARANCE);
+  expect(center.y - visibleBounds.y).toBeLessThan(visibleBounds.height - BUTTON_CLEARANCE);
 });

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import { type Box, containsPoint, expandBox, getUnionBox, hasOverlap } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
@@ -34,14 +35,16 @@ export function getSelectionBox(bounds: Box, zoom: number): Box {
   return expandBox(bounds, SELECTION_PADDING / zoom);
 }
 
-/** Prefers the top right corner. */
-function findReachableCorner(box: Box, { visibleBounds, zoom }: TouchContext): Point {
+/** Prefers the top right corner of `box`, then its other corners, then a point on a side that clears the buttons. */
+function findReachablePoint(box: Box, { visibleBounds, zoom }: TouchContext): Point {
   const area = expandBox(visibleBounds, -HANDLE_EDGE_MARGIN / zoom);
   const clearance = BUTTON_CLEARANCE / zoom;
   const reachableArea = { ...area, y: area.y + clearance, height: area.height - 2 * clearance };
   const right = box.x + box.width;
-  const corners = [box.y, box.y + box.height].flatMap((y) => [right, box.x].map((x) => ({ x, y })));
-  return corners.find((corner) => containsPoint(reachableArea, corner)) ?? { x: right, y: box.y };
+  const bottom = box.y + box.height;
+  const sideY = clamp(reachableArea.y, box.y, bottom);
+  const points = [box.y, bottom, sideY].flatMap((y) => [right, box.x].map((x) => ({ x, y })));
+  return points.find((point) => containsPoint(reachableArea, point)) ?? { x: right, y: sideY };
 }
 
 /** The handle exists while the select tool has one symbol selected. */
@@ -53,7 +56,7 @@ export function getRotateHandle(context: TouchContext): { symbolId: string; cent
   const [bounds] = getLabeledBounds(scene, symbols);
   if (!symbol || !bounds) return undefined;
   const box = expandBox(getSelectionBox(bounds, zoom), ROTATE_HANDLE_OFFSET / zoom);
-  return { symbolId: symbol.id, center: findReachableCorner(box, context) };
+  return { symbolId: symbol.id, center: findReachablePoint(box, context) };
 }
 
 /** Returns the bounds of the end of the connection in progress, or else of the selection. */
