@@ -7,6 +7,8 @@ import { getSettledCamera, openProjectCanvas } from "./support/canvas";
 import { getControl } from "./support/editor-controls";
 import { test } from "./support/fixtures";
 
+const KEYBOARD_HEIGHT = 380;
+
 for (const [width, height] of [
   [320, 568],
   [390, 844],
@@ -30,9 +32,13 @@ test("the last field of the title block and its button stay in view above a keyb
   await touch.tapTarget(getControl(page, "Title block"));
   await touch.tapTarget(page.getByLabel("Sheet title"));
 
-  // Chromium shows no keyboard, so the viewport loses a keyboard's height instead.
-  await page.setViewportSize({ width: 390, height: 844 - 380 });
+  // Chromium shows no keyboard. As on a phone, the window keeps its size.
+  await page.evaluate((height) => globalThis.keyboardStore.setState({ height }), KEYBOARD_HEIGHT);
 
-  await expect(page.getByLabel("Sheet title")).toBeInViewport({ ratio: 1 });
-  await expect(getControl(page, "Save title block")).toBeInViewport({ ratio: 1 });
+  const keyboardTop = page.viewportSize().height - KEYBOARD_HEIGHT;
+  for (const control of [getControl(page, "Save title block"), page.getByLabel("Sheet title")]) {
+    const getBottom = () => control.evaluate((element) => element.getBoundingClientRect().bottom);
+    await expect.poll(getBottom).toBeLessThanOrEqual(keyboardTop);
+    await expect(control).toBeInViewport({ ratio: 1 });
+  }
 });

@@ -1,6 +1,5 @@
 import { expect } from "@playwright/test";
 import { getBoxCenter } from "@/geometry/box";
-import { addPoints } from "@/geometry/point";
 import { SYMBOL_LIBRARY } from "@/symbols/library";
 import { buildProject } from "@test/builders";
 import { getPaletteTile, openProjectCanvas } from "./support/canvas";
@@ -20,7 +19,7 @@ async function readPlacedKeys(page) {
 /** Puts a finger on `target`, moves it by `offset` and leaves it down. */
 async function startDrag(touch, target, offset) {
   await touch.addFinger(target);
-  await touch.moveFingers(addPoints(getBoxCenter(await target.boundingBox()), offset));
+  await touch.moveFingersBy(offset);
 }
 
 function getScrollOffset(list) {
@@ -93,6 +92,26 @@ test("a sideways drag out of the grid uncovers the canvas and places the symbol"
 
   await expect.poll(() => readPlacedKeys(page)).toEqual(["pump-variable"]);
   await expect(page.getByTestId("palette-row")).toBeVisible();
+});
+
+test("a held tile is dragged along the grid's scroll axis and placed", async ({ page, touch }) => {
+  await touch.tapTarget(getControl(page, "Expand panel"));
+
+  await touch.addFinger(getPaletteTile(page, "pump-fixed"));
+  await page.getByTestId("canvas-drag-layer").waitFor();
+  await touch.moveFingersBy({ x: 0, y: 150 });
+  await touch.releaseFingers();
+
+  await expect.poll(() => readPlacedKeys(page)).toEqual(["pump-fixed"]);
+});
+
+test("a new tab shows its first tile after the row has scrolled", async ({ page, touch }) => {
+  await startDrag(touch, getPaletteTile(page, "pump-two-stage"), { x: -200, y: 0 });
+  await touch.releaseFingers();
+
+  await touch.tapTarget(getControl(page, "Motors"));
+
+  await expect(getPaletteTile(page, "motor-fixed")).toBeInViewport({ ratio: 1 });
 });
 
 test("dragging the handle down closes the palette", async ({ page, touch }) => {

@@ -4,8 +4,9 @@ import { HOLD_DURATION } from "@/screens/editor/palette/tile-gesture";
 const MAX_CLICK_DISTANCE = 16;
 
 /**
- * On a phone, a gesture that activates cancels the press beneath it. A browser still clicks a palette tile after
- * a hold or a mouse drag, which would place its symbol twice.
+ * On a phone, a gesture that activates cancels the press and the scrolling beneath it. A browser still clicks a palette
+ * tile after a hold or a mouse drag, which would place its symbol twice, and scrolls the list under a held tile, which
+ * would cancel its drag.
  */
 export function suppressClicksAfterTileDrags(): void {
   let press: { startEvent: PointerEvent; isHeld: boolean } | undefined;
@@ -23,7 +24,13 @@ export function suppressClicksAfterTileDrags(): void {
     press = undefined;
   }
 
+  function filterScroll(event: TouchEvent) {
+    if (press?.isHeld && event.cancelable) event.preventDefault();
+  }
+
   document.addEventListener("pointerdown", startPress, { capture: true });
   document.addEventListener("pointerup", () => clearTimeout(holdTimeoutId), { capture: true });
+  document.addEventListener("pointercancel", () => clearTimeout(holdTimeoutId), { capture: true });
+  document.addEventListener("touchmove", filterScroll, { passive: false });
   document.addEventListener("click", filterClick, { capture: true });
 }

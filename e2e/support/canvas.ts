@@ -1,7 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 import { type Camera, toScreenPoint } from "@/editor/camera";
 import { getPaletteGrabPoint } from "@/editor/new-symbol-position";
-import { getBoxCenter } from "@/geometry/box";
 import { addPoints, type Point } from "@/geometry/point";
 import type { Project } from "@/project/types";
 import { seedProjects } from "./saved-projects";
@@ -47,11 +46,10 @@ export function getPaletteTile(page: Page, defKey: string): Locator {
 
 /** Drags a visible tile until its preview is at `position`, in sheet units, and leaves the finger down. */
 export async function hoverPaletteSymbol(page: Page, touch: TouchScreen, defKey: string, position: Point) {
-  const tile = getPaletteTile(page, defKey);
-  await touch.addFinger(tile);
+  await touch.addFinger(getPaletteTile(page, defKey));
   // A movement along the list would scroll it, so the drag starts across it.
   const exitOffset = (await page.getByTestId("palette-row").isVisible()) ? { x: 0, y: -40 } : { x: 40, y: 0 };
-  await touch.moveFingers(addPoints(getBoxCenter(await tile.boundingBox()), exitOffset));
+  await touch.moveFingersBy(exitOffset);
   const camera = await getSettledCamera(page);
   await touch.moveFingers(toScreenPoint(camera, addPoints(position, getPaletteGrabPoint(defKey, camera.zoom))));
 }

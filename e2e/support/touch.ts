@@ -71,6 +71,10 @@ export async function createTouchScreen(page: Page) {
       }
     },
 
+    async moveFingersBy(offset: Point) {
+      await touch.moveFingers(...fingers.map((finger) => addPoints(finger, offset)));
+    },
+
     async releaseFingers() {
       await page.waitForTimeout(RELEASE_DELAY);
       fingers = [];
