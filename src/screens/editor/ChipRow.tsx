@@ -1,5 +1,5 @@
-import { type ComponentProps, useEffect, useRef, useState } from "react";
-import { type LayoutRectangle, ScrollView } from "react-native";
+import { type ComponentProps, useCallback, useEffect, useRef } from "react";
+import { type LayoutChangeEvent, type LayoutRectangle, ScrollView } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { Chip } from "@/components/Chip";
 
@@ -16,16 +16,28 @@ interface ChipRowProps {
 export function ChipRow({ label, items, contentClassName = "" }: ChipRowProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
-  const [rowWidth, setRowWidth] = useState(0);
-  const [layoutsByLabel, setLayoutsByLabel] = useState<Record<string, LayoutRectangle>>({});
-  const selectedItem = items.find((item) => item.isSelected);
-  const selectedLayout = selectedItem && layoutsByLabel[selectedItem.label];
+  // As state, each layout event would render every chip again.
+  const rowWidth = useRef(0);
+  const layoutsByLabel = useRef(new Map<string, LayoutRectangle>());
+  const selectedLabel = items.find((item) => item.isSelected)?.label;
 
-  useEffect(() => {
-    if (!selectedLayout) return;
-    const margin = Math.max(0, (rowWidth - selectedLayout.width) / 2);
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedLayout.x - margin), animated: !isMotionReduced });
-  }, [selectedLayout, rowWidth, isMotionReduced]);
+  const centerSelectedChip = useCallback(() => {
+    const layout = selectedLabel === undefined ? undefined : layoutsByLabel.current.get(selectedLabel);
+    if (!layout) return;
+    const margin = Math.max(0, (rowWidth.current - layout.width) / 2);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, layout.x - margin), animated: !isMotionReduced });
+  }, [selectedLabel, isMotionReduced]);
+  useEffect(centerSelectedChip, [centerSelectedChip]);
+
+  function handleRowLayout({ nativeEvent }: LayoutChangeEvent) {
+    rowWidth.current = nativeEvent.layout.width;
+    centerSelectedChip();
+  }
+
+  function handleChipLayout(item: ChipItem, { nativeEvent }: LayoutChangeEvent) {
+    layoutsByLabel.current.set(item.label, nativeEvent.layout);
+    if (item.isSelected) centerSelectedChip();
+  }
 
   return (
     <ScrollView
@@ -35,18 +47,12 @@ export function ChipRow({ label, items, contentClassName = "" }: ChipRowProps) {
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+      onLayout={handleRowLayout}
       className="shrink grow-0"
       contentContainerClassName={`items-center gap-1.5 ${contentClassName}`}
     >
       {items.map((item) => (
-        <Chip
-          key={item.label}
-          {...item}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setLayoutsByLabel((layouts) => ({ ...layouts, [item.label]: layout }))
-          }
-        />
+        <Chip key={item.label} {...item} onLayout={(event) => handleChipLayout(item, event)} />
       ))}
     </ScrollView>
   );

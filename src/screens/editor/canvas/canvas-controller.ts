@@ -32,6 +32,14 @@ export function createCanvasController(model: CanvasModel, getWindowOrigin: () =
   const { editor, interaction, cameraStore, dragStore, edits } = model;
   const { animateCamera } = cameraStore.getState();
   const { startDrag, updateDrag, commitDrag, cancelDrag } = dragStore.getState();
+  const hasPaletteDrag = () => dragStore.getState().drag?.target.kind === "newSymbol";
+
+  function endPaletteDrag(isDropped: boolean) {
+    // The active drag may belong to another finger, on the canvas.
+    if (!hasPaletteDrag()) return;
+    if (isDropped) commitDrag();
+    else cancelDrag();
+  }
 
   return {
     fitToDrawing: () => animateCamera(({ viewport }) => getFitCamera(getActiveScene(editor.getState()), viewport)),
@@ -67,15 +75,15 @@ export function createCanvasController(model: CanvasModel, getWindowOrigin: () =
       const { view } = cameraStore.getState();
       const pointer = subtractPoints(windowPoint, getWindowOrigin());
       if (!view || !containsPoint(getVisibleArea(view.viewport), pointer)) {
-        cancelDrag();
+        endPaletteDrag(false);
         return;
       }
-      if (dragStore.getState().drag?.target.kind !== "newSymbol") {
+      if (!hasPaletteDrag()) {
         startDrag(createDrag({ kind: "newSymbol", defKey }, getPaletteGrabPoint(defKey, view.camera.zoom)));
       }
       updateDrag(pointer);
     },
 
-    endPaletteDrag: (isDropped) => (isDropped ? commitDrag() : cancelDrag()),
+    endPaletteDrag,
   };
 }

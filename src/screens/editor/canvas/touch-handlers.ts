@@ -19,6 +19,15 @@ interface TouchCallbacks {
   readonly onOpenLegend: () => void;
 }
 
+interface Touch {
+  /** In sheet units. */
+  readonly startPoint: Point;
+  /** The drag that a movement starts. Absent when the touch pans. */
+  readonly drag?: Drag;
+  /** While it is false, the drag store's drag, if any, belongs to another finger, from the palette. */
+  isDragging: boolean;
+}
+
 export type TouchHandlers = ReturnType<typeof createTouchHandlers>;
 
 function getPortPrompt(symbol: SymbolInstance): string {
@@ -32,7 +41,7 @@ export function createTouchHandlers(model: CanvasModel) {
   const { editor, interaction, notifications, cameraStore, dragStore, edits, touchValues } = model;
   const { startDrag, updateDrag, commitDrag, cancelDrag } = dragStore.getState();
   /** Undefined once a second finger or the context menu has taken over the touch. */
-  let touch: { startPoint: Point; drag?: Drag; isDragging?: boolean } | undefined;
+  let touch: Touch | undefined;
   let previousTap: HandledTap | undefined;
   let callbacks: TouchCallbacks | undefined;
 
@@ -55,13 +64,13 @@ export function createTouchHandlers(model: CanvasModel) {
 
   function beginTouch(sheetPoint: Point) {
     const target = findDragTarget(getTouchContext(), sheetPoint);
-    touch = { startPoint: sheetPoint, drag: target && createDrag(target, sheetPoint) };
+    touch = { startPoint: sheetPoint, drag: target && createDrag(target, sheetPoint), isDragging: false };
     touchValues.isPanTouch.set(!target);
   }
 
   function cancelTouch() {
+    if (touch?.isDragging) cancelDrag();
     touch = undefined;
-    cancelDrag();
   }
 
   function moveTouch(screenPoint: Point) {
@@ -72,7 +81,6 @@ export function createTouchHandlers(model: CanvasModel) {
   }
 
   function endTouch() {
-    // The active drag may belong to another finger, from the palette.
     if (touch?.isDragging) commitDrag();
   }
 

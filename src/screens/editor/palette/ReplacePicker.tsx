@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { ModalSheet } from "@/components/ModalSheet";
 import { SearchField } from "@/components/SearchField";
@@ -10,9 +10,8 @@ import { CATEGORY_DETAILS } from "@/symbols/categories";
 import { getSymbolDefinition } from "@/symbols/library";
 import { formatCount } from "@/text/format-count";
 import { formMaxWidth } from "@/theme/tokens";
-import { OperatorRow } from "./OperatorRow";
 import { getReplacementContents, type PaletteFilter } from "./palette-contents";
-import { TileList } from "./TileList";
+import { PaletteBody } from "./PaletteBody";
 
 interface ReplacePickerProps {
   readonly symbol: SymbolInstance;
@@ -25,7 +24,7 @@ export function ReplacePicker({ symbol, onClose }: ReplacePickerProps) {
   const showToast = useNotificationStore((state) => state.showToast);
   const [filter, setFilter] = useState<Omit<PaletteFilter, "tab">>({});
   const { category } = getSymbolDefinition(symbol.defKey);
-  const { definitions, operatorGroups } = getReplacementContents(category, filter);
+  const contents = useMemo(() => getReplacementContents(category, filter), [category, filter]);
 
   function applyReplacement(defKey: string) {
     onClose();
@@ -48,14 +47,10 @@ export function ReplacePicker({ symbol, onClose }: ReplacePickerProps) {
           onChangeText={(query) => setFilter({ query })}
         />
       </View>
-      <OperatorRow
-        groups={operatorGroups}
-        value={filter.operatorGroup}
-        onChange={(operatorGroup) => setFilter({ ...filter, operatorGroup })}
-      />
-      <TileList
-        definitions={definitions}
-        query={filter.query}
+      <PaletteBody
+        {...contents}
+        filter={filter}
+        onOperatorChange={(operatorGroup) => setFilter({ ...filter, operatorGroup })}
         layout="grid"
         width={Math.min(width, formMaxWidth)}
         handlers={{ onPress: applyReplacement }}

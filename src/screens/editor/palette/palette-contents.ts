@@ -16,7 +16,7 @@ export interface PaletteFilter {
   readonly operatorGroup?: OperatorGroup;
 }
 
-interface PaletteContents {
+export interface PaletteContents {
   readonly definitions: readonly SymbolDefinition[];
   /** Empty when there is no operator to choose. */
   readonly operatorGroups: readonly OperatorGroup[];

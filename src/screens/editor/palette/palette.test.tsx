@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import { MAX_SYMBOLS_PER_SHEET } from "@/project/limits";
 import { buildProject, buildSheet, buildSymbol } from "@test/builders";
-import { hoverPaletteSymbol } from "@test/canvas-driver";
+import { dropPaletteSymbol, hoverPaletteSymbol, pressTwoFingers } from "@test/canvas-driver";
 import { fillField, openEditor, pressButton, pressControl } from "@test/editor-driver";
 import { emitStateChanges } from "@test/gesture-events";
 import { TABLET_SIZE } from "@test/render-app";
@@ -113,6 +113,36 @@ test("a drag collapses the expanded drawer and keeps its tile mounted until the 
 
   expect(screen.getByTestId("palette-row")).toBeOnTheScreen();
   expect((await readSavedSheet()).symbols).toMatchObject([{ x: 300, y: 300 }]);
+});
+
+test("a second finger that changes the tab cancels a drag from the palette", async () => {
+  await openEmptyEditor();
+  await hoverPaletteSymbol("pump-fixed", { x: 300, y: 300 });
+
+  await pressButton("Recent");
+
+  expect(screen.queryByTestId("canvas-drag-layer")).toBeNull();
+});
+
+test("two fingers that land on the canvas do not lose a drop from the palette", async () => {
+  const { readSavedSheet } = await openEmptyEditor();
+  const dropSymbol = await hoverPaletteSymbol("pump-fixed", { x: 300, y: 300 });
+
+  await pressTwoFingers({ x: 195, y: 100 });
+  await dropSymbol();
+
+  expect((await readSavedSheet()).symbols).toMatchObject([{ x: 300, y: 300 }]);
+});
+
+test("a new tab reuses the mounted tiles, which then drag its symbols", async () => {
+  const { readSavedSheet } = await openEmptyEditor();
+  const firstTile = screen.getByTestId("palette-tile-pump-fixed");
+
+  await pressControl("tab", "Motors");
+  await dropPaletteSymbol("motor-fixed", { x: 300, y: 300 });
+
+  expect(firstTile).toHaveAccessibleName("motor");
+  expect((await readSavedSheet()).symbols).toMatchObject([{ defKey: "motor-fixed" }]);
 });
 
 test("holding a tile and releasing it without moving places the symbol once", async () => {

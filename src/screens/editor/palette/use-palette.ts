@@ -3,6 +3,7 @@ import { Keyboard } from "react-native";
 import type { Point } from "@/geometry/point";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { useSettingsStore } from "@/store/AppStoresProvider";
+import type { OperatorGroup } from "@/symbols/operator-groups";
 import { useCanvasRef, useWorkspaceStore } from "../WorkspaceProvider";
 import { getPaletteContents } from "./palette-contents";
 import type { TileHandlers } from "./tile-gesture";
@@ -13,7 +14,8 @@ export function usePaletteContents() {
   // Every placement changes `recentSymbolKeys`, which would otherwise render the other tabs again.
   const recentSymbolKeys = useSettingsStore((state) => (filter.tab === "recent" ? state.recentSymbolKeys : undefined));
   const contents = useMemo(() => getPaletteContents(filter, recentSymbolKeys ?? []), [filter, recentSymbolKeys]);
-  return { ...contents, filter, setFilter };
+  const onOperatorChange = (operatorGroup: OperatorGroup | undefined) => setFilter({ ...filter, operatorGroup });
+  return { ...contents, filter, onOperatorChange };
 }
 
 /** Returns handlers that place a tile's symbol on the canvas. `onDragChange` must keep its identity. */
