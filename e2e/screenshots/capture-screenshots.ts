@@ -1,7 +1,7 @@
 // Usage: capture-screenshots.ts OUTPUT_DIRECTORY [--state NAME_PREFIX]... [--size WIDTHxHEIGHT]... [--text-scale FACTOR]
 import { join } from "node:path";
 import { parseArgs } from "node:util";
-import { type Browser, chromium } from "@playwright/test";
+import { type Browser, chromium, type Page } from "@playwright/test";
 import { getChromiumLaunchOptions } from "../../scripts/chromium";
 import { startServer } from "../support/server";
 import { createTouchScreen } from "../support/touch";
@@ -20,15 +20,12 @@ const ANIMATION_DURATION = 350;
 
 interface CaptureOptions {
   baseURL: string;
+  outputDirectory: string;
   size: string;
   textScale: number;
-  path: string;
 }
 
-async function captureState(browser: Browser, state: ScreenState, { baseURL, size, textScale, path }: CaptureOptions) {
-  const [width, height] = size.split("x").map(Number);
-  const options = { baseURL, viewport: { width, height }, deviceScaleFactor: 2, hasTouch: true, isMobile: true };
-  const page = await browser.newPage(options);
+async function captureState(page: Page, state: ScreenState, { outputDirectory, size, textScale }: CaptureOptions) {
   page.setDefaultTimeout(15_000);
   page.on("pageerror", (error) => console.error(`${state.name} at ${size}: ${error.message}`));
   await scaleInterfaceText(page, textScale);
@@ -43,8 +40,28 @@ async function captureState(browser: Browser, state: ScreenState, { baseURL, siz
     console.error(`${state.name} at ${size}: ${error.message}`);
     process.exitCode = 1;
   }
-  await page.screenshot({ path });
-  await page.close();
+  await page.screenshot({ path: join(outputDirectory, size, `${state.name}.png`) });
+}
+
+/** The pages share one context and one renderer process, so the bundle is compiled once. */
+async function captureStates(browser: Browser, states: ScreenState[], options: CaptureOptions) {
+  const [width, height] = options.size.split("x").map(Number);
+  const context = await browser.newContext({
+    baseURL: options.baseURL,
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    isMobile: true,
+  });
+  const storagePage = await context.newPage();
+  await storagePage.goto("/metadata.json");
+  for (const state of states) {
+    const page = await context.newPage();
+    await storagePage.evaluate(() => localStorage.clear());
+    await captureState(page, state, options);
+    await page.close();
+  }
+  await context.close();
 }
 
 async function main() {
@@ -61,13 +78,11 @@ async function main() {
 
   const states = loadScreenStates().filter(({ name }) => values.state.some((prefix) => name.startsWith(prefix)));
   const { url, stopServer } = await startServer();
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  for (const size of values.size) {
-    for (const state of states) {
-      const path = join(outputDirectory, size, `${state.name}.png`);
-      await captureState(browser, state, { baseURL: url, size, textScale: Number(values["text-scale"]), path });
-    }
-  }
+  const launchOptions = getChromiumLaunchOptions();
+  const browser = await chromium.launch({ ...launchOptions, args: [...launchOptions.args, "--process-per-site"] });
+  const textScale = Number(values["text-scale"]);
+  for (const size of values.size)
+    await captureStates(browser, states, { baseURL: url, outputDirectory, size, textScale });
   await browser.close();
   stopServer();
   console.log(`Wrote ${states.length * values.size.length} screenshots to ${outputDirectory}`);
