@@ -5,12 +5,15 @@ import { getSegmentBoxes } from "@/geometry/polyline";
 /** Any positive margin below a grid step makes grid segments that touch overlap. */
 const CONTACT_MARGIN = 1;
 
+export function overlapsAnyBox(box: Box, otherBoxes: readonly Box[]): boolean {
+  return otherBoxes.some((otherBox) => hasOverlap(otherBox, box));
+}
+
 /** A route that only touches the edge of a box does not enter it. */
 export function entersAnyBox(route: readonly Point[], boxes: readonly Box[]): boolean {
   let start: Point | undefined;
   for (const end of route) {
-    const segment = start && getBoxFromCorners(start, end);
-    if (segment && boxes.some((box) => hasOverlap(box, segment))) return true;
+    if (start && overlapsAnyBox(getBoxFromCorners(start, end), boxes)) return true;
     start = end;
   }
   return false;

@@ -1,9 +1,9 @@
-import { difference, union } from "es-toolkit";
+import { difference, groupBy, union } from "es-toolkit";
 import { type Box, expandBox, getUnionBox, hasOverlap, isSameBox } from "@/geometry/box";
 import { GRID_STEP } from "@/geometry/units";
 import type { SymbolGeometry } from "@/project/symbol-geometry";
-import { entersAnyBox } from "./contact";
-import { clearPath, createEmptyGrid, type RoutingGrid } from "./grid";
+import { entersAnyBox, overlapsAnyBox } from "./contact";
+import { clearPath, createEmptyGrid, occupyPath, type RoutingGrid } from "./grid";
 import { addSymbolObstacle, closePorts, getSymbolRange, openPorts, removeSymbolObstacle } from "./obstacles";
 import { loadStoredRoutes } from "./route-loader";
 import type { RouteMap, RouteTask } from "./route-task";
@@ -43,22 +43,34 @@ function isReusable(snapshot: GridSnapshot, area: Box, symbols: readonly SymbolG
   );
 }
 
-/** Returns the nets with a route on the grid that `tasks` lacks or that touches one of `changedSymbols`. */
-function findStaleNetIds(
-  previous: GridSnapshot,
+/** Removes from the grid and from `routes` each route that `tasks` lacks or that touches one of `changedSymbols`. */
+function unloadStaleRoutes(
+  { grid, routes, tasks: previousTasks }: GridSnapshot,
   tasks: readonly RouteTask[],
   changedSymbols: readonly SymbolGeometry[],
-): Set<number> {
+): void {
   const currentTasks = new Set(tasks);
   const changedAreas = changedSymbols.map(({ bounds }) => expandBox(bounds, GRID_STEP));
-  const staleNetIds = new Set<number>();
-  for (const task of previous.tasks) {
-    const route = previous.routes.get(task.connection);
+  const staleTasks: RouteTask[] = [];
+  for (const task of previousTasks) {
+    const route = routes.get(task.connection);
     if (!route) continue;
-    const isTouched = changedAreas.some((area) => hasOverlap(area, task.bounds)) && entersAnyBox(route, changedAreas);
-    if (isTouched || !currentTasks.has(task)) staleNetIds.add(task.netId);
+    const isTouched = overlapsAnyBox(task.bounds, changedAreas) && entersAnyBox(route, changedAreas);
+    if (!isTouched && currentTasks.has(task)) continue;
+    clearPath(grid, route);
+    routes.delete(task.connection);
+    staleTasks.push(task);
   }
-  return staleNetIds;
+
+  // Clearing a route also frees the tracks that it shares with the other routes of its net.
+  const staleTasksByNetId = groupBy(staleTasks, ({ netId }) => netId);
+  for (const { connection, netId, bounds } of previousTasks) {
+    const isAffected = staleTasksByNetId[netId]?.some((stale) =>
+      hasOverlap(expandBox(stale.bounds, GRID_STEP), bounds),
+    );
+    const route = isAffected && routes.get(connection);
+    if (route) occupyPath(grid, netId, route);
+  }
 }
 
 /** Overwrites the grid and the routes of `previous`. */
@@ -75,15 +87,10 @@ function updateSnapshot(
     .map(({ bounds }) => expandBox(bounds, GRID_STEP))
     .flatMap((area) => symbols.filter(({ bounds }) => hasOverlap(area, bounds)));
   const addedSymbols = union(difference(symbols, previous.symbols), neighborSymbols);
-  const staleNetIds = findStaleNetIds(previous, tasks, [...removedSymbols, ...addedSymbols]);
 
-  // The routes of a net share tracks, so a stale net is removed as a whole.
+  unloadStaleRoutes(previous, tasks, [...removedSymbols, ...addedSymbols]);
   for (const task of previous.tasks) {
-    const route = routes.get(task.connection);
-    if (route && !staleNetIds.has(task.netId)) continue;
-    if (route) clearPath(grid, route);
-    routes.delete(task.connection);
-    closePorts(grid, task);
+    if (!routes.has(task.connection)) closePorts(grid, task);
   }
   for (const { bounds } of removedSymbols) removeSymbolObstacle(grid, bounds);
   for (const { bounds } of addedSymbols) addSymbolObstacle(grid, bounds);

@@ -1,6 +1,8 @@
 import { groupBy, partition } from "es-toolkit";
 import { type Box, expandBox, hasOverlap } from "@/geometry/box";
+import type { Point } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
+import { getPortExit } from "./connection-ports";
 import { entersAnyBox, getContactBoxes } from "./contact";
 import type { Net } from "./nets";
 import { getWaypoints, replaceStoredRoute, type RouteTask } from "./route-task";
@@ -32,6 +34,24 @@ function findAccidentalContacts(netTasks: readonly RouteTask[], changes: SheetCh
   return collidingTasks;
 }
 
+/** Returns the tasks of each previous net that a deletion split into two or more nets. */
+function findSplitNets(tasks: readonly RouteTask[], { reducedNets, previousNets }: SheetChanges): RouteTask[][] {
+  return reducedNets
+    .map((net) => tasks.filter(({ connection }) => previousNets.get(connection.id) === net))
+    .filter((netTasks) => netTasks.some(({ netId }) => netId !== netTasks[0]?.netId));
+}
+
+/** Returns the tasks whose route turns on the grid point in front of another net's port, which closes that port. */
+function findExitBlockers(tasks: readonly RouteTask[]): RouteTask[] {
+  const getPointKey = ({ x, y }: Point) => `${x},${y}`;
+  const netIdsByExit = new Map(
+    tasks.flatMap(({ netId, from, to }) => [from, to].map((port) => [getPointKey(getPortExit(port)), netId] as const)),
+  );
+  return tasks.filter(({ netId, storedRoute }) =>
+    storedRoute?.slice(1, -1).some((corner) => (netIdsByExit.get(getPointKey(corner)) ?? netId) !== netId),
+  );
+}
+
 export function shouldRetryBlockedTask(task: RouteTask, { changedConnections, vacatedAreas }: SheetChanges): boolean {
   if (changedConnections.has(task.connection)) return true;
   const area = expandBox(getPolylineBounds(getWaypoints(task)), RETRY_DISTANCE);
@@ -51,10 +71,15 @@ export function invalidateTasks(tasks: readonly RouteTask[], changes: SheetChang
     [...unchangedTasks.filter(({ netId }) => changedNetIds.has(netId)), ...changedTasks],
     ({ netId }) => netId,
   );
-  const invalidTasks = new Set(
-    Object.values(tasksByChangedNet).flatMap((netTasks) => findAccidentalContacts(netTasks, changes)),
-  );
-  return [...unchangedTasks, ...changedTasks].map((task) =>
-    invalidTasks.has(task) ? replaceStoredRoute(task, undefined) : task,
-  );
+  const splitNets = findSplitNets(tasks, changes);
+  const splitTasks = new Set(splitNets.flat());
+  const invalidTasks = new Set([
+    ...Object.values(tasksByChangedNet).flatMap((netTasks) => findAccidentalContacts(netTasks, changes)),
+    ...splitNets.flatMap(findExitBlockers),
+  ]);
+  return [...unchangedTasks, ...changedTasks].map((task) => {
+    if (invalidTasks.has(task)) return replaceStoredRoute(task, undefined);
+    // The grid snapshot validates only new task objects, and the parts of a split net may now overlap each other.
+    return splitTasks.has(task) ? { ...task } : task;
+  });
 }

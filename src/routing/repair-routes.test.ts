@@ -126,6 +126,21 @@ describe("after an edit", () => {
     expect([...getBlockedIds(after), ...findLineViolations(after)]).toEqual([]);
   });
 
+  test("a deletion that splits a net re-routes the line that closes a port of the other part", () => {
+    const plugs = [buildSymbolAt("plug1", 230, 300), buildSymbolAt("plug2", 400, 200)];
+    const sharingLine = buildConnection("plug1.P", "plug2.P", {
+      route: parsePoints("210,300 200,300 200,200 380,200"),
+    });
+    const before = buildRoutedSheet(
+      [...symbols, ...plugs],
+      [detourLine, sharingLine, buildConnection("plug1.P", "pump.P")],
+    );
+
+    const after = editSheet(before, { connections: before.connections.slice(0, 2) });
+
+    expect(after.connections.map(({ route }) => route)).toEqual([directRoute, sharingLine.route]);
+  });
+
   test("joining two nets that cross twice leaves no loop", () => {
     const plugs = [buildSymbolAt("plug1", 100, 0, 270), buildSymbolAt("plug2", 100, 400, 90)];
     const crossingLine = buildConnection("plug1.P", "plug2.P", { route: parsePoints("100,20 100,380") });

@@ -23,8 +23,8 @@ export interface RouteTask extends PortPair {
 /** Valid routes. A task without an entry is blocked or not yet routed. */
 export type RouteMap = Map<Connection, readonly Point[]>;
 
-/** Holds only the latest sheet, so its size does not grow with the project or its history. */
-let previousTasks = new Map<Connection, RouteTask>();
+/** By connection id. Holds only the latest sheet, so its size does not grow with the project or its history. */
+let previousTasks = new Map<string, RouteTask>();
 let previousSymbols: readonly SymbolInstance[] = [];
 
 /** A net keeps the id that its oldest connection last had, so that an edit does not renumber the other nets. */
@@ -33,7 +33,7 @@ function assignNetIds(nets: readonly Net[]): Map<number, Net> {
   const newNets: Net[] = [];
   for (const net of nets) {
     const oldestConnection = net.connections[0];
-    const previousId = oldestConnection && previousTasks.get(oldestConnection)?.netId;
+    const previousId = oldestConnection && previousTasks.get(oldestConnection.id)?.netId;
     if (previousId === undefined || netsById.has(previousId)) newNets.push(net);
     else netsById.set(previousId, net);
   }
@@ -51,9 +51,9 @@ function getRouteTask(
   netId: number,
   changedSymbolIds: ReadonlySet<string>,
 ): RouteTask {
-  const previousTask = previousTasks.get(connection);
+  const previousTask = previousTasks.get(connection.id);
   const hasChangedSymbol = changedSymbolIds.has(connection.fromSymbolId) || changedSymbolIds.has(connection.toSymbolId);
-  if (previousTask?.netId === netId && !hasChangedSymbol) return previousTask;
+  if (previousTask?.connection === connection && previousTask.netId === netId && !hasChangedSymbol) return previousTask;
 
   const { from, to } = getConnectionPorts(sheet, connection);
   const { route, isRouteBlocked, bends } = connection;
@@ -65,14 +65,14 @@ function getRouteTask(
 /** A task keeps its identity from one call to the next while its connection, ports and net id are unchanged. */
 export function getRouteTasks(sheet: Sheet): RouteTask[] {
   const changedSymbolIds = new Set(difference(sheet.symbols, previousSymbols).map(({ id }) => id));
-  const tasks = new Map<Connection, RouteTask>();
+  const tasks = new Map<string, RouteTask>();
   assignNetIds(findNets(sheet)).forEach(({ connections }, netId) => {
     for (const connection of connections)
-      tasks.set(connection, getRouteTask(sheet, connection, netId, changedSymbolIds));
+      tasks.set(connection.id, getRouteTask(sheet, connection, netId, changedSymbolIds));
   });
   previousTasks = tasks;
   previousSymbols = sheet.symbols;
-  return sheet.connections.map((connection) => tasks.get(connection)).filter((task) => task !== undefined);
+  return sheet.connections.map(({ id }) => tasks.get(id)).filter((task) => task !== undefined);
 }
 
 /** Returns the points that the route must pass through, in order. */

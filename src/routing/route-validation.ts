@@ -1,11 +1,9 @@
 import { containsPoint, expandBox, getBoxFromCorners } from "@/geometry/box";
 import { isSamePoint, type Point } from "@/geometry/point";
 import { GRID_STEP } from "@/geometry/units";
-import { MAX_COORDINATE, MIN_COORDINATE } from "@/project/limits";
+import { MAX_COORDINATE, MIN_COORDINATE, ROUTE_MARGIN } from "@/project/limits";
 import type { PortPair } from "./connection-ports";
 
-/** The coordinate limits apply to the origin of a symbol. Its bounds, and the lines around them, extend beyond. */
-const ROUTE_MARGIN = 3000;
 const ROUTE_AREA = expandBox(
   getBoxFromCorners({ x: MIN_COORDINATE, y: MIN_COORDINATE }, { x: MAX_COORDINATE, y: MAX_COORDINATE }),
   ROUTE_MARGIN,

@@ -1,3 +1,4 @@
+import { differenceBy, uniq } from "es-toolkit";
 import type { Box } from "@/geometry/box";
 import { getSegmentBoxes } from "@/geometry/polyline";
 import { findSymbol } from "@/project/lookup";
@@ -15,6 +16,8 @@ export interface SheetChanges {
   readonly vacatedAreas: readonly Box[];
   /** The net of each connection before the edit, by connection id. */
   readonly previousNets: ReadonlyMap<string, Net>;
+  /** The previous nets from which the edit deleted a connection. */
+  readonly reducedNets: readonly Net[];
 }
 
 function hasSameGeometry(symbol: SymbolInstance, other: SymbolInstance | undefined): boolean {
@@ -61,10 +64,13 @@ export function getSheetChanges(sheet: Sheet, previousSheet: Sheet): SheetChange
       }
     }
   }
+  const changedConnections = getDifferentConnections(sheet, previousSheet);
+  const deletedConnections = differenceBy([...removedConnections], [...changedConnections], ({ id }) => id);
   return {
     placedSymbols: getDifferentSymbols(sheet, previousSheet),
-    changedConnections: getDifferentConnections(sheet, previousSheet),
+    changedConnections,
     vacatedAreas,
     previousNets,
+    reducedNets: uniq(deletedConnections.flatMap(({ id }) => previousNets.get(id) ?? [])),
   };
 }
