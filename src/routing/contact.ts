@@ -26,5 +26,7 @@ export function getContactBoxes(route: readonly Point[]): Box[] {
 
 export function hasSelfContact(route: readonly Point[]): boolean {
   // A segment shares a corner with the next segment and is parallel to the one after that.
-  return route.length > 4 && getContactBoxes(route).some((box, index) => entersAnyBox(route.slice(index + 3), [box]));
+  if (route.length <= 4) return false;
+  const boxes = getContactBoxes(route);
+  return boxes.some((box, index) => overlapsAnyBox(box, boxes.slice(index + 3)));
 }

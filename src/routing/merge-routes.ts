@@ -1,7 +1,7 @@
-import { uniq } from "es-toolkit";
-import type { Point } from "@/geometry/point";
-import { getSegments } from "@/geometry/polyline";
+import { isSamePoint, type Point } from "@/geometry/point";
+import { getSegments, type Segment } from "@/geometry/polyline";
 import { LINE_TYPES, type LineType } from "@/symbols/types";
+import { hasSelfContact } from "./contact";
 import { type Direction, getBranchDirections, getDirection, isStraightMask, OPPOSITE_DIRECTIONS } from "./directions";
 
 export interface LinePolyline {
@@ -29,10 +29,17 @@ interface Lattice {
 const KEY_ROW_LENGTH = 4096;
 const KEY_STEPS = [1, KEY_ROW_LENGTH, -1, -KEY_ROW_LENGTH] as const;
 
-function createLattice(vertices: readonly Point[]): Lattice {
-  const getCoordinates = (axis: keyof Point) =>
-    uniq(vertices.map((vertex) => vertex[axis])).sort((first, second) => first - second);
-  return { columns: getCoordinates("x"), rows: getCoordinates("y") };
+function createLattice(routes: readonly LinePolyline[]): Lattice {
+  const columns = new Set<number>();
+  const rows = new Set<number>();
+  for (const { points } of routes) {
+    for (const { x, y } of points) {
+      columns.add(x);
+      rows.add(y);
+    }
+  }
+  const compareNumbers = (first: number, second: number) => first - second;
+  return { columns: [...columns].sort(compareNumbers), rows: [...rows].sort(compareNumbers) };
 }
 
 function encodePoint({ columns, rows }: Lattice, { x, y }: Point): number {
@@ -52,7 +59,9 @@ function addNewSteps(
 ): void {
   // The routes of a large net share most of their segments.
   const addedStepCounts = new Map<number, number>();
-  for (const { start, end } of routes.flatMap(({ points }) => getSegments(points))) {
+  const segments: Segment[] = [];
+  for (const { points } of routes) segments.push(...getSegments(points));
+  for (const { start, end } of segments) {
     const direction = getDirection(start, end);
     const keyStep = KEY_STEPS[direction];
     const startKey = encodePoint(lattice, start);
@@ -116,21 +125,35 @@ function extractPolylines(branches: BranchMap): number[][] {
   return polylines;
 }
 
-/** `routes` are the valid routes of one net. */
-export function mergeRoutes(routes: readonly LinePolyline[]): MergedRoutes {
-  const lattice = createLattice(routes.flatMap(({ points }) => points));
+function mergeOnLattice(routes: readonly LinePolyline[]): MergedRoutes {
+  const lattice = createLattice(routes);
   const decodePoints = (keys: readonly number[]) => keys.map((key) => decodePoint(lattice, key));
   const netBranches: BranchMap = new Map();
+  const polylines: LinePolyline[] = [];
   // LINE_TYPES is ordered heaviest first, so the heaviest type claims a shared stretch.
-  const polylines = LINE_TYPES.flatMap((lineType) => {
+  for (const lineType of LINE_TYPES) {
     const typeRoutes = routes.filter((route) => route.lineType === lineType);
-    if (typeRoutes.length === 0) return [];
+    if (typeRoutes.length === 0) continue;
     const typeBranches: BranchMap = new Map();
     addNewSteps(lattice, typeRoutes, netBranches, typeBranches);
-    return extractPolylines(typeBranches).map((keys) => ({ lineType, points: decodePoints(keys) }));
-  });
+    for (const keys of extractPolylines(typeBranches)) polylines.push({ lineType, points: decodePoints(keys) });
+  }
   const junctionKeys = getVertexKeys(netBranches).filter(
     (key) => getBranchDirections(netBranches.get(key) ?? 0).length >= 3,
   );
   return { polylines, junctions: decodePoints(junctionKeys) };
+}
+
+function hasDistinctEnds(points: readonly Point[]): boolean {
+  const start = points[0];
+  const end = points.at(-1);
+  return start !== undefined && end !== undefined && !isSamePoint(start, end);
+}
+
+/** `routes` are the valid routes of one net. */
+export function mergeRoutes(routes: readonly LinePolyline[]): MergedRoutes {
+  const [route, secondRoute] = routes;
+  // Most nets are one line. Its route has no length when its ports touch, and bends can make it meet itself.
+  const isSimpleLine = route && !secondRoute && hasDistinctEnds(route.points) && !hasSelfContact(route.points);
+  return isSimpleLine ? { polylines: routes, junctions: [] } : mergeOnLattice(routes);
 }

@@ -1,4 +1,5 @@
 import type { Box } from "@/geometry/box";
+import type { Point } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
 import type { Connection, Sheet } from "@/project/types";
 import { type MergedRoutes, mergeRoutes } from "./merge-routes";
@@ -16,11 +17,10 @@ export type NetGeometryCache = WeakMap<Connection, { connections: readonly Conne
 
 function buildNetGeometry(connections: readonly Connection[]): NetGeometry {
   const routes = connections.map(({ lineType, route = [] }) => ({ lineType, points: route }));
-  return {
-    connectionIds: connections.map(({ id }) => id),
-    bounds: getPolylineBounds(routes.flatMap(({ points }) => points)),
-    ...mergeRoutes(routes),
-  };
+  const { polylines, junctions } = mergeRoutes(routes);
+  const vertices: Point[] = [];
+  for (const { points } of routes) vertices.push(...points);
+  return { connectionIds: connections.map(({ id }) => id), bounds: getPolylineBounds(vertices), polylines, junctions };
 }
 
 function getNetGeometry(cache: NetGeometryCache, connections: readonly Connection[]): NetGeometry | undefined {
