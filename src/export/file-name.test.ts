@@ -15,6 +15,10 @@ test.each([
   ["\u0001", ".hidden", "hidden.pdf"],
   ["", "unpaired \ud83d surrogate", "unpaired surrogate.pdf"],
   ["", "???", "Schematic.pdf"],
+  ["", "Aux. hydraulics", "Aux hydraulics.pdf"],
+  ["", "Con.rod press", "Con rod press.pdf"],
+  ["", "Aux.", "Schematic.pdf"],
+  ["", "press\u202Eexe", "pressexe.pdf"],
   ["", "AUX", "Schematic.pdf"],
 ])("job number %j and name %j give %j", (jobNumber, name, expectedFileName) => {
   expect(getPdfName(jobNumber, name)).toBe(expectedFileName);

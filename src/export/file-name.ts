@@ -10,13 +10,19 @@ const MAX_STEM_BYTE_LENGTH = 220;
 /** Reserved by a file system, or by the file URIs that the native modules parse. */
 const RESERVED_CHARACTERS = /[:*?"<>|#%[\]{}^`]/g;
 
+/** Windows reserves these names before any dot, as in "Aux. pump", and sanitize-filename would drop the whole name. */
+const DEVICE_NAME_WITH_DOTS = /^(con|prn|aux|nul|com\d|lpt\d)\.[. ]*/i;
+
 /** Returns "<job number> <project name>.<extension>", valid on iOS, Android and Windows. */
 export function getExportFileName(project: Pick<Project, "name" | "titleBlock">, extension: string): string {
   const title = normalizeSpaces(`${project.titleBlock.jobNumber} ${project.name}`)
+    .replace(/\p{Bidi_Control}/gu, "")
     .replace(/[\\/]/g, "-")
     .replace(RESERVED_CHARACTERS, " ")
     .replace(/\s+/g, " ")
-    .replace(/^[ .]+/, "");
+    .replace(/^[ .]+/, "")
+    .replace(DEVICE_NAME_WITH_DOTS, "$1 ")
+    .trimEnd();
   const stem = sanitizeFileName(truncateToByteLength(title, MAX_STEM_BYTE_LENGTH));
   return `${stem || FALLBACK_STEM}.${extension}`;
 }

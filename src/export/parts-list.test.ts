@@ -47,9 +47,19 @@ test.each(['4" bore, 24" stroke\nØ63 Насос', "2500", "3/4 NPT"])("the note
   expect(parseRows(buildCsv([{ note }]))[0].Note).toBe(note);
 });
 
-test.each(["=1000 PSI", "-8 JIC", "+24 V", "@ 1800 RPM", "=1+1\nsecond line", "3/4", "3:1", "1 1/2", "00412"])(
-  "the note %j is marked as text",
-  (note) => {
-    expect(parseRows(buildCsv([{ note }]))[0].Note).toBe(`'${note}`);
-  },
-);
+test.each([
+  "=1000 PSI",
+  "-8 JIC",
+  "+24 V",
+  "@ 1800 RPM",
+  "=1+1\nsecond line",
+  "3/4",
+  "3:1",
+  "1 1/2",
+  "00412",
+  "1.5E3",
+  "(5)",
+  "SEP-10",
+])("the note %j is marked as text", (note) => {
+  expect(parseRows(buildCsv([{ note }]))[0].Note).toBe(`'${note}`);
+});

@@ -14,10 +14,13 @@ const CONVERTIBLE_TEXT = new RegExp(
   [
     /^[=+\-@\t\r]/, // a formula: =1000 PSI, -8 JIC
     /^\d[\d ]*([/:-][\d.]+)+$/, // a date, time or fraction: 3/4, 3:1, 1 1/2, 7-16
-    /^(0\d+|\d{12,}|\d+[eE]\d+)$/, // a part number that would lose digits: 00412, 12E4
+    /^(0\d+|\d{12,}|[\d.]+e[+-]?\d+)$/, // a part number that would lose digits: 00412, 12E4
+    /^\([\d.,]+\)$/, // a negative number in accounting format: (5)
+    /^(\d+[ /-]?)?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)([ /-]?\d+)?$/, // a date: SEP-10, 10 Mar
   ]
     .map((pattern) => pattern.source)
     .join("|"),
+  "i",
 );
 
 interface PartsListRow {
