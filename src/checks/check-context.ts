@@ -8,6 +8,6 @@ export interface SheetContext extends SheetGraph {
 
 /** Input of a check that starts on one sheet and follows the oil onto others. */
 export interface CircuitContext extends SheetContext {
-  /** The node of each off-sheet connector in the project, by symbol id. */
-  readonly connectorNodes: ReadonlyMap<string, CircuitNode>;
+  /** Returns the node of the off-sheet connector with id `symbolId`, on any sheet. */
+  readonly findConnectorNode: (symbolId: string) => CircuitNode | undefined;
 }

@@ -1,8 +1,9 @@
+import { range } from "es-toolkit";
 import { repairRoutes } from "@/routing/repair-routes";
 import { buildCircuit, editNetlist } from "@test/circuit-builder";
 import { listFindings } from "@test/circuit-findings";
 import { readReferenceCircuit, REFERENCE_CIRCUIT_NAMES } from "@test/reference-circuits";
-import { OPEN_CENTER, SOUND_CIRCUITS } from "@test/sound-circuits";
+import { OPEN_CENTER, VALID_CIRCUITS } from "@test/valid-circuits";
 import { checkCircuitInSteps, findCircuitFindings } from "./find-circuit-findings";
 
 const PUMP_SHEET = editNetlist(OPEN_CENTER, {
@@ -20,21 +21,13 @@ const GAUGE_SHEET = editNetlist(RELIEF_SHEET, {
   lines: ["MF2.P G1.IN"],
 });
 
-function checkWithCache(project, cache) {
-  const steps = checkCircuitInSteps(project, cache);
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
-
 test.each(REFERENCE_CIRCUIT_NAMES)("the routed reference circuit %s has no findings", (name) => {
   const project = readReferenceCircuit(name);
 
   expect(findCircuitFindings({ ...project, sheets: project.sheets.map((sheet) => repairRoutes(sheet)) })).toEqual([]);
 });
 
-test.each(Object.entries(SOUND_CIRCUITS))("there are no findings for %s", (_name, netlist) => {
+test.each(Object.entries(VALID_CIRCUITS))("there are no findings for %s", (_name, netlist) => {
   expect(listFindings(netlist)).toEqual([]);
 });
 
@@ -49,16 +42,19 @@ test("a finding identifies its symbol and port", () => {
 });
 
 test("hydraulic faults on any sheet are listed before gaps in the drawing", () => {
-  const strayGaugeSheet = { symbols: { G1: "gauge-pressure" }, lines: [] };
+  const unconnectedGaugeSheet = { symbols: { G1: "gauge-pressure" }, lines: [] };
 
-  expect(listFindings(strayGaugeSheet, editNetlist(OPEN_CENTER, { remove: ["V1"] }))).toEqual([
+  expect(listFindings(unconnectedGaugeSheet, editNetlist(OPEN_CENTER, { remove: ["V1"] }))).toEqual([
     "missingRelief: P1 has no relief valve",
     "unconnectedPort: G1 has no line",
   ]);
 });
 
-test("the oil is followed through a link to another sheet", () => {
+test("a relief on a linked sheet protects the pump", () => {
   expect(listFindings(PUMP_SHEET, RELIEF_SHEET)).toEqual([]);
+});
+
+test("a linked sheet without a relief does not protect the pump", () => {
   expect(listFindings(PUMP_SHEET, GAUGE_SHEET)).toEqual(["missingRelief: P1 has no relief valve"]);
 });
 
@@ -66,26 +62,49 @@ describe("with a cache", () => {
   test("an unchanged sheet is not analyzed again", () => {
     const cache = new Map();
     const project = buildCircuit({ symbols: { G1: "gauge-pressure" }, lines: [] });
-    const [finding] = checkWithCache(project, cache);
+    const [finding] = findCircuitFindings(project, cache);
 
-    expect(checkWithCache({ ...project, name: "Renamed" }, cache)[0]).toBe(finding);
+    expect(findCircuitFindings({ ...project, name: "Renamed" }, cache)[0]).toBe(finding);
   });
 
   test("an edit to one sheet changes the findings of an unchanged linked sheet", () => {
     const cache = new Map();
     const project = buildCircuit(PUMP_SHEET, RELIEF_SHEET);
-    checkWithCache(project, cache);
+    findCircuitFindings(project, cache);
     const sheets = [project.sheets[0], buildCircuit(PUMP_SHEET, GAUGE_SHEET).sheets[1]];
 
-    expect(checkWithCache({ ...project, sheets }, cache)).toMatchObject([{ code: "missingRelief" }]);
+    expect(findCircuitFindings({ ...project, sheets }, cache)).toMatchObject([{ code: "missingRelief" }]);
+  });
+
+  test("an edit to a sheet that no trace reaches repeats no trace", () => {
+    const cache = new Map();
+    const project = buildCircuit(PUMP_SHEET, GAUGE_SHEET, { symbols: {}, lines: [] });
+    const [finding] = findCircuitFindings(project, cache);
+    const sheets = project.sheets.with(2, { ...project.sheets[2], title: "Edited" });
+
+    expect(findCircuitFindings({ ...project, sheets }, cache)[0]).toBe(finding);
+  });
+
+  test("a check that is abandoned at any step does not change the findings of the next", () => {
+    const project = buildCircuit(PUMP_SHEET, RELIEF_SHEET);
+    const editedProject = { ...project, sheets: [project.sheets[0], buildCircuit(PUMP_SHEET, GAUGE_SHEET).sheets[1]] };
+    const stepCount = [...checkCircuitInSteps(project, new Map())].length;
+
+    for (const completedStepCount of range(stepCount + 1)) {
+      const cache = new Map();
+      const steps = checkCircuitInSteps(project, cache);
+      range(completedStepCount).forEach(() => steps.next());
+
+      expect(findCircuitFindings(editedProject, cache)).toEqual(findCircuitFindings(editedProject));
+    }
   });
 
   test("a change of convention changes the port labels in the messages", () => {
     const cache = new Map();
     const project = buildCircuit(editNetlist(OPEN_CENTER, { remove: ["V1.OUT"] }));
-    checkWithCache(project, cache);
+    findCircuitFindings(project, cache);
 
-    expect(checkWithCache({ ...project, convention: "ANSI" }, cache)).toMatchObject([
+    expect(findCircuitFindings({ ...project, convention: "ANSI" }, cache)).toMatchObject([
       { message: "V1 port TANK has no line" },
     ]);
   });

@@ -1,11 +1,12 @@
-import type { PathKind, PortRole } from "@/symbols/behavior";
+import type { PortRole } from "@/symbols/behavior";
 import type { CircuitContext } from "./check-context";
-import type { CircuitNode } from "./sheet-graph";
+import type { CircuitNode, CircuitPort } from "./sheet-graph";
+import type { EdgeKind } from "./symbol-model";
 
 /** Paths that carry the whole flow whatever the operator does. */
-export const FREE_PATH_KINDS: readonly PathKind[] = ["open", "oneWay"];
+export const FREE_PATH_KINDS: readonly EdgeKind[] = ["open", "oneWay"];
 /** Paths that continue one line, as opposed to switching it to another or relieving it. */
-export const INLINE_PATH_KINDS: readonly PathKind[] = [...FREE_PATH_KINDS, "partial", "closable"];
+export const INLINE_PATH_KINDS: readonly EdgeKind[] = [...FREE_PATH_KINDS, "partial", "closable"];
 
 /** Bounds the work of one trace, so that a check is linear in the symbol count. */
 const MAX_TRACE_PORT_COUNT = 500;
@@ -18,10 +19,10 @@ interface Trace {
 
 /** Returns the nodes that oil from `start` reaches ("downstream"), or from which oil reaches `start` ("upstream"). */
 export function traceOil(
-  { connectorNodes }: CircuitContext,
+  { findConnectorNode }: CircuitContext,
   start: CircuitNode,
   direction: "downstream" | "upstream",
-  pathKinds: readonly PathKind[],
+  pathKinds: readonly EdgeKind[],
 ): Trace {
   const isDownstream = direction === "downstream";
   const nodes = new Set([start]);
@@ -36,7 +37,7 @@ export function traceOil(
       if (pathKinds.includes(edge.kind)) nodes.add(isDownstream ? edge.to : edge.from);
     }
     for (const { linkedSymbolId } of node.connectors) {
-      const linkedNode = linkedSymbolId === undefined ? undefined : connectorNodes.get(linkedSymbolId);
+      const linkedNode = linkedSymbolId === undefined ? undefined : findConnectorNode(linkedSymbolId);
       if (linkedNode) nodes.add(linkedNode);
       else isComplete = false;
     }
@@ -54,15 +55,16 @@ export function mayReachRole(trace: Trace, roles: readonly PortRole[]): boolean 
   return !trace.isComplete || reachesRole(trace, roles);
 }
 
+function isPilotOrSwitchedPort({ definition, behavior: { paths } }: CircuitPort): boolean {
+  // The pilot port of a relief or an unloading valve only senses the pressure.
+  if (definition.kind === "pilot" && !paths?.relief) return true;
+  return paths?.switched?.some((portIds) => portIds.includes(definition.id)) ?? false;
+}
+
 /** Returns whether the oil has any destination other than a relief. */
 export function mayReachConsumer(trace: Trace): boolean {
   return (
     mayReachRole(trace, ["load", "tank", "coupling", "pumpInlet"]) ||
-    trace.nodes.some(
-      ({ outgoingEdges, ports }) =>
-        outgoingEdges.some(({ kind }) => kind === "switched") ||
-        // The pilot port of a relief or an unloading valve only senses the pressure.
-        ports.some(({ definition, behavior }) => definition.kind === "pilot" && !behavior.paths?.relief),
-    )
+    trace.nodes.some(({ ports }) => ports.some(isPilotOrSwitchedPort))
   );
 }

@@ -1,6 +1,6 @@
 import { editNetlist } from "@test/circuit-builder";
 import { listFindings } from "@test/circuit-findings";
-import { CLOSED_LOOP, MOTOR_DRIVE, OPEN_CENTER } from "@test/sound-circuits";
+import { CLOSED_LOOP, MOTOR_DRIVE, OPEN_CENTER } from "@test/valid-circuits";
 
 const EXPECTED_FINDINGS = ["drainNotToTank: A1 does not drain to a tank"];
 

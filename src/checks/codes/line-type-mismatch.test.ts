@@ -1,6 +1,6 @@
 import { editNetlist } from "@test/circuit-builder";
 import { listFindings } from "@test/circuit-findings";
-import { LOAD_HOLDING, MOTOR_DRIVE, OPEN_CENTER } from "@test/sound-circuits";
+import { LOAD_HOLDING, MOTOR_DRIVE, OPEN_CENTER } from "@test/valid-circuits";
 
 test.each(["working", "drain"])("a pilot port with only a %s line is reported", (lineType) => {
   const netlist = editNetlist(LOAD_HOLDING, { remove: ["V3.X"], lines: [`V3.X V2.A ${lineType}`] });

@@ -1,12 +1,12 @@
 import type { SheetContext } from "../check-context";
 import { createFinding, type Finding, formatPortName } from "../finding";
-import type { CircuitPort } from "../sheet-graph";
+import { type CircuitPort, isConnected } from "../sheet-graph";
 
-function hasMismatch({ definition, lineTypes, roles, isTouching }: CircuitPort): boolean {
+function hasMismatch({ definition, node, hasMatchingLine, isTouching, roles }: CircuitPort): boolean {
   // A connection between touching ports has no length, so its type does not print.
-  if (definition.kind === "working" || lineTypes.length === 0 || isTouching) return false;
+  if (definition.kind === "working" || !isConnected(node) || hasMatchingLine || isTouching) return false;
   const acceptsAnyLineType = roles.includes("tank") || roles.includes("gauge");
-  return !acceptsAnyLineType && !lineTypes.includes(definition.kind);
+  return !acceptsAnyLineType;
 }
 
 export function findLineTypeMismatches({ ports, convention }: SheetContext): Finding[] {

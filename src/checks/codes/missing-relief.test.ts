@@ -8,7 +8,7 @@ import {
   HI_LO,
   MANIFOLD_WITH_SPARE_STATION,
   OPEN_CENTER,
-} from "@test/sound-circuits";
+} from "@test/valid-circuits";
 
 const WITHOUT_RELIEF = editNetlist(OPEN_CENTER, { remove: ["V1"] });
 const EXPECTED_FINDINGS = ["missingRelief: P1 has no relief valve"];

@@ -1,6 +1,6 @@
 import { editNetlist, insertSymbol, swapPorts } from "@test/circuit-builder";
 import { listFindings } from "@test/circuit-findings";
-import { OPEN_CENTER } from "@test/sound-circuits";
+import { OPEN_CENTER } from "@test/valid-circuits";
 
 const EXPECTED_FINDING = "missingSuction: P1 cannot draw oil from a reservoir";
 

@@ -1,6 +1,6 @@
 import { editNetlist } from "@test/circuit-builder";
 import { listFindings } from "@test/circuit-findings";
-import { OPEN_CENTER } from "@test/sound-circuits";
+import { OPEN_CENTER } from "@test/valid-circuits";
 
 function addSymbols(symbols) {
   return editNetlist(OPEN_CENTER, {

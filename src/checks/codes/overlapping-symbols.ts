@@ -26,7 +26,7 @@ export function findOverlappingSymbols({ sheet }: SheetContext): Finding[] {
       const message = `${symbol.designator} overlaps ${coveredEntry.symbol.designator}`;
       findings.push(createFinding("overlappingSymbols", symbol, message));
     }
-    index.insert({ ...edges, symbol });
+    index.insert({ left: edges.left, top: edges.top, right: edges.right, bottom: edges.bottom, symbol });
   }
   return findings;
 }

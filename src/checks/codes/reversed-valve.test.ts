@@ -1,6 +1,6 @@
 import { editNetlist, insertSymbol, swapPorts } from "@test/circuit-builder";
 import { listFindings } from "@test/circuit-findings";
-import { HI_LO, OPEN_CENTER } from "@test/sound-circuits";
+import { HI_LO, OPEN_CENTER } from "@test/valid-circuits";
 
 const REVERSED_RELIEF = swapPorts(OPEN_CENTER, "V1.IN", "V1.OUT");
 const EXPECTED_RELIEF_FINDINGS = ["reversedValve: V1 is backward, with its inlet on the tank side"];

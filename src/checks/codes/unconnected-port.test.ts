@@ -1,6 +1,6 @@
 import { editNetlist, swapPorts } from "@test/circuit-builder";
 import { listFindings } from "@test/circuit-findings";
-import { LOAD_HOLDING, MANIFOLD_WITH_SPARE_STATION, MOTOR_DRIVE, OPEN_CENTER } from "@test/sound-circuits";
+import { LOAD_HOLDING, MANIFOLD_WITH_SPARE_STATION, MOTOR_DRIVE, OPEN_CENTER } from "@test/valid-circuits";
 
 test("both ends of a missing line are reported in designator order", () => {
   expect(listFindings(editNetlist(OPEN_CENTER, { remove: ["A1.B"] }))).toEqual([

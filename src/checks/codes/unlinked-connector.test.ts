@@ -1,6 +1,6 @@
 import { editNetlist } from "@test/circuit-builder";
 import { listFindings } from "@test/circuit-findings";
-import { MOTOR_DRIVE } from "@test/sound-circuits";
+import { MOTOR_DRIVE } from "@test/valid-circuits";
 
 test.each([
   ["a relief", "V1", "MF1.P P1.P"],

@@ -84,7 +84,7 @@ export function createSplitCircuit(defKey: string, [inlet, firstOutlet, secondOu
 
 const SECOND_CYLINDER_LINES = ["V3.A A2.A", "V3.B A2.B", "V3.T T1.IN"];
 
-export const SOUND_CIRCUITS = {
+export const VALID_CIRCUITS = {
   "an open center circuit": OPEN_CENTER,
   "a motor with a case drain": MOTOR_DRIVE,
   "a hi-lo circuit": HI_LO,
