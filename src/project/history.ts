@@ -15,6 +15,7 @@ export type EditOperation =
   | "connect"
   | "changeLineType"
   | "editBends"
+  | "rerouteSheet"
   | "link"
   | "addSheet"
   | "renameSheet"

@@ -28,7 +28,7 @@ const EDIT_OPTIMIZATION_LIMIT = 1200;
 const OVERHEAD_PER_CONNECTION = 15;
 const INTERMEDIATE_LIMIT_FACTOR = 1.5;
 
-const LOAD_OPTIMIZATION_LIMIT = 100_000;
+const LOAD_OPTIMIZATION_LIMIT = 30_000;
 /** With more new routes than this, optimization would reach too few of them to be worth its time. */
 const MAX_OPTIMIZED_ROUTE_COUNT = 100;
 

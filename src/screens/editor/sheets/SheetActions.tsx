@@ -1,10 +1,12 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Pencil from "lucide-react-native/icons/pencil";
+import Route from "lucide-react-native/icons/route";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { ModalSheet } from "@/components/ModalSheet";
 import { deleteSheet } from "@/project/commands/sheets";
+import { rerouteSheet } from "@/routing/reroute-sheet";
 import { useEntitlementStore, useNotificationStore } from "@/store/AppStoresProvider";
 import { EDIT_ERROR_MESSAGES } from "@/store/edit-error-messages";
 import { getActiveSheet } from "@/store/editor-store";
@@ -21,6 +23,15 @@ export function SheetActions({ onClose }: { readonly onClose: () => void }) {
   const openOverlay = useWorkspaceStore((state) => state.openOverlay);
   const requireAccess = useEntitlementStore((state) => state.requireAccess);
   const showDialog = useNotificationStore((state) => state.showDialog);
+  const showToast = useNotificationStore((state) => state.showToast);
+
+  function rerouteLines() {
+    applyEdit("rerouteSheet", rerouteSheet, ({ project }) => {
+      onClose();
+      const isUnchanged = project.sheets.includes(sheet);
+      showToast({ message: isUnchanged ? "No tidier layout was found." : "Lines tidied.", tone: "success" });
+    });
+  }
 
   function applyDeletion() {
     applyEdit("deleteSheet", (project) => deleteSheet(project, { sheetId: sheet.id }));
@@ -43,6 +54,15 @@ export function SheetActions({ onClose }: { readonly onClose: () => void }) {
         <ListRow icon={Pencil} label="Rename" onPress={() => openOverlay({ kind: "renameSheet" })} />
         {!isOnlySheet && (
           <ListRow icon={ArrowLeftRight} label="Reorder" onPress={() => openOverlay({ kind: "moveSheet" })} />
+        )}
+        {sheet.connections.length > 0 && (
+          <ListRow
+            icon={Route}
+            label="Tidy lines"
+            description="Redraws every line. Your bends stay."
+            accessory={null}
+            onPress={rerouteLines}
+          />
         )}
         <ListRow
           icon={Trash2}
