@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import type { Box } from "@/geometry/box";
 import { ORIENTATIONS, PAPER_SIZES, type Project, type Sheet, type SymbolInstance } from "@/project/types";
-import { repairRoutes } from "@/routing/repair-routes";
+import { routeProject } from "@/routing/repair-routes";
 import { buildScene } from "@/scene/build-scene";
 import type { Scene, SceneText } from "@/scene/types";
 import { buildProject, buildSheet, buildSymbol } from "./builders";
@@ -9,10 +9,6 @@ import { buildProject, buildSheet, buildSymbol } from "./builders";
 export const PAPERS = PAPER_SIZES.flatMap((paperSize) =>
   ORIENTATIONS.map((orientation) => ({ paperSize, orientation })),
 );
-
-export function routeProject(project: Project): Project {
-  return { ...project, sheets: project.sheets.map((sheet) => repairRoutes(sheet)) };
-}
 
 export function buildSheetScene(sheetOverrides: Partial<Sheet>, projectOverrides: Partial<Project> = {}): Scene {
   const sheet = buildSheet(sheetOverrides);

@@ -1,5 +1,5 @@
 import { range } from "es-toolkit";
-import { repairRoutes } from "@/routing/repair-routes";
+import { routeProject } from "@/routing/repair-routes";
 import { buildCircuit, editNetlist } from "@test/circuit-builder";
 import { listFindings } from "@test/circuit-findings";
 import { readReferenceCircuit, REFERENCE_CIRCUIT_NAMES } from "@test/reference-circuits";
@@ -24,7 +24,7 @@ const GAUGE_SHEET = editNetlist(RELIEF_SHEET, {
 test.each(REFERENCE_CIRCUIT_NAMES)("the routed reference circuit %s has no findings", (name) => {
   const project = readReferenceCircuit(name);
 
-  expect(findCircuitFindings({ ...project, sheets: project.sheets.map((sheet) => repairRoutes(sheet)) })).toEqual([]);
+  expect(findCircuitFindings(routeProject(project))).toEqual([]);
 });
 
 test.each(Object.entries(VALID_CIRCUITS))("there are no findings for %s", (_name, netlist) => {

@@ -1,6 +1,6 @@
 import { AbortError, range } from "es-toolkit";
+import { routeProject } from "@/routing/repair-routes";
 import { buildConnection, buildProject, buildSheet, buildSymbol } from "@test/builders";
-import { routeProject } from "@test/scene-builders";
 import { buildPrintHtml } from "./print-html";
 
 const fonts = { regular: "UkVHVUxBUg==", bold: "Qk9MRA==" };

@@ -59,8 +59,8 @@ export function shouldRetryBlockedTask(task: RouteTask, { changedConnections, va
 }
 
 /**
- * Drops the stored routes that an edit spoiled in a way that the grid does not detect.
- * Unchanged connections come first in the result, so a moved or pasted line gives way to a stationary one.
+ * Drops the stored routes that an edit invalidated in a way that the grid does not detect.
+ * Unchanged connections come first in the result, so a stationary line has priority over a moved or pasted one.
  */
 export function invalidateTasks(tasks: readonly RouteTask[], changes: SheetChanges): RouteTask[] {
   const [changedTasks, unchangedTasks] = partition(tasks, ({ connection }) =>

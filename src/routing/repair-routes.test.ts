@@ -95,7 +95,7 @@ describe("after an edit", () => {
     expect(after.connections[0].route).toEqual(parsePoints("0,350 0,-20 80,-20"));
   });
 
-  test("a moved line gives way to the stationary line that it lands on", () => {
+  test("a stationary line is kept when a moved line lands on it", () => {
     const buildPlugs = (y) => [buildSymbolAt("plug1", -200, y, 180), buildSymbolAt("plug2", 400, y)];
     const before = buildRoutedSheet(
       [...symbols, ...buildPlugs(200)],
@@ -152,7 +152,7 @@ describe("after an edit", () => {
     expect(countLoopedNets(after)).toBe(0);
   });
 
-  test("a line whose corner closes the exit of a port gives way to a new line from that port", () => {
+  test("a line whose corner closes the exit of a port is re-routed for a new line from that port", () => {
     const before = { ...sheet, symbols: [...symbols, buildSymbolAt("plug", 230, 300), buildSymbolAt("gauge", 400, 0)] };
 
     const after = editSheet(before, { connections: [detourLine, buildConnection("gauge.IN", "plug.P")] });

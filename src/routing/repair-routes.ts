@@ -1,7 +1,7 @@
 import { omit } from "es-toolkit";
 import { isSamePoint, type Point } from "@/geometry/point";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
-import type { Connection, Sheet } from "@/project/types";
+import type { Connection, Project, Sheet } from "@/project/types";
 import { invalidateTasks, shouldRetryBlockedTask } from "./invalidation";
 import { findRetainedPaths } from "./retained-paths";
 import { routeWithRipUp } from "./rip-up";
@@ -54,7 +54,7 @@ function applyRoute(task: RouteTask, route: readonly Point[] | undefined): Conne
 
 /**
  * Keeps the valid routes of `sheet` and routes the other connections. Returns `sheet` itself when nothing changes.
- * After an edit, `previousSheet` decides which of two conflicting lines gives way and which blocked lines are retried.
+ * After an edit, `previousSheet` decides which of two conflicting routes is kept and which blocked lines are retried.
  * Without it, as on load, a blocked line stays blocked, so that a reopened sheet shows the same drawing.
  */
 export function repairRoutes(sheet: Sheet, previousSheet?: Sheet, tee?: TeeRequest): Sheet {
@@ -76,4 +76,9 @@ export function repairRoutes(sheet: Sheet, previousSheet?: Sheet, tee?: TeeReque
   }
   if (replacements.size === 0) return sheet;
   return { ...sheet, connections: sheet.connections.map((connection) => replacements.get(connection) ?? connection) };
+}
+
+/** Applies repairRoutes to every sheet, as on load. */
+export function routeProject(project: Project): Project {
+  return { ...project, sheets: project.sheets.map((sheet) => repairRoutes(sheet)) };
 }

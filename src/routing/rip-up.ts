@@ -5,7 +5,7 @@ import { entersAnyBox } from "./contact";
 import { routeStages, type RoutingJob, type RoutingResult } from "./route-stages";
 import { getWaypoints, replaceStoredRoute, type RouteMap, type RouteTask } from "./route-task";
 
-/** For each retry, the distance from a blocked port or bend within which other lines give way. */
+/** For each retry, the distance from a blocked port or bend within which other lines may be re-routed. */
 const RIP_UP_RADII = [3 * GRID_STEP, 10 * GRID_STEP];
 
 function retryFailedTasks(
@@ -24,8 +24,8 @@ function retryFailedTasks(
     const isInFailedNet = failedNetIds.has(task.netId);
     // The first stage adds links to the failed nets, and a route that is restored after them could close a loop.
     // A failed net therefore keeps its stored routes in the first stage, and its new routes are not restored.
-    const canGiveWay = route && entersAnyBox(route, areas) && !(isInFailedNet && route === task.storedRoute);
-    if (canGiveWay) secondStage.push(replaceStoredRoute(task, isInFailedNet ? undefined : route));
+    const canReroute = route && entersAnyBox(route, areas) && !(isInFailedNet && route === task.storedRoute);
+    if (canReroute) secondStage.push(replaceStoredRoute(task, isInFailedNet ? undefined : route));
     else firstStage.push(replaceStoredRoute(task, route));
   }
   if (secondStage.length === 0) return result;
@@ -37,7 +37,7 @@ function retryFailedTasks(
 
 /**
  * Routes `tasks`, and retries those that are blocked ahead of the lines near their ports and bends.
- * Such a line changes only if it is in the way and the retry leaves fewer tasks blocked.
+ * Such a line changes only if it obstructs a new route and the retry leaves fewer tasks blocked.
  */
 export function routeWithRipUp(job: RoutingJob, tasks: readonly RouteTask[]): RouteMap {
   // A line that was blocked before is likely to fail again, so it must not spend the budget ahead of the others.

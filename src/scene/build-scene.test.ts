@@ -1,11 +1,11 @@
 import { range } from "es-toolkit";
 import fc from "fast-check";
 import { ROTATIONS } from "@/geometry/placement";
-import { repairRoutes } from "@/routing/repair-routes";
+import { repairRoutes, routeProject } from "@/routing/repair-routes";
 import { SYMBOL_LIBRARY } from "@/symbols/library";
 import { buildProject, buildSheet, buildSymbol, createIdGenerator } from "@test/builders";
 import { readReferenceCircuit, REFERENCE_CIRCUIT_NAMES } from "@test/reference-circuits";
-import { readTexts, routeProject } from "@test/scene-builders";
+import { readTexts } from "@test/scene-builders";
 import { findLabelCollisions, findPageViolations } from "@test/scene-rules";
 import { generateProject } from "../../scripts/benchmark/generate-project";
 import { buildScene } from "./build-scene";

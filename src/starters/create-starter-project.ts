@@ -7,7 +7,7 @@ import type { SymbolTarget } from "@/project/commands/update";
 import { createProject, type CreationContext, type NewProjectFields } from "@/project/create-project";
 import type { EditFailure } from "@/project/edit-result";
 import type { PortReference, Project } from "@/project/types";
-import { repairRoutes } from "@/routing/repair-routes";
+import { routeProject } from "@/routing/repair-routes";
 import type { PortPath, Starter, StarterSheet, StarterSymbol } from "./types";
 
 type SymbolIdsByName = ReadonlyMap<string, string>;
@@ -73,5 +73,5 @@ function appendSheet(previousState: BuildState, sheet: StarterSheet, context: Cr
 export function createStarterProject(starter: Starter, fields: NewProjectFields, context: CreationContext): Project {
   let state: BuildState = { project: { ...createProject(fields, context), sheets: [] }, symbolIds: new Map() };
   for (const sheet of starter.sheets) state = appendSheet(state, sheet, context);
-  return { ...state.project, sheets: state.project.sheets.map((sheet) => repairRoutes(sheet)) };
+  return routeProject(state.project);
 }

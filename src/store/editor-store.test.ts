@@ -10,13 +10,13 @@ import { placeSymbol } from "@/project/commands/place-symbol";
 import { setConvention } from "@/project/commands/project-properties";
 import { addSheet, deleteSheet, moveSheet, renameSheet } from "@/project/commands/sheets";
 import { findConnection } from "@/project/lookup";
-import { repairRoutes } from "@/routing/repair-routes";
+import { routeProject } from "@/routing/repair-routes";
 import { createEditorStore, getActiveSheet } from "./editor-store";
 import { createNotificationStore } from "./notification-store";
 
 function createEditor() {
   const circuit = buildPumpCircuit();
-  const project = { ...circuit, sheets: circuit.sheets.map((sheet) => repairRoutes(sheet)) };
+  const project = routeProject(circuit);
   const requireAccess = jest.fn(() => true);
   const scheduleSave = jest.fn();
   const notifications = createNotificationStore();
