@@ -21,6 +21,7 @@ export function BrowserDatePicker({ label, value, onChange }: DatePickerProps) {
     <FormField label={label}>
       <input
         type="date"
+        max="9999-12-31"
         aria-label={label}
         value={value}
         onChange={(event) => onChange(event.target.value || value)}

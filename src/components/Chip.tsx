@@ -8,14 +8,25 @@ interface ChipProps extends Pick<PressableProps, "onLongPress" | "onLayout" | "a
   readonly onPress: () => void;
   readonly role?: "tab" | "button";
   readonly isSelected?: boolean;
-  /** Shown after the label, or alone when `isLabelHidden` is true. */
+  /** Shown instead of `label`, which screen readers still read. It may be empty. */
+  readonly visibleLabel?: string;
+  /** Shown after the label. */
   readonly icon?: LucideIcon;
-  readonly isLabelHidden?: boolean;
+  readonly maxWidth?: number;
 }
 
 /** The visible shape is 36 points high inside a 44-point touch target. */
 export function Chip(props: ChipProps) {
-  const { label, onPress, role = "tab", isSelected = false, icon: Icon, isLabelHidden, ...pressableProps } = props;
+  const {
+    label,
+    onPress,
+    role = "tab",
+    isSelected = false,
+    visibleLabel = label,
+    icon: Icon,
+    maxWidth,
+    ...pressableProps
+  } = props;
   const color = isSelected ? "foreground" : "foregroundSecondary";
   const selectionClass = isSelected ? "border-accent bg-accent/25" : "border-cardBackground bg-cardBackground";
   return (
@@ -24,13 +35,14 @@ export function Chip(props: ChipProps) {
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 max-w-[240px] justify-center active:opacity-70"
+      className="min-h-11 min-w-11 justify-center active:opacity-70"
+      style={{ maxWidth }}
       {...pressableProps}
     >
-      <View className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 ${selectionClass}`}>
-        {!isLabelHidden && (
+      <View className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3 ${selectionClass}`}>
+        {visibleLabel !== "" && (
           <Typography variant="label" color={color} numberOfLines={1} className="shrink">
-            {label}
+            {visibleLabel}
           </Typography>
         )}
         {Icon && (

@@ -4,19 +4,21 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useEntranceProgress } from "@/hooks/use-entrance-progress";
+import { colors } from "@/theme/tokens";
 
 interface ModalLayerProps extends PropsWithChildren {
   /** Called for a tap on the backdrop, Android's back button and the screen reader's escape gesture. */
   readonly onDismiss: () => void;
   /** Aligns `children` in the safe area, which extends to the bottom of the window. */
-  readonly className: string;
+  readonly className?: string;
+  readonly backdropOpacity?: number;
 }
 
 /**
  * Covers its parent with a backdrop. It is an ordinary view because on iOS, presenting the share sheet while a
  * React Native Modal closes can block the interface.
  */
-export function ModalLayer({ onDismiss, className, children }: ModalLayerProps) {
+export function ModalLayer({ onDismiss, className = "", backdropOpacity = 0.8, children }: ModalLayerProps) {
   const { top, left, right } = useSafeAreaInsets();
   const progress = useEntranceProgress();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -33,7 +35,9 @@ export function ModalLayer({ onDismiss, className, children }: ModalLayerProps) 
         accessible={false}
         testID="modal-backdrop"
         onPress={() => onDismiss()}
-        className="absolute inset-0 bg-background/80"
+        className="absolute inset-0"
+        // On Android, gesture-handler passes a touch through a view that has no background.
+        style={{ backgroundColor: colors.background, opacity: backdropOpacity }}
       />
       <View
         pointerEvents="box-none"

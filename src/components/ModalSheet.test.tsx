@@ -41,6 +41,15 @@ test("a sheet omits its header above a phone's landscape keyboard", async () => 
   expect(screen.getByRole("button", { name: "Create project" })).toBeOnTheScreen();
 });
 
+test("on a phone in landscape the action is in the header, before Close", async () => {
+  await renderApp({ windowSize: { width: 844, height: 390 } });
+
+  await pressButton("New project");
+
+  const buttonNames = screen.getAllByRole("button").map((button) => button.props.accessibilityLabel);
+  expect(buttonNames).toEqual(["Create project", "Close"]);
+});
+
 test("a narrow split-screen window keeps the portrait layout", async () => {
   await openSheetAfterKeyboard({ width: 390, height: 380 });
 

@@ -21,14 +21,14 @@ const MAX_FULL_HEIGHT = 760;
 interface ModalSheetProps extends PropsWithChildren {
   readonly title: string;
   readonly onDismiss: () => void;
-  /** Buttons that stay visible above the keyboard. */
-  readonly footer?: ReactNode;
+  /** A button that stays visible above the keyboard. */
+  readonly action?: ReactNode;
   /** Fills the available height and leaves scrolling and padding to `children`, for a virtualized list. */
   readonly isFullHeight?: boolean;
 }
 
-/** A modal panel at the bottom of the screen. It is open while it is mounted. */
-export function ModalSheet({ title, onDismiss, footer, isFullHeight = false, children }: ModalSheetProps) {
+/** A modal panel at the bottom of a phone or in the center of a tablet. It is open while it is mounted. */
+export function ModalSheet({ title, onDismiss, action, isFullHeight = false, children }: ModalSheetProps) {
   const insets = useSafeAreaInsets();
   const { isLandscape, isTablet } = useScreenLayout();
   const keyboardHeight = useKeyboardHeight();
@@ -48,27 +48,34 @@ export function ModalSheet({ title, onDismiss, footer, isFullHeight = false, chi
       if (isSuccessful && translationY > DISMISS_DISTANCE) onDismiss();
     });
 
-  // A phone's landscape keyboard leaves about 150 points: the header is omitted and the footer moves beside the field.
-  const isSingleRow = keyboardHeight > 0 && isLandscape && !isTablet;
+  // A phone in landscape has no room for a footer. Its keyboard leaves about 150 points, so the header goes too.
+  const isLandscapePhone = isLandscape && !isTablet;
+  const isSingleRow = isLandscapePhone && keyboardHeight > 0;
+  const isActionInHeader = isLandscapePhone && !isSingleRow;
   const heightClass = isFullHeight ? "flex-1" : "shrink";
   const heightStyle = isFullHeight && { flexGrow: 1, maxHeight: MAX_FULL_HEIGHT + keyboardHeight };
+  const shapeClass = isTablet ? "rounded-sheet border py-2" : "rounded-t-sheet border-x border-t py-1";
+  // The tiles and chips of a list have the color of a card.
+  const backgroundClass = isFullHeight ? "bg-panelBackground" : "bg-cardBackground";
+  const bottomSpacer = <Animated.View testID="sheet-bottom-spacer" pointerEvents="none" style={bottomSpacerStyle} />;
 
   return (
-    <ModalLayer onDismiss={onDismiss} className="justify-end pt-3">
-      <Animated.View style={[styles.sheet, heightStyle, slideStyle]}>
+    <ModalLayer onDismiss={onDismiss} className={isTablet ? "justify-center py-3" : "justify-end pt-3"}>
+      <Animated.View pointerEvents="box-none" style={[styles.sheet, heightStyle, slideStyle]}>
         <View
           role="dialog"
           aria-label={title}
-          className={`rounded-t-sheet border border-b-0 border-outline bg-cardBackground ${heightClass}`}
+          className={`overflow-hidden border-outline ${shapeClass} ${backgroundClass} ${heightClass}`}
         >
           {!isSingleRow && (
             <GestureDetector gesture={dismissGesture}>
-              <View collapsable={false} className="pb-1 pl-5 pr-2 pt-2">
-                <View className="h-1 w-9 self-center rounded-full bg-outlineStrong" />
-                <View className="flex-row items-center gap-2 pt-1">
+              <View collapsable={false} className="gap-1 py-1 pl-5 pr-2">
+                {!isTablet && <View className="h-1 w-9 self-center rounded-full bg-outlineStrong" />}
+                <View className="flex-row items-center gap-2">
                   <Typography variant="title" role="heading" numberOfLines={2} className="flex-1">
                     {title}
                   </Typography>
+                  {isActionInHeader && action && <View className="pb-1.5">{action}</View>}
                   <IconButton icon={X} label="Close" color="foregroundSecondary" onPress={onDismiss} />
                 </View>
               </View>
@@ -76,10 +83,11 @@ export function ModalSheet({ title, onDismiss, footer, isFullHeight = false, chi
           )}
           <View className={`${heightClass} ${isSingleRow ? "flex-row" : "flex-col"}`}>
             {isFullHeight ? <View className="flex-1">{children}</View> : <FormScrollView>{children}</FormScrollView>}
-            {footer !== undefined && <View className="justify-end gap-2 px-5 pb-4 pt-2">{footer}</View>}
+            {!isActionInHeader && action && <View className="justify-end px-5 py-3">{action}</View>}
           </View>
-          <Animated.View testID="sheet-bottom-spacer" style={bottomSpacerStyle} />
+          {!isTablet && bottomSpacer}
         </View>
+        {isTablet && bottomSpacer}
       </Animated.View>
     </ModalLayer>
   );

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useEntranceProgress } from "@/hooks/use-entrance-progress";
 import { useNotificationStore } from "@/store/AppStoresProvider";
 import type { DialogRequest, Toast } from "@/store/notification-store";
-import { colors } from "@/theme/tokens";
+import { colors, overlayShadow } from "@/theme/tokens";
 import { ActionButton } from "./ActionButton";
 import { IconTile } from "./IconTile";
 import { ModalDialog } from "./ModalDialog";
@@ -79,13 +79,14 @@ function ToastView({ toast }: { readonly toast: Toast }) {
   const Icon = TONE_ICONS[toast.tone];
   return (
     <Animated.View pointerEvents="none" style={[{ position: "absolute", top, left, right }, entranceStyle]}>
-      <View className="items-center px-3 pt-1">
+      <View className="flex-row justify-center px-3 pt-1">
         <View
           testID="toast"
-          className="min-h-[52px] w-full max-w-form flex-row items-center gap-3 rounded-card border border-outlineStrong bg-inputBackground px-4 py-3"
+          className="min-h-[52px] max-w-form shrink flex-row items-center gap-3 rounded-card border border-outlineStrong bg-inputBackground px-4 py-3"
+          style={{ boxShadow: overlayShadow }}
         >
           <Icon size={20} color={colors[TONE_STYLES[toast.tone].color]} />
-          <Typography variant="label" className="flex-1">
+          <Typography variant="label" className="shrink">
             {toast.message}
           </Typography>
         </View>

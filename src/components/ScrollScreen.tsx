@@ -1,6 +1,7 @@
 import type { Href } from "expo-router";
 import type { PropsWithChildren } from "react";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenFrame } from "./ScreenFrame";
 import { TitleBar } from "./TitleBar";
 
@@ -12,11 +13,16 @@ interface ScrollScreenProps extends PropsWithChildren {
 
 /** A title bar above one scrolling column, which is centered on wide screens. */
 export function ScrollScreen({ title, parentHref, hasOverlay, children }: ScrollScreenProps) {
+  const insets = useSafeAreaInsets();
   return (
-    <ScreenFrame hasOverlay={hasOverlay}>
-      <TitleBar title={title} parentHref={parentHref} />
+    <ScreenFrame hasOverlay={hasOverlay} extendsToBottom>
+      <View className="w-full max-w-[600px] self-center">
+        <TitleBar title={title} parentHref={parentHref} />
+      </View>
       <ScrollView contentContainerClassName="items-center px-5 pb-6 pt-2">
-        <View className="w-full max-w-form gap-5">{children}</View>
+        <View className="w-full max-w-form gap-5" style={{ paddingBottom: insets.bottom }}>
+          {children}
+        </View>
       </ScrollView>
     </ScreenFrame>
   );

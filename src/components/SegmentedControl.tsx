@@ -37,10 +37,11 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 min-w-11 shrink px-px py-[3px] active:opacity-70 ${isInline ? "grow-0" : "grow"}`}
+            className="min-h-11 min-w-11 shrink px-px py-[3px] active:opacity-70"
+            style={{ flexGrow: isInline ? 0 : 1 }}
           >
             <View
-              className={`grow items-center justify-center gap-1 rounded-[9px] px-2 py-1.5 ${isSelected ? "bg-accent" : "bg-transparent"}`}
+              className={`grow items-center justify-center rounded-[9px] px-2 py-1 ${isSelected ? "bg-accent" : "bg-transparent"}`}
             >
               {option.illustration}
               <Typography

@@ -14,6 +14,8 @@ const VARIANT_CLASSES = {
   label: "font-interfaceSemibold text-[14px] leading-[20px]",
   caption: "font-interfaceRegular text-[12px] leading-[16px]",
   captionStrong: "font-interfaceSemibold text-[12px] leading-[16px]",
+  /** At MAX_FONT_SCALE, the five tool labels still fit a 320-point screen. */
+  iconLabel: "font-interfaceSemibold text-[11px] leading-[14px]",
 };
 
 interface TypographyProps extends TextProps {

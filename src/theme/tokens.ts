@@ -1,6 +1,6 @@
 import tokens from "./tokens.json";
 
 // tailwind.config.js reads the same file.
-export const { colors, fontFamilies, radii, formMaxWidth, motionDuration } = tokens;
+export const { colors, fontFamilies, radii, overlayShadow, formMaxWidth, motionDuration } = tokens;
 
 export type ColorName = keyof typeof colors;

@@ -1,19 +1,21 @@
 import { memo, useState } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { FloatingControls } from "./bars/FloatingControls";
 import { getModeBarKind } from "./bars/mode-bar-kind";
 import { ModeBar } from "./bars/ModeBar";
 import { EditorCanvas } from "./canvas/EditorCanvas";
 import { useInteractionStore } from "./canvas/InteractionStoreProvider";
-import { FindingsButton } from "./findings/FindingsButton";
 import { PanelDrawer, useCollapsedDrawerHeight } from "./panels/PanelDrawer";
-import { useHasSidePanel, useShowPanel, useVisiblePanel } from "./use-panels";
+import { useShowPanel, useVisiblePanel } from "./use-panels";
 import { useCanvasRef, useWorkspaceStore } from "./WorkspaceProvider";
 
 /** Bars and drawers lie over the canvas, so opening one never resizes or redraws it. */
 export const CanvasArea = memo(function CanvasArea() {
   const canvasRef = useCanvasRef();
-  const hasSidePanel = useHasSidePanel();
+  const { isLandscape } = useScreenLayout();
+  const insets = useSafeAreaInsets();
   const visiblePanel = useVisiblePanel();
   const showPanel = useShowPanel();
   const openOverlay = useWorkspaceStore((state) => state.openOverlay);
@@ -21,9 +23,11 @@ export const CanvasArea = memo(function CanvasArea() {
   const modeBarKind = useInteractionStore(getModeBarKind);
   const [modeBarHeight, setModeBarHeight] = useState(0);
 
-  const drawerPanel = hasSidePanel ? undefined : visiblePanel;
+  // In landscape the panel and the tool bar are beside the canvas, which then reaches the bottom of the window.
+  const safeAreaInset = isLandscape ? insets.bottom : 0;
+  const drawerPanel = isLandscape ? undefined : visiblePanel;
   const drawerHeight = useCollapsedDrawerHeight(drawerPanel);
-  const bottomInset = modeBarKind ? modeBarHeight : drawerHeight;
+  const bottomInset = modeBarKind ? modeBarHeight : drawerHeight + safeAreaInset;
 
   return (
     <View className="flex-1 overflow-hidden bg-panelBackground">
@@ -34,8 +38,7 @@ export const CanvasArea = memo(function CanvasArea() {
         onOpenTitleBlock={() => openOverlay({ kind: "titleBlock" })}
         onOpenLegend={() => showPanel("legend")}
       />
-      <FindingsButton />
-      {modeBarKind && <ModeBar kind={modeBarKind} onHeightChange={setModeBarHeight} />}
+      {modeBarKind && <ModeBar kind={modeBarKind} bottomPadding={safeAreaInset} onHeightChange={setModeBarHeight} />}
       {drawerPanel && <PanelDrawer panel={drawerPanel} collapsedHeight={drawerHeight} />}
       {!(drawerPanel && isDrawerExpanded) && <FloatingControls bottomInset={bottomInset} />}
     </View>

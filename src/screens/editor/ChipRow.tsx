@@ -1,7 +1,12 @@
 import { type ComponentProps, useCallback, useEffect, useRef } from "react";
-import { type LayoutChangeEvent, type LayoutRectangle, ScrollView } from "react-native";
+import { type LayoutChangeEvent, type LayoutRectangle, ScrollView, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { Chip } from "@/components/Chip";
+import type { ColorName } from "@/theme/tokens";
+import { EDGE_FADE_WIDTH, EdgeFade } from "./EdgeFade";
+
+/** The padding keeps the first and last chips clear of the fades. */
+const CONTENT_STYLE = { alignItems: "center", gap: 6, paddingHorizontal: EDGE_FADE_WIDTH } as const;
 
 export type ChipItem = Omit<ComponentProps<typeof Chip>, "onLayout">;
 
@@ -9,11 +14,12 @@ interface ChipRowProps {
   readonly label: string;
   /** Each has a unique label. */
   readonly items: readonly ChipItem[];
-  readonly contentClassName?: string;
+  /** The color behind the row. */
+  readonly backgroundColor?: ColorName;
 }
 
 /** Scrolling tabs. The selected tab is centered, which also brings both of its neighbors within reach. */
-export function ChipRow({ label, items, contentClassName = "" }: ChipRowProps) {
+export function ChipRow({ label, items, backgroundColor = "panelBackground" }: ChipRowProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   // As state, each layout event would render every chip again.
@@ -40,20 +46,24 @@ export function ChipRow({ label, items, contentClassName = "" }: ChipRowProps) {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="tablist"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      onLayout={handleRowLayout}
-      className="shrink grow-0"
-      contentContainerClassName={`items-center gap-1.5 ${contentClassName}`}
-    >
-      {items.map((item) => (
-        <Chip key={item.label} {...item} onLayout={(event) => handleChipLayout(item, event)} />
-      ))}
-    </ScrollView>
+    <View className="shrink">
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="tablist"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={handleRowLayout}
+        className="grow-0"
+        contentContainerStyle={CONTENT_STYLE}
+      >
+        {items.map((item) => (
+          <Chip key={item.label} {...item} onLayout={(event) => handleChipLayout(item, event)} />
+        ))}
+      </ScrollView>
+      <EdgeFade side="left" color={backgroundColor} />
+      <EdgeFade side="right" color={backgroundColor} />
+    </View>
   );
 }

@@ -7,23 +7,22 @@ import { CanvasArea } from "./CanvasArea";
 import { EditorHeader } from "./header/EditorHeader";
 import { SidePanel } from "./panels/SidePanel";
 import { useEditorBackButton } from "./use-editor-back-button";
-import { useEmptySheetPalette, useHasSidePanel } from "./use-panels";
+import { useEmptySheetPalette } from "./use-panels";
 import { useWorkspaceStore } from "./WorkspaceProvider";
 
 export function EditorLayout() {
   const { isLandscape } = useScreenLayout();
-  const hasSidePanel = useHasSidePanel();
   const hasOverlay = useWorkspaceStore((state) => state.overlay !== undefined);
   useEditorBackButton();
   useEmptySheetPalette();
 
   return (
-    <ScreenFrame hasOverlay={hasOverlay}>
+    <ScreenFrame hasOverlay={hasOverlay} extendsToBottom={isLandscape}>
       <EditorHeader />
       <ViewOnlyBanner />
       <View className="flex-1 flex-row">
         {isLandscape && <ToolBar isVertical />}
-        {hasSidePanel && <SidePanel />}
+        {isLandscape && <SidePanel />}
         <CanvasArea />
       </View>
       {!isLandscape && <ToolBar isVertical={false} />}

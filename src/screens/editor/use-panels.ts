@@ -9,18 +9,17 @@ import { useInteractionStore, useInteractionStoreApi } from "./canvas/Interactio
 import type { Panel } from "./workspace-store";
 import { useWorkspaceStore } from "./WorkspaceProvider";
 
-/** When false, a panel is a drawer at the bottom of the canvas. */
-export function useHasSidePanel(): boolean {
+/** Only a tablet in landscape has room for both. Other screens hide the panel until the mode ends. */
+export function useCanShowPanelWithModeBar(): boolean {
   const { isTablet, isLandscape } = useScreenLayout();
-  return isTablet || isLandscape;
+  return isTablet && isLandscape;
 }
 
-/** A phone has no room for both a panel and a mode bar, so it hides the panel until the mode ends. */
 export function useVisiblePanel(): Panel | undefined {
-  const { isTablet } = useScreenLayout();
+  const canShowPanelWithModeBar = useCanShowPanelWithModeBar();
   const hasModeBar = useInteractionStore((state) => getModeBarKind(state) !== undefined);
   const panel = useWorkspaceStore((state) => state.panel);
-  return hasModeBar && !isTablet ? undefined : panel;
+  return hasModeBar && !canShowPanelWithModeBar ? undefined : panel;
 }
 
 /** The returned function ends connect mode, multi-select and a line's selection. */

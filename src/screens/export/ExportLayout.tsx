@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScreenFooter } from "@/components/ScreenFooter";
 import type { Size } from "@/geometry/box";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 
@@ -8,7 +9,7 @@ const SIDE_COLUMN_WIDTH = 380;
 /** Height of the title bar, the preview's caption and their margins. */
 const PREVIEW_SURROUND_HEIGHT = 120;
 const PHONE_PREVIEW_HEIGHT_RATIO = 0.36;
-const TABLET_PREVIEW_HEIGHT_RATIO = 0.42;
+const TABLET_PREVIEW_HEIGHT_RATIO = 0.38;
 
 interface ExportLayoutProps extends PropsWithChildren {
   readonly titleBar: ReactNode;
@@ -24,7 +25,7 @@ export function ExportLayout({ titleBar, formatPicker, renderPreview, actions, c
   const contentWidth = width - left - right;
   const options = <View className="w-full max-w-form gap-4 self-center px-5">{children}</View>;
   const picker = <View className="w-full max-w-form self-center px-5">{formatPicker}</View>;
-  const footer = <View className="w-full max-w-form flex-row gap-3 self-center px-5 py-3">{actions}</View>;
+  const footer = <ScreenFooter>{actions}</ScreenFooter>;
 
   if (isLandscape) {
     const previewSize = {
@@ -37,10 +38,14 @@ export function ExportLayout({ titleBar, formatPicker, renderPreview, actions, c
           {titleBar}
           <View className="flex-1 justify-center pb-2">{renderPreview(previewSize)}</View>
         </View>
-        <View className={isTablet ? "pt-14" : "pt-2"} style={{ width: SIDE_COLUMN_WIDTH }}>
-          {picker}
-          <ScrollView className="mt-3">{options}</ScrollView>
-          {footer}
+        <View className="justify-center pt-2" style={{ width: SIDE_COLUMN_WIDTH }}>
+          <View className="max-h-[560px] flex-1">
+            {picker}
+            <ScrollView className="mt-3" contentContainerClassName="pb-3">
+              {options}
+            </ScrollView>
+            {footer}
+          </View>
         </View>
       </View>
     );

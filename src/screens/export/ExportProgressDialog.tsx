@@ -46,7 +46,7 @@ function ProgressBar({ progress: { completedSheetCount, sheetCount } }: { readon
       className="gap-2"
     >
       <View className="h-2 overflow-hidden rounded-full bg-panelBackground">
-        <View className="h-2 rounded-full bg-accent" style={{ width: `${percentage}%` }} />
+        <View className="h-2 min-w-4 rounded-full bg-accent" style={{ width: `${percentage}%` }} />
       </View>
       <Typography variant="detail" color="foregroundSecondary">
         {description}

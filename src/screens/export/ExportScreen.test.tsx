@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { buildProject, buildSheet, buildSymbol } from "@test/builders";
+import { pressButton, pressControl } from "@test/editor-driver";
 import { advanceTime, createFakeServices, renderApp } from "@test/render-app";
 import { readSavedProjects, saveProjects } from "@test/saved-projects";
 
@@ -13,11 +14,6 @@ async function openExportScreen(project = pressProject) {
   await renderApp({ initialUrl: `/project/${project.id}/export`, services });
   await advanceTime(100);
   return services;
-}
-
-async function pressControl(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(100);
 }
 
 function getCaptureView() {
@@ -40,7 +36,7 @@ describe("PDF", () => {
   test("Share sends a file named after the job, at the paper size in points", async () => {
     const services = await openExportScreen();
 
-    await pressControl("Share");
+    await pressButton("Share");
 
     expect(services.sharedFiles).toEqual([
       {
@@ -54,7 +50,7 @@ describe("PDF", () => {
   test("Save confirms when the file is written", async () => {
     const services = await openExportScreen();
 
-    await pressControl("Save");
+    await pressButton("Save");
 
     expect(services.savedFiles).toMatchObject([{ fileName: "J-2041 Shop press.pdf" }]);
     expect(screen.getByText("PDF saved")).toBeOnTheScreen();
@@ -64,7 +60,7 @@ describe("PDF", () => {
     const services = await openExportScreen();
     services.saveFile.mockResolvedValue("cancelled");
 
-    await pressControl("Save");
+    await pressButton("Save");
 
     expect(screen.queryByText(/PDF saved|Couldn't/)).toBeNull();
   });
@@ -72,7 +68,7 @@ describe("PDF", () => {
   test("Print opens the system preview with the PDF", async () => {
     const services = await openExportScreen();
 
-    await pressControl("Print");
+    await pressButton("Print");
 
     expect(services.printedFiles).toMatchObject([{ fileName: "J-2041 Shop press.pdf" }]);
   });
@@ -94,8 +90,8 @@ describe("PDF", () => {
   test("a paper change is saved with the project", async () => {
     const services = await openExportScreen();
 
-    await pressControl("Paper size");
-    await pressControl("Tabloid", "radio");
+    await pressButton("Paper size");
+    await pressControl("radio", "Tabloid");
     await advanceTime(1000);
 
     expect(readSavedProjects(services)[0].paperSize).toBe("Tabloid");
@@ -132,7 +128,7 @@ describe("export job", () => {
   test("a slow export shows its progress", async () => {
     deferPdfRender(await openExportScreen());
 
-    await pressControl("Share");
+    await pressButton("Share");
 
     expect(screen.getByRole("progressbar", { name: "Writing the file" })).toBeOnTheScreen();
   });
@@ -140,9 +136,9 @@ describe("export job", () => {
   test("a cancelled export shares nothing", async () => {
     const services = await openExportScreen();
     const completeRender = deferPdfRender(services);
-    await pressControl("Share");
+    await pressButton("Share");
 
-    await pressControl("Cancel");
+    await pressButton("Cancel");
     await completeRender();
 
     expect(services.shareFile).not.toHaveBeenCalled();
@@ -151,7 +147,7 @@ describe("export job", () => {
   test("the back button cancels the export", async () => {
     const services = await openExportScreen();
     const completeRender = deferPdfRender(services);
-    await pressControl("Share");
+    await pressButton("Share");
 
     await services.pressBackButton();
     await completeRender();
@@ -162,10 +158,10 @@ describe("export job", () => {
   test("another export can start after a cancellation", async () => {
     const services = await openExportScreen();
     deferPdfRender(services);
-    await pressControl("Share");
-    await pressControl("Cancel");
+    await pressButton("Share");
+    await pressButton("Cancel");
 
-    await pressControl("Share");
+    await pressButton("Share");
 
     expect(services.sharedFiles).toHaveLength(1);
   });
@@ -174,7 +170,7 @@ describe("export job", () => {
     const services = await openExportScreen();
     services.saveFile.mockRejectedValue(new Error("No space left on device"));
 
-    await pressControl("Save");
+    await pressButton("Save");
 
     expect(screen.getByText("Couldn't save the PDF")).toBeOnTheScreen();
     expect(screen.getByText(/No space left on device/)).toBeOnTheScreen();
@@ -183,9 +179,9 @@ describe("export job", () => {
   test("Try again repeats a failed export", async () => {
     const services = await openExportScreen();
     services.writePdfFile.mockRejectedValueOnce(new Error("The renderer stopped"));
-    await pressControl("Share");
+    await pressButton("Share");
 
-    await pressControl("Try again");
+    await pressButton("Try again");
 
     expect(services.sharedFiles).toHaveLength(1);
   });
@@ -197,10 +193,10 @@ describe("PNG", () => {
     ["2×", { width: 2806, height: 1984 }],
   ])("at %s the shared image has the size that the screen shows", async (scaleLabel, size) => {
     const services = await openExportScreen();
-    await pressControl("PNG, current sheet", "radio");
-    await pressControl(scaleLabel, "radio");
+    await pressControl("radio", "PNG, current sheet");
+    await pressControl("radio", scaleLabel);
 
-    await pressControl("Share");
+    await pressButton("Share");
     await layOutCaptureView();
 
     expect(screen.getByText(`${size.width} × ${size.height} px`)).toBeOnTheScreen();
@@ -209,9 +205,9 @@ describe("PNG", () => {
 
   test("the captured view draws the title block", async () => {
     await openExportScreen();
-    await pressControl("PNG, current sheet", "radio");
+    await pressControl("radio", "PNG, current sheet");
 
-    await pressControl("Share");
+    await pressButton("Share");
 
     expect(
       within(getCaptureView()).queryAllByTestId("scene-text-titleBlock", { includeHiddenElements: true }),
@@ -220,8 +216,8 @@ describe("PNG", () => {
 
   test("the captured view is unmounted afterwards", async () => {
     await openExportScreen();
-    await pressControl("PNG, current sheet", "radio");
-    await pressControl("Share");
+    await pressControl("radio", "PNG, current sheet");
+    await pressButton("Share");
 
     await layOutCaptureView();
 
@@ -233,7 +229,7 @@ describe("parts list", () => {
   test("the parts list is shared as a CSV file", async () => {
     const services = await openExportScreen();
 
-    await pressControl("Share parts list");
+    await pressButton("Share parts list");
 
     expect(services.sharedFiles).toEqual([
       { fileName: "J-2041 Shop press parts.csv", text: expect.stringContaining("1,pump,,P1,1") },
@@ -243,7 +239,7 @@ describe("parts list", () => {
   test("a project with no parts shows a message instead", async () => {
     await openExportScreen(buildProject());
 
-    await pressControl("Share parts list");
+    await pressButton("Share parts list");
 
     expect(screen.getByText("There are no parts to list yet.")).toBeOnTheScreen();
   });

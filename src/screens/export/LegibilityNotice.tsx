@@ -35,7 +35,8 @@ function useIllegibleSheetNumbers(project: Project): readonly number[] {
 
 function formatSheetNumbers(sheetNumbers: readonly number[]): string {
   if (sheetNumbers.length > MAX_LISTED_SHEET_COUNT) return `${sheetNumbers.length} sheets`;
-  return `${sheetNumbers.length === 1 ? "sheet" : "sheets"} ${sheetNumbers.join(", ")}`;
+  if (sheetNumbers.length === 1) return `sheet ${sheetNumbers[0]}`;
+  return `sheets ${sheetNumbers.slice(0, -1).join(", ")} and ${sheetNumbers.at(-1)}`;
 }
 
 export function LegibilityNotice({ project }: { readonly project: Project }) {

@@ -17,14 +17,14 @@ interface PageZoomViewProps {
 export function PageZoomView({ project, sheet, onDismiss }: PageZoomViewProps) {
   const title = formatSheetNumber(project, sheet);
   return (
-    <ModalLayer onDismiss={onDismiss} className="bg-background">
+    <ModalLayer onDismiss={onDismiss} backdropOpacity={1}>
       <View className="min-h-14 w-full flex-row items-center gap-2 pl-5 pr-3">
         <Typography variant="heading" role="heading" className="flex-1">
           {title}
         </Typography>
         <IconButton icon={X} label="Close" variant="filled" onPress={onDismiss} />
       </View>
-      <View className="w-full flex-1 bg-panelBackground">
+      <View className="w-full flex-1">
         <ZoomableSheet scene={buildScene(project, sheet.id)} label={title} />
       </View>
     </ModalLayer>

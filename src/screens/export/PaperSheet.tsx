@@ -15,7 +15,7 @@ export function PaperSheet({ onDismiss }: { readonly onDismiss: () => void }) {
   }
 
   return (
-    <ModalSheet title="Paper" onDismiss={onDismiss} footer={<ActionButton label="Done" onPress={onDismiss} />}>
+    <ModalSheet title="Paper" onDismiss={onDismiss} action={<ActionButton label="Done" onPress={onDismiss} />}>
       <PaperField value={project} onChange={changePaper} />
     </ModalSheet>
   );

@@ -1,12 +1,10 @@
-import type { LucideIcon } from "lucide-react-native";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Store from "lucide-react-native/icons/store";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { View } from "react-native";
-import { IconTile } from "@/components/IconTile";
+import { MessageRow, type MessageRowProps } from "@/components/MessageRow";
 import { Pill } from "@/components/Pill";
 import { Surface } from "@/components/Surface";
-import type { Tone } from "@/components/tones";
 import { Typography } from "@/components/Typography";
 import { OFFLINE_TRUST_DAY_COUNT } from "@/entitlement/access-policy";
 import { formatPeriod } from "@/entitlement/period";
@@ -15,24 +13,17 @@ import type { PaywallState, UnavailableReason } from "./paywall-state";
 import { STORE_NAME } from "./store-name";
 import { formatExpiry } from "./subscription-text";
 
-interface StatusCardProps {
-  readonly icon: LucideIcon;
-  readonly tone: Tone;
-  readonly title: string;
-  readonly detail: string;
-}
-
-const UNAVAILABLE_CARDS: Record<UnavailableReason, Omit<StatusCardProps, "tone">> = {
+const UNAVAILABLE_CARDS: Record<UnavailableReason, MessageRowProps> = {
   notVerified: {
     icon: WifiOff,
     title: "Subscription not verified",
-    detail: `Portline needs to reach ${STORE_NAME} once every ${OFFLINE_TRUST_DAY_COUNT} days. Go online to keep editing.`,
+    message: `Portline needs to reach ${STORE_NAME} once every ${OFFLINE_TRUST_DAY_COUNT} days. Go online to keep editing.`,
   },
-  offline: { icon: WifiOff, title: "You're offline", detail: "Go online to subscribe or restore a purchase." },
+  offline: { icon: WifiOff, title: "You're offline", message: "Go online to subscribe or restore a purchase." },
   storeUnavailable: {
     icon: Store,
     title: "Store unavailable",
-    detail: `Couldn't reach ${STORE_NAME}. Check that you're signed in, then try again.`,
+    message: `Couldn't reach ${STORE_NAME}. Check that you're signed in, then try again.`,
   },
 };
 
@@ -47,7 +38,7 @@ export function PlanCard({ paywallState }: { readonly paywallState: PaywallState
     case "subscribed": {
       const { entitlement } = paywallState;
       const title = entitlement.status === "trial" ? "Your free trial is active" : "You're subscribed";
-      return <StatusCard icon={BadgeCheck} tone="success" title={title} detail={formatExpiry(entitlement)} />;
+      return <StatusCard icon={BadgeCheck} tone="success" title={title} message={formatExpiry(entitlement)} />;
     }
   }
 }
@@ -79,16 +70,10 @@ function OfferCard({ offer: { formattedPrice, trialPeriod } }: { readonly offer:
   );
 }
 
-function StatusCard({ icon, tone, title, detail }: StatusCardProps) {
+function StatusCard(props: MessageRowProps) {
   return (
-    <Surface accessible aria-live="polite" className="min-h-20 flex-row items-center gap-3 px-4 py-3">
-      <IconTile icon={icon} tone={tone} />
-      <View className="flex-1">
-        <Typography variant="bodyStrong">{title}</Typography>
-        <Typography variant="detail" color="foregroundSecondary">
-          {detail}
-        </Typography>
-      </View>
+    <Surface className="min-h-20 justify-center px-4 py-3">
+      <MessageRow {...props} aria-live="polite" />
     </Surface>
   );
 }

@@ -2,7 +2,7 @@ import List from "lucide-react-native/icons/list";
 import Printer from "lucide-react-native/icons/printer";
 import Shapes from "lucide-react-native/icons/shapes";
 import { View } from "react-native";
-import { IconTile } from "@/components/IconTile";
+import { MessageRow, type MessageRowProps } from "@/components/MessageRow";
 import { SymbolPreview } from "@/components/scene/SymbolPreview";
 import { Typography } from "@/components/Typography";
 import { colors } from "@/theme/tokens";
@@ -11,9 +11,9 @@ const SYMBOL_KEY = "valve-4-3-tandem-solenoid-centered";
 const SYMBOL_SIZE = { width: 260, height: 116, maxZoom: 1.4 };
 
 const FEATURES = [
-  { Icon: Shapes, title: "ISO 1219 and ANSI/JIC symbols", detail: "Switch convention with one tap" },
-  { Icon: List, title: "Automatic tags and legend", detail: "Always in step with the drawing" },
-  { Icon: Printer, title: "Print-ready PDF", detail: "A title block on every sheet" },
+  { icon: Shapes, title: "ISO 1219 and ANSI/JIC symbols", message: "Switch convention with one tap" },
+  { icon: List, title: "Automatic tags and legend", message: "Always in step with the drawing" },
+  { icon: Printer, title: "Print-ready PDF", message: "A title block on every sheet" },
 ];
 
 interface ProductSummaryProps {
@@ -24,6 +24,7 @@ interface ProductSummaryProps {
 
 export function ProductSummary({ isSymbolVisible, isCompact }: ProductSummaryProps) {
   const headingVariant = isCompact ? "title" : "display";
+  const FeatureRow = isCompact ? CompactFeatureRow : MessageRow;
   return (
     <View className={isCompact ? "gap-3" : "gap-4"}>
       {isSymbolVisible && (
@@ -40,20 +41,21 @@ export function ProductSummary({ isSymbolVisible, isCompact }: ProductSummaryPro
         Shop-ready schematics, from{"\u00A0"}your{"\u00A0"}pocket
       </Typography>
       <View className={isCompact ? "gap-2" : "gap-3"}>
-        {FEATURES.map(({ Icon, title, detail }) => (
-          <View key={title} accessible className="flex-row items-center gap-3">
-            {isCompact ? <Icon size={18} color={colors.accentForeground} /> : <IconTile icon={Icon} />}
-            <View className="flex-1">
-              <Typography variant={isCompact ? "detail" : "bodyStrong"}>{title}</Typography>
-              {!isCompact && (
-                <Typography variant="detail" color="foregroundSecondary">
-                  {detail}
-                </Typography>
-              )}
-            </View>
-          </View>
+        {FEATURES.map((feature) => (
+          <FeatureRow key={feature.title} {...feature} />
         ))}
       </View>
+    </View>
+  );
+}
+
+function CompactFeatureRow({ icon: Icon, title }: MessageRowProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Icon size={18} color={colors.accentForeground} />
+      <Typography variant="detail" className="flex-1">
+        {title}
+      </Typography>
     </View>
   );
 }

@@ -63,7 +63,7 @@ export function NewProjectSheet({ onCreated, onClose }: NewProjectSheetProps) {
     <ModalSheet
       title="New project"
       onDismiss={dismissSheet}
-      footer={<ActionButton label="Create project" isBusy={formState.isSubmitting} onPress={() => void submitForm()} />}
+      action={<ActionButton label="Create project" isBusy={formState.isSubmitting} onPress={() => void submitForm()} />}
     >
       <FormTextField
         control={control}

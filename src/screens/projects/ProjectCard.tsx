@@ -5,13 +5,13 @@ import { Pressable, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Surface } from "@/components/Surface";
 import { Typography } from "@/components/Typography";
-import { useScreenLayout } from "@/hooks/use-screen-layout";
 import type { ProjectSummary } from "@/persistence/project-summary";
 import { useProjectsStore } from "@/store/AppStoresProvider";
 import { SAVE_FAILURE_MESSAGE } from "@/store/storage-messages";
 import { formatLastEdit } from "./format-last-edit";
 import { getProjectDescription, getProjectName } from "./project-labels";
 import { ProjectThumbnail } from "./ProjectThumbnail";
+import { useCardLayout } from "./use-card-layout";
 
 const DESCRIPTION_COLORS = {
   readable: "foregroundSecondary",
@@ -27,7 +27,7 @@ interface ProjectCardProps {
 }
 
 export const ProjectCard = memo(function ProjectCard({ summary, currentTime, onOpen, onOpenMenu }: ProjectCardProps) {
-  const { isNarrow } = useScreenLayout();
+  const { isStacked, thumbnailScale } = useCardLayout();
   const name = getProjectName(summary);
   const description = getProjectDescription(summary);
   const lastEdit = summary.details && formatLastEdit(summary.details.updatedAt, currentTime);
@@ -41,13 +41,10 @@ export const ProjectCard = memo(function ProjectCard({ summary, currentTime, onO
         aria-valuetext={compact([description, saveText]).join(", ")}
         onPress={() => onOpen(summary.id)}
         onLongPress={() => onOpenMenu(summary)}
-        className="flex-1 flex-row items-center gap-3 py-3 pl-3 pr-11 active:bg-inputBackground"
+        className={`flex-1 gap-3 p-3 active:bg-inputBackground ${isStacked ? "flex-col" : "flex-row items-center"}`}
       >
-        {/* A narrow screen crops the sides of the thumbnail to leave room for the text. */}
-        <View className={`items-center overflow-hidden rounded-field ${isNarrow ? "w-[72px]" : ""}`}>
-          <ProjectThumbnail summary={summary} />
-        </View>
-        <View className="flex-1 gap-0.5">
+        <ProjectThumbnail summary={summary} scale={thumbnailScale} />
+        <View className="shrink gap-0.5 pr-7">
           <Typography variant="bodyStrong" numberOfLines={2}>
             {name}
           </Typography>
@@ -66,7 +63,10 @@ export const ProjectCard = memo(function ProjectCard({ summary, currentTime, onO
         </View>
       </Pressable>
       {/* A screen reader cannot reach a button inside another button. */}
-      <View pointerEvents="box-none" className="absolute bottom-0 right-0 top-0 justify-center">
+      <View
+        pointerEvents="box-none"
+        className={`absolute inset-y-0 right-0 ${isStacked ? "justify-end pb-5" : "justify-center"}`}
+      >
         <IconButton
           icon={EllipsisVertical}
           label={`Actions for ${name}`}

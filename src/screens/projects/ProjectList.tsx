@@ -13,7 +13,7 @@ import { ProjectCard } from "./ProjectCard";
 import { ProjectListSkeleton } from "./ProjectListSkeleton";
 import { ProjectsHeading } from "./ProjectsHeading";
 import { searchProjects } from "./search-projects";
-import { useColumnCount } from "./use-column-count";
+import { useCardLayout } from "./use-card-layout";
 import { useCurrentTime } from "./use-current-time";
 
 /** Half the gap between two cards. */
@@ -21,15 +21,16 @@ const CELL_PADDING = 6;
 const CELL_STYLE = { padding: CELL_PADDING };
 
 interface ProjectListProps {
+  readonly bottomPadding: number;
   readonly onOpen: (projectId: string) => void;
   readonly onOpenMenu: (summary: ProjectSummary) => void;
 }
 
-export function ProjectList({ onOpen, onOpenMenu }: ProjectListProps) {
+export function ProjectList({ bottomPadding, onOpen, onOpenMenu }: ProjectListProps) {
   const summaries = useProjectsStore((state) => state.summaries);
   const isLoading = useProjectsStore((state) => state.listStatus === "loading");
   const { screenPadding, isNarrow, isShort, isLandscape } = useScreenLayout();
-  const columnCount = useColumnCount();
+  const { columnCount } = useCardLayout();
   const currentTime = useCurrentTime();
   const [query, setQuery] = useState("");
   const matches = useMemo(() => searchProjects(summaries, query), [summaries, query]);
@@ -75,7 +76,7 @@ export function ProjectList({ onOpen, onOpenMenu }: ProjectListProps) {
         ListHeaderComponent={<ViewOnlyBanner className="m-1.5 rounded-field" />}
         ListEmptyComponent={isLoading ? null : NoMatchesMessage}
         ListFooterComponent={<View style={CELL_STYLE}>{isLoading && <ProjectListSkeleton rowCount={1} />}</View>}
-        contentContainerStyle={{ paddingHorizontal: screenPadding - CELL_PADDING }}
+        contentContainerStyle={{ paddingHorizontal: screenPadding - CELL_PADDING, paddingBottom: bottomPadding }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -31,7 +31,13 @@ export function ProjectsPlaceholder({ newProjectButton }: { readonly newProjectB
     <View className="flex-1 gap-3 overflow-hidden" style={{ paddingHorizontal: screenPadding }}>
       {/* A phone in landscape has room for the title or for both buttons. */}
       {!(isShort && isLandscape) && <ProjectsHeading />}
-      {listStatus === "loading" && <ProjectListSkeleton rowCount={4} />}
+      {listStatus === "loading" && (
+        <>
+          {/* Stands in for the search field, so that the cards do not move when the list loads. */}
+          <View className="h-12 rounded-field border border-outline bg-cardBackground" />
+          <ProjectListSkeleton rowCount={4} />
+        </>
+      )}
       {listStatus === "failed" && (
         <MessageView
           icon={HardDrive}

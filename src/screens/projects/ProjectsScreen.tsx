@@ -2,7 +2,9 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useCallback, useState } from "react";
 import { Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton } from "@/components/ActionButton";
+import { ScreenFooter } from "@/components/ScreenFooter";
 import { ScreenFrame } from "@/components/ScreenFrame";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import type { ProjectSummary } from "@/persistence/project-summary";
@@ -26,7 +28,8 @@ export function ProjectsScreen() {
   const { entitlement } = useAppStores();
   const isListVisible = useProjectsStore((state) => state.summaries.length > 0 && state.listStatus !== "failed");
   const { isTablet, isLandscape } = useScreenLayout();
-  const isPortraitPhone = !isTablet && !isLandscape;
+  const insets = useSafeAreaInsets();
+  const hasFooter = isListVisible && !isTablet && !isLandscape;
 
   const [overlay, setOverlay] = useState<Overlay>();
   const closeOverlay = () => setOverlay(undefined);
@@ -39,14 +42,18 @@ export function ProjectsScreen() {
   const newProjectButton = <ActionButton label="New project" icon={Plus} onPress={openNewProjectSheet} />;
   return (
     <>
-      <ScreenFrame hasOverlay={overlay !== undefined}>
-        <ProjectsTopBar>{isListVisible && !isPortraitPhone && newProjectButton}</ProjectsTopBar>
+      <ScreenFrame hasOverlay={overlay !== undefined} extendsToBottom={isListVisible && !hasFooter}>
+        <ProjectsTopBar>{isListVisible && !hasFooter && newProjectButton}</ProjectsTopBar>
         {isListVisible ? (
-          <ProjectList onOpen={openProject} onOpenMenu={openMenu} />
+          <ProjectList bottomPadding={hasFooter ? 0 : insets.bottom} onOpen={openProject} onOpenMenu={openMenu} />
         ) : (
           <ProjectsPlaceholder newProjectButton={newProjectButton} />
         )}
-        {isListVisible && isPortraitPhone && <View className="px-5 py-3">{newProjectButton}</View>}
+        {hasFooter && (
+          <ScreenFooter>
+            <View className="flex-1">{newProjectButton}</View>
+          </ScreenFooter>
+        )}
       </ScreenFrame>
       {overlay?.kind === "newProject" && <NewProjectSheet onCreated={openProject} onClose={closeOverlay} />}
       {overlay?.kind === "menu" && (

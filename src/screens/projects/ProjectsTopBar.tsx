@@ -13,7 +13,7 @@ export function ProjectsTopBar({ children }: PropsWithChildren) {
   const router = useRouter();
   const { isNarrow, screenPadding } = useScreenLayout();
   return (
-    <View className="flex-row items-center gap-3 py-2" style={{ paddingHorizontal: screenPadding }}>
+    <View className="min-h-16 flex-row items-center gap-3 py-1.5" style={{ paddingHorizontal: screenPadding }}>
       <AppMark size={34} />
       {!isNarrow && <Typography variant="heading">Portline</Typography>}
       <View className="flex-1 flex-row justify-end">

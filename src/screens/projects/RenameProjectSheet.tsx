@@ -34,7 +34,7 @@ export function RenameProjectSheet({ summary, onClose }: RenameProjectSheetProps
     <ModalSheet
       title="Rename project"
       onDismiss={dismissSheet}
-      footer={<ActionButton label="Save name" onPress={() => void submitForm()} />}
+      action={<ActionButton label="Save name" onPress={() => void submitForm()} />}
     >
       <FormTextField
         control={control}

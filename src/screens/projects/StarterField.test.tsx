@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { STARTERS } from "@/starters/starters";
-import { pressButton, pressControl } from "@test/editor-driver";
+import { fillField, pressButton, pressControl } from "@test/editor-driver";
 import { advanceTime, renderApp } from "@test/render-app";
 import { readSavedProjects } from "@test/saved-projects";
 import { getScenePaths } from "@test/scene-queries";
@@ -16,11 +16,6 @@ async function openNewProjectSheet() {
 
 async function selectOptions(...names) {
   for (const name of names) await pressControl("radio", name);
-}
-
-async function enterName(name) {
-  fireEvent.changeText(getNameField(), name);
-  await advanceTime();
 }
 
 test("Blank is selected by default", async () => {
@@ -53,7 +48,7 @@ test("the name and description follow the selected starter", async () => {
 test("a typed name is kept", async () => {
   await openNewProjectSheet();
   await selectOptions("Winch");
-  await enterName("Winch for Dale");
+  await fillField("Name", "Winch for Dale");
 
   await selectOptions("Loader", "Blank");
 
@@ -62,7 +57,7 @@ test("a typed name is kept", async () => {
 
 test("a starter replaces a name of only spaces and clears its error", async () => {
   await openNewProjectSheet();
-  await enterName("  ");
+  await fillField("Name", "  ");
   await pressButton("Create project");
 
   await selectOptions("Winch");
@@ -76,7 +71,7 @@ test("returning to Blank clears the suggested name and creates an empty project"
 
   await selectOptions("Winch", "Blank");
   expect(getNameField()).toHaveDisplayValue("");
-  await enterName("Baler");
+  await fillField("Name", "Baler");
   await pressButton("Create project");
 
   expect(readSavedProjects(services)).toMatchObject([{ name: "Baler", sheets: [{ symbols: [] }] }]);

@@ -1,15 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildProject } from "@test/builders";
-import { advanceTime, createFakeServices, renderApp } from "@test/render-app";
+import { pressButton } from "@test/editor-driver";
+import { createFakeServices, renderApp } from "@test/render-app";
 import { readSavedProjects, saveProjects } from "@test/saved-projects";
 
 function FailingDatePicker() {
   throw new Error("DatePicker failed to render.");
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 /** Adds a sheet and, before the save is due, opens a form that throws while rendering. */

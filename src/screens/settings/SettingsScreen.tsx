@@ -27,7 +27,7 @@ export function SettingsScreen() {
           <SwitchRow
             icon={Grid3x3}
             label="Grid"
-            description="Symbols snap either way"
+            description="Snapping stays on"
             isOn={isGridVisible}
             onChange={(isOn) => updateSettings({ isGridVisible: isOn })}
           />

@@ -7,7 +7,7 @@ import { colors } from "@/theme/tokens";
 
 /** Three dashes of a pilot line. */
 const SAMPLE_WIDTH = 58;
-const SAMPLE_HEIGHT = 4;
+const SAMPLE_HEIGHT = 10;
 const SAMPLE_STROKE_SCALE = 1.5;
 
 interface LineTypePickerProps {

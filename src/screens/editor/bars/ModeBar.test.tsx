@@ -2,10 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { tapCanvas, tapPort, tapSymbol } from "@test/canvas-driver";
 import { openEditor, pressButton, pressControl } from "@test/editor-driver";
 import { CYLINDER, PUMP, VALVE } from "@test/pump-circuit";
-
-const EMPTY_POINT = { x: 200, y: 340 };
-const PRESSURE_LINE_POINT = { x: 290, y: 335 };
-const RETRACT_LINE_BEND = { x: 340, y: 160 };
+import { EMPTY_POINT, PRESSURE_LINE_POINT, RETRACT_BEND } from "@test/touch-context";
 
 describe("connect bar", () => {
   async function startLine() {
@@ -79,8 +76,8 @@ describe("line bar", () => {
 
   test("it removes the selected bend", async () => {
     const { readSavedSheet } = await openEditor();
-    await tapCanvas(RETRACT_LINE_BEND);
-    await tapCanvas(RETRACT_LINE_BEND);
+    await tapCanvas(RETRACT_BEND);
+    await tapCanvas(RETRACT_BEND);
 
     await pressButton("Remove bend");
 

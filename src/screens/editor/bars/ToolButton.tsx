@@ -6,6 +6,8 @@ import { type ColorName, colors } from "@/theme/tokens";
 interface ToolButtonProps {
   readonly icon: LucideIcon;
   readonly label: string;
+  /** Shown instead of `label`, which screen readers still read. */
+  readonly visibleLabel?: string;
   readonly onPress: () => void;
   readonly role?: "button" | "menuitem";
   readonly color?: ColorName;
@@ -15,7 +17,7 @@ interface ToolButtonProps {
 
 /** An icon above its label. Buttons in a row share its width. */
 export function ToolButton(props: ToolButtonProps) {
-  const { icon: Icon, label, onPress, role = "button", isSelected, isDisabled = false } = props;
+  const { icon: Icon, label, visibleLabel = label, onPress, role = "button", isSelected, isDisabled = false } = props;
   const color = isSelected ? "accentForeground" : (props.color ?? "foregroundSecondary");
   return (
     <Pressable
@@ -24,15 +26,15 @@ export function ToolButton(props: ToolButtonProps) {
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 shrink grow items-center justify-center px-0.5 active:opacity-60 ${isDisabled ? "opacity-40" : "opacity-100"}`}
+      className={`min-h-11 min-w-11 shrink grow items-center justify-center gap-0.5 px-0.5 active:opacity-60 ${isDisabled ? "opacity-40" : "opacity-100"}`}
     >
       <View
         className={`h-7 w-10 items-center justify-center rounded-field ${isSelected ? "bg-accent/25" : "bg-transparent"}`}
       >
         <Icon size={20} color={colors[color]} />
       </View>
-      <Typography variant="captionStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
-        {label}
+      <Typography variant="iconLabel" color={color} numberOfLines={1}>
+        {visibleLabel}
       </Typography>
     </Pressable>
   );

@@ -1,9 +1,9 @@
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+import type { Finding } from "@/checks/finding";
+import { IconButton } from "@/components/IconButton";
 import { Typography } from "@/components/Typography";
-import { colors } from "@/theme/tokens";
-import { FloatingGroup } from "../bars/FloatingGroup";
 import { useShowPanel, useVisiblePanel } from "../use-panels";
 import { useWorkspaceStore } from "../WorkspaceProvider";
 import { formatFindingCount, getFindingsTone } from "./finding-text";
@@ -17,27 +17,27 @@ export function FindingsButton() {
   const showPanel = useShowPanel();
   const closePanel = useWorkspaceStore((state) => state.closePanel);
 
-  const findingCount = findings?.length ?? 0;
-  const Icon = findings?.length === 0 ? ClipboardCheck : ClipboardList;
-  const color = getFindingsTone(findings ?? []) === "warning" ? "statusWarning" : "foregroundSecondary";
   return (
-    <View className="absolute right-2 top-2">
-      <FloatingGroup>
-        <Pressable
-          role="button"
-          aria-label={`Circuit check, ${formatFindingCount(findings)}`}
-          aria-expanded={isPanelOpen}
-          onPress={() => (isPanelOpen ? closePanel() : showPanel("findings"))}
-          className={`min-h-11 flex-row items-center gap-1.5 rounded-full px-3 active:opacity-60 ${isPanelOpen ? "bg-accent/25" : "bg-transparent"}`}
-        >
-          <Icon size={20} color={colors[color]} />
-          {findingCount > 0 && (
-            <Typography variant="label" color={color}>
-              {findingCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : findingCount}
-            </Typography>
-          )}
-        </Pressable>
-      </FloatingGroup>
+    <IconButton
+      icon={findings?.length === 0 ? ClipboardCheck : ClipboardList}
+      label={`Circuit check, ${formatFindingCount(findings)}`}
+      isSelected={isPanelOpen}
+      onPress={() => (isPanelOpen ? closePanel() : showPanel("findings"))}
+    >
+      {findings && findings.length > 0 && <CountBadge findings={findings} />}
+    </IconButton>
+  );
+}
+
+function CountBadge({ findings }: { readonly findings: readonly Finding[] }) {
+  const hasFault = getFindingsTone(findings) === "warning";
+  return (
+    <View
+      className={`absolute right-0 top-0 min-w-[21px] items-center rounded-full border-2 border-background px-1 py-px ${hasFault ? "bg-statusWarning" : "bg-accent"}`}
+    >
+      <Typography variant="iconLabel" color={hasFault ? "background" : "foreground"}>
+        {findings.length > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : findings.length}
+      </Typography>
     </View>
   );
 }

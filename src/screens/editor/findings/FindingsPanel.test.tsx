@@ -8,7 +8,7 @@ import { advanceTime, PHONE_SIZE, TABLET_SIZE } from "@test/render-app";
 const CHECK_TIMEOUT = 400;
 
 /** Has four findings: no relief, no suction and two unconnected ports. */
-const LONE_PUMP_PROJECT = buildProject({
+const UNCONNECTED_PUMP_PROJECT = buildProject({
   designatorCounters: { P: 1, M: 1 },
   sheets: [
     buildSheet({ symbols: [buildSymbol({ id: "engine", defKey: "engine", designator: "M1" })] }),
@@ -28,7 +28,7 @@ function getPanel() {
 }
 
 test("the count follows an edit and its undo", async () => {
-  await openEditor({ project: LONE_PUMP_PROJECT });
+  await openEditor({ project: UNCONNECTED_PUMP_PROJECT });
   await pressControl("tab", "Sheet 2");
   await pressButton("Legend");
   await pressButton("Actions for P1");
@@ -45,7 +45,7 @@ test("the count follows an edit and its undo", async () => {
 test.each([PHONE_SIZE, TABLET_SIZE])(
   "at width $width, a finding opens its sheet and selects its symbol",
   async (windowSize) => {
-    await openFindings({ project: LONE_PUMP_PROJECT, windowSize });
+    await openFindings({ project: UNCONNECTED_PUMP_PROJECT, windowSize });
 
     await pressButton(/^P1 has no relief valve.*Sheet 2/);
 
@@ -55,7 +55,7 @@ test.each([PHONE_SIZE, TABLET_SIZE])(
 );
 
 test.each([/^Circuit check/, "Close circuit check"])("the button %s closes the panel", async (name) => {
-  await openFindings({ project: LONE_PUMP_PROJECT });
+  await openFindings({ project: UNCONNECTED_PUMP_PROJECT });
 
   await pressButton(name);
 
@@ -87,7 +87,7 @@ test("a long list is virtualized and its count is abbreviated", async () => {
 });
 
 test("the Export screen shows the count, and exports a PDF that does not contain the findings", async () => {
-  const { services } = await openEditor({ project: LONE_PUMP_PROJECT });
+  const { services } = await openEditor({ project: UNCONNECTED_PUMP_PROJECT });
   await pressButton("Export");
   await advanceTime(CHECK_TIMEOUT);
   expect(screen.getByText("4 findings")).toBeOnTheScreen();

@@ -1,12 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
-import X from "lucide-react-native/icons/x";
 import { ActivityIndicator, View } from "react-native";
 import type { Finding } from "@/checks/finding";
-import { IconButton } from "@/components/IconButton";
-import { Pill } from "@/components/Pill";
-import { Typography } from "@/components/Typography";
 import { colors } from "@/theme/tokens";
-import { useWorkspaceStore } from "../WorkspaceProvider";
+import { PanelHeader } from "../panels/PanelHeader";
 import { getFindingsTone } from "./finding-text";
 import { FindingCard } from "./FindingCard";
 import { useFindings } from "./FindingsProvider";
@@ -14,19 +10,9 @@ import { NoFindingsSummary } from "./NoFindingsSummary";
 
 export function FindingsPanel() {
   const findings = useFindings();
-  const closePanel = useWorkspaceStore((state) => state.closePanel);
-
   return (
     <View testID="findings-panel" className="flex-1">
-      <View className="flex-row items-center justify-between border-b border-outline pl-4 pr-1">
-        <View className="shrink flex-row items-center gap-2">
-          <Typography variant="bodyStrong" role="heading">
-            Circuit check
-          </Typography>
-          {findings && findings.length > 0 && <Pill label={String(findings.length)} tone={getFindingsTone(findings)} />}
-        </View>
-        <IconButton icon={X} label="Close circuit check" color="foregroundSecondary" onPress={closePanel} />
-      </View>
+      <PanelHeader title="Circuit check" rowCount={findings?.length ?? 0} tone={getFindingsTone(findings ?? [])} />
       <FindingList findings={findings} />
     </View>
   );

@@ -2,7 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import { ScrollView, View } from "react-native";
-import { IconTile } from "@/components/IconTile";
+import { MessageRow } from "@/components/MessageRow";
 import { Surface } from "@/components/Surface";
 import { Typography } from "@/components/Typography";
 import { useEditorStore } from "@/store/EditorStoreProvider";
@@ -24,18 +24,10 @@ const EMPTY_PROJECT_SUMMARY = {
 
 export function NoFindingsSummary() {
   const hasSymbols = useEditorStore((state) => state.project.sheets.some((sheet) => sheet.symbols.length > 0));
-  const { icon, title, message, listTitle } = hasSymbols ? CHECKED_SUMMARY : EMPTY_PROJECT_SUMMARY;
+  const { listTitle, ...content } = hasSymbols ? CHECKED_SUMMARY : EMPTY_PROJECT_SUMMARY;
   return (
     <ScrollView contentContainerClassName="gap-3 p-3">
-      <View className="flex-row gap-3 px-1">
-        <IconTile icon={icon} />
-        <View className="flex-1">
-          <Typography variant="bodyStrong">{title}</Typography>
-          <Typography variant="caption" color="foregroundSecondary">
-            {message}
-          </Typography>
-        </View>
-      </View>
+      <MessageRow {...content} className="px-1" />
       <Surface className="gap-1.5 p-3.5">
         <Typography variant="label" role="heading">
           {listTitle}

@@ -1,5 +1,6 @@
 import type { Finding, FindingCode } from "@/checks/finding";
 import type { Tone } from "@/components/tones";
+import { formatCount } from "@/text/format-count";
 
 interface Badge {
   readonly label: string;
@@ -67,8 +68,7 @@ export const FINDING_DETAILS: Record<FindingCode, FindingDetails> = {
 
 export function formatFindingCount(findings: readonly Finding[] | undefined): string {
   if (!findings) return "Checking…";
-  if (findings.length === 0) return "No findings";
-  return findings.length === 1 ? "1 finding" : `${findings.length} findings`;
+  return findings.length === 0 ? "No findings" : formatCount(findings.length, "finding");
 }
 
 /** A drawing in progress always has open ports, so only a hydraulic fault gets the warning tone. */

@@ -15,7 +15,7 @@ interface EditorFormProps extends PropsWithChildren {
 export function EditorForm({ title, submitLabel, isDirty, onSubmit, onClose, children }: EditorFormProps) {
   const dismissForm = useDiscardConfirmation(isDirty, onClose);
   return (
-    <ModalSheet title={title} onDismiss={dismissForm} footer={<ActionButton label={submitLabel} onPress={onSubmit} />}>
+    <ModalSheet title={title} onDismiss={dismissForm} action={<ActionButton label={submitLabel} onPress={onSubmit} />}>
       {children}
     </ModalSheet>
   );

@@ -25,7 +25,8 @@ export function NotesForm({ symbol, onClose }: NotesFormProps) {
     defaultValues: { note: symbol.note },
     mode: "onChange",
   });
-  const noteLength = useWatch({ control, name: "note" }).trim().length;
+  // noteSchema counts code points.
+  const noteLength = Array.from(useWatch({ control, name: "note" }).trim()).length;
 
   const saveNote = handleSubmit(({ note }) =>
     applyEdit(

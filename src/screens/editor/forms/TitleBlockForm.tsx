@@ -46,14 +46,14 @@ export function TitleBlockForm({ onClose }: { readonly onClose: () => void }) {
       onClose={onClose}
     >
       <FormTextField control={control} name="jobName" label="Job name" {...getNextKeyProps("jobNumber")} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
         <FormTextField
           control={control}
           name="jobNumber"
           label="Job number"
           autoCapitalize="characters"
           autoCorrect={false}
-          className="flex-[1.5]"
+          className="w-40 grow"
           {...getNextKeyProps("revision")}
         />
         <FormTextField
@@ -62,7 +62,7 @@ export function TitleBlockForm({ onClose }: { readonly onClose: () => void }) {
           label="Revision"
           autoCapitalize="characters"
           autoCorrect={false}
-          className="flex-1"
+          className="w-40 grow"
           {...getNextKeyProps("customer")}
         />
       </View>
@@ -74,21 +74,23 @@ export function TitleBlockForm({ onClose }: { readonly onClose: () => void }) {
         autoCorrect={false}
         {...getNextKeyProps("drawnBy")}
       />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
         <FormTextField
           control={control}
           name="drawnBy"
           label="Drawn by"
           autoCapitalize="words"
           autoCorrect={false}
-          className="flex-1"
+          className="w-40 grow"
           {...getNextKeyProps("sheetTitle")}
         />
-        <Controller
-          control={control}
-          name="date"
-          render={({ field }) => <DatePicker label="Date" value={field.value} onChange={field.onChange} />}
-        />
+        <View className="min-w-40 grow">
+          <Controller
+            control={control}
+            name="date"
+            render={({ field }) => <DatePicker label="Date" value={field.value} onChange={field.onChange} />}
+          />
+        </View>
       </View>
       <FormTextField
         control={control}

@@ -44,3 +44,21 @@ test("Back returns to the Projects list", async () => {
 
   expect(getPathname()).toBe("/");
 });
+
+test("the convention segments do not grow, which in Yoga would leave no room for the name", async () => {
+  await openEditor();
+
+  expect(screen.getByRole("radio", { name: "ISO 1219" })).toHaveStyle({ flexGrow: 0 });
+});
+
+test.each([
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+  { width: 844, height: 390 },
+  { width: 820, height: 1180 },
+])("at $width × $height the controls that change rows appear once", async (windowSize) => {
+  await openEditor({ windowSize });
+
+  expect(screen.getAllByLabelText("Convention")).toHaveLength(1);
+  expect(screen.getAllByLabelText(/^Circuit check/)).toHaveLength(1);
+});

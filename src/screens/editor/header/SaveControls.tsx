@@ -7,13 +7,14 @@ import { IconButton } from "@/components/IconButton";
 import { Typography } from "@/components/Typography";
 import { useAppStores, useProjectsStore } from "@/store/AppStoresProvider";
 import { useEditorStore } from "@/store/EditorStoreProvider";
+import { SAVE_FAILURE_MESSAGE } from "@/store/storage-messages";
 import { colors } from "@/theme/tokens";
 
 const STATUS_STYLES = {
   saved: { text: "Saved", icon: Check, iconColor: "statusSuccess", textColor: "foregroundTertiary" },
   pending: { text: "Saving…", icon: RefreshCw, iconColor: "foregroundTertiary", textColor: "foregroundTertiary" },
   failed: {
-    text: "Couldn't save — retrying",
+    text: SAVE_FAILURE_MESSAGE,
     icon: TriangleAlert,
     iconColor: "statusWarning",
     textColor: "statusWarning",
@@ -43,7 +44,7 @@ export function SaveButton() {
     const isSaved = projects.getState().saveStatuses[projectId] === undefined;
     const { showToast } = notifications.getState();
     if (isSaved) showToast({ message: "Saved on this device", tone: "success" });
-    else showToast({ message: STATUS_STYLES.failed.text, tone: "error" });
+    else showToast({ message: SAVE_FAILURE_MESSAGE, tone: "error" });
   }
 
   return <IconButton icon={Save} label="Save" onPress={saveProject} />;

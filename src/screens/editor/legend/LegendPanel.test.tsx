@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { toScreenPoint } from "@/editor/camera";
 import { colors } from "@/theme/tokens";
 import { CANVAS_SIZE, getRenderedCamera } from "@test/canvas-driver";
@@ -43,6 +43,26 @@ test("a symbol's actions are reachable without touching the canvas", async () =>
   await pressButton("Save note");
 
   expect(screen.getByLabelText("P1 – pump, 5 GPM")).toBeOnTheScreen();
+});
+
+test("each row opens the actions of its own symbol", async () => {
+  const { services } = await openLegend();
+
+  for (const designator of ["A1", "P1", "V1"]) {
+    await pressButton(`Actions for ${designator}`);
+    expect(within(screen.getByLabelText(new RegExp(`^${designator} · `))).getAllByRole("menuitem")).toHaveLength(6);
+    await services.pressBackButton();
+  }
+});
+
+test("a screen reader's escape gesture returns from the actions to the legend", async () => {
+  await openLegend();
+  await pressButton("Actions for P1");
+  expect(screen.queryByRole("button", { name: "P1 – pump" })).toBeNull();
+
+  fireEvent(screen.getByLabelText("P1 · pump"), "accessibilityEscape");
+
+  expect(screen.getByRole("button", { name: "P1 – pump" })).toBeOnTheScreen();
 });
 
 test("the back button collapses the drawer, then closes it", async () => {

@@ -1,9 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import List from "lucide-react-native/icons/list";
 import { memo, useMemo } from "react";
 import { Pressable, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
-import { Pill } from "@/components/Pill";
+import { MessageRow } from "@/components/MessageRow";
 import { Typography } from "@/components/Typography";
 import { getSelectedSymbolIds } from "@/editor/selection";
 import { buildLegendRows, type LegendRow } from "@/project/legend-rows";
@@ -11,6 +12,7 @@ import { getActiveSheet } from "@/store/editor-store";
 import { useEditorStore } from "@/store/EditorStoreProvider";
 import { useInteractionStore } from "../canvas/InteractionStoreProvider";
 import { useOpenContextMenu } from "../menu/use-open-context-menu";
+import { PanelHeader } from "../panels/PanelHeader";
 import { useRevealSymbol } from "../use-reveal-symbol";
 
 /** Lists the sheet's symbols. It is also how a screen reader reaches each symbol and its actions. */
@@ -21,12 +23,7 @@ export function LegendPanel() {
 
   return (
     <View testID="legend-panel" className="flex-1">
-      <View className="flex-row items-center gap-2 border-b border-outline px-4 pb-2 pt-1">
-        <Typography variant="bodyStrong" role="heading">
-          Legend
-        </Typography>
-        <Pill label={String(rows.length)} tone="info" />
-      </View>
+      <PanelHeader title="Legend" rowCount={rows.length} />
       <FlashList
         key={sheetId}
         data={rows}
@@ -34,9 +31,12 @@ export function LegendPanel() {
         renderItem={({ item }) => <LegendPanelRow {...item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
-          <Typography variant="detail" color="foregroundSecondary" className="p-4">
-            No symbols on this sheet yet. Each symbol that you place is listed here with its note.
-          </Typography>
+          <MessageRow
+            icon={List}
+            title="No symbols on this sheet"
+            message="Each symbol that you place is listed here with its note."
+            className="p-4"
+          />
         }
       />
     </View>
@@ -71,7 +71,7 @@ const LegendPanelRow = memo(function LegendPanelRow({ symbolId, designator, name
         <View className="flex-1">
           <Typography variant="detail">{name}</Typography>
           {note !== "" && (
-            <Typography variant="caption" color="foregroundSecondary" numberOfLines={6}>
+            <Typography variant="caption" color="foregroundSecondary">
               {note}
             </Typography>
           )}

@@ -95,7 +95,7 @@ test("the backdrop has a background, which keeps Android's touches from the canv
 
   await longPressSymbol(PUMP);
 
-  expect(screen.getByTestId("menu-backdrop", { includeHiddenElements: true })).toHaveStyle({
+  expect(screen.getByTestId("modal-backdrop", { includeHiddenElements: true })).toHaveStyle({
     backgroundColor: colors.background,
   });
 });

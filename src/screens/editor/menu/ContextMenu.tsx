@@ -1,20 +1,20 @@
 import { chunk } from "es-toolkit";
 import { useEffect } from "react";
-import { Dimensions, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { Dimensions, Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ModalLayer } from "@/components/ModalLayer";
 import { Typography } from "@/components/Typography";
 import { type Box, expandBox, getBoxFromCorners } from "@/geometry/box";
-import { useBackButton } from "@/hooks/use-back-button";
-import { useEntranceProgress } from "@/hooks/use-entrance-progress";
 import type { SymbolInstance } from "@/project/types";
 import { getSymbolDefinition } from "@/symbols/library";
-import { colors } from "@/theme/tokens";
+import { colors, overlayShadow } from "@/theme/tokens";
 import { ToolButton } from "../bars/ToolButton";
 import { getMenuPlacement, LIST_ITEM_HEIGHT, MENU_TITLE_HEIGHT, type MenuLayout } from "./menu-placement";
 import { type MenuItem, useMenuItems } from "./use-menu-items";
 
 const SCREEN_MARGIN = 4;
+/** Leaves the symbol and its lines readable beside the menu. */
+const BACKDROP_OPACITY = 0.15;
 
 interface ContextMenuProps {
   readonly symbol: SymbolInstance;
@@ -27,9 +27,6 @@ export function ContextMenu({ symbol, anchorBox, onClose }: ContextMenuProps) {
   const { width, height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const items = useMenuItems(symbol);
-  const progress = useEntranceProgress();
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  useBackButton(onClose);
 
   // `anchorBox` is stale after the device rotates.
   useEffect(() => {
@@ -40,29 +37,19 @@ export function ContextMenu({ symbol, anchorBox, onClose }: ContextMenuProps) {
   const safeArea = getBoxFromCorners({ x: left, y: top }, { x: width - right, y: height - bottom });
   const { layout, box } = getMenuPlacement(items.length, anchorBox, expandBox(safeArea, -SCREEN_MARGIN));
   const title = `${symbol.designator} · ${getSymbolDefinition(symbol.defKey).name}`;
+  // Less than the full width, so that rounding to pixels cannot wrap the last column.
+  const gridColumnPercentage = 98 / Math.ceil(items.length / 2);
   const buttons = items.map((item) => (
     <ContextMenuItem key={item.label} item={item} layout={layout} onClose={onClose} />
   ));
 
   return (
-    <Animated.View
-      accessibilityViewIsModal
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, fadeStyle]}
-    >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        testID="menu-backdrop"
-        onPress={() => onClose()}
-        className="absolute inset-0"
-        style={styles.backdrop}
-      />
+    <ModalLayer onDismiss={onClose} backdropOpacity={BACKDROP_OPACITY}>
       <View
         role="menu"
         aria-label={title}
         className="absolute overflow-hidden rounded-card border border-outlineStrong bg-cardBackground"
-        style={[styles.menu, { left: box.x, top: box.y, width: box.width, height: box.height }]}
+        style={{ left: box.x - left, top: box.y - top, width: box.width, height: box.height, boxShadow: overlayShadow }}
       >
         {layout !== "column" && (
           <View className="justify-center px-4" style={{ height: MENU_TITLE_HEIGHT }}>
@@ -72,18 +59,20 @@ export function ContextMenu({ symbol, anchorBox, onClose }: ContextMenuProps) {
           </View>
         )}
         {layout === "grid" ? (
-          chunk(buttons, Math.ceil(buttons.length / 2)).map((rowButtons, rowIndex) => (
-            <View key={rowIndex} className="flex-1 flex-row px-1">
-              {rowButtons}
-            </View>
-          ))
+          <View className="flex-1 flex-row flex-wrap content-stretch pb-1 pl-1.5">
+            {buttons.map((button) => (
+              <View key={button.key} style={{ width: `${gridColumnPercentage}%` }}>
+                {button}
+              </View>
+            ))}
+          </View>
         ) : (
           <ScrollView horizontal={layout === "row"} bounces={false} contentContainerClassName="grow">
             {buttons}
           </ScrollView>
         )}
       </View>
-    </Animated.View>
+    </ModalLayer>
   );
 }
 
@@ -94,7 +83,7 @@ interface ContextMenuItemProps {
 }
 
 function ContextMenuItem({ item, layout, onClose }: ContextMenuItemProps) {
-  const { label, icon: Icon, isDestructive } = item;
+  const { label, shortLabel, icon: Icon, isDestructive } = item;
   const color = isDestructive ? "statusError" : "foreground";
 
   function handlePress() {
@@ -102,8 +91,18 @@ function ContextMenuItem({ item, layout, onClose }: ContextMenuItemProps) {
     item.onPress();
   }
 
-  if (layout !== "list")
-    return <ToolButton role="menuitem" icon={Icon} label={label} color={color} onPress={handlePress} />;
+  if (layout !== "list") {
+    return (
+      <ToolButton
+        role="menuitem"
+        icon={Icon}
+        label={label}
+        visibleLabel={shortLabel}
+        color={color}
+        onPress={handlePress}
+      />
+    );
+  }
   return (
     <Pressable
       role="menuitem"
@@ -112,16 +111,10 @@ function ContextMenuItem({ item, layout, onClose }: ContextMenuItemProps) {
       className="flex-row items-center gap-3 border-t border-outline px-4 active:bg-inputBackground"
       style={{ height: LIST_ITEM_HEIGHT }}
     >
-      <Typography color={color} numberOfLines={1} adjustsFontSizeToFit className="flex-1">
+      <Typography color={color} numberOfLines={1} className="flex-1">
         {label}
       </Typography>
       <Icon size={20} color={colors[color]} />
     </Pressable>
   );
 }
-
-const styles = StyleSheet.create({
-  // On Android, gesture-handler passes a touch through a view that has no background, here to the canvas.
-  backdrop: { backgroundColor: colors.background, opacity: 0.15 },
-  menu: { boxShadow: "0 6px 20px rgba(0, 10, 20, 0.35)" },
-});

@@ -10,10 +10,10 @@ function createBox(left, top, right, bottom) {
 const SCREENS = [
   { size: "390×844", area: createBox(4, 51, 386, 806), canvas: createBox(0, 146, 390, 757) },
   { size: "320×568", area: createBox(4, 24, 316, 564), canvas: createBox(0, 119, 320, 515) },
-  { size: "844×390", area: createBox(51, 4, 793, 365), canvas: createBox(119, 51, 797, 369) },
-  { size: "568×320", area: createBox(4, 4, 564, 316), canvas: createBox(72, 51, 568, 320) },
+  { size: "844×390", area: createBox(51, 4, 793, 365), canvas: createBox(127, 51, 797, 369) },
+  { size: "568×320", area: createBox(4, 4, 564, 316), canvas: createBox(80, 51, 568, 320) },
   { size: "820×1180", area: createBox(4, 28, 816, 1156), canvas: createBox(0, 141, 820, 1107) },
-  { size: "1180×820", area: createBox(4, 28, 1176, 796), canvas: createBox(72, 93, 1180, 800) },
+  { size: "1180×820", area: createBox(4, 28, 1176, 796), canvas: createBox(80, 93, 1180, 800) },
 ];
 
 test.each(SCREENS)("at $size the menu is on screen and clear of a symbol of any size", ({ area, canvas }) => {

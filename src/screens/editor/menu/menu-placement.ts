@@ -11,9 +11,9 @@ interface MenuPlacement {
 
 export const MENU_TITLE_HEIGHT = 32;
 export const LIST_ITEM_HEIGHT = 44;
-const LIST_WIDTH = 256;
+const LIST_WIDTH = 272;
 const GRID_WIDTH = 304;
-const ICON_ITEM_SIZE = { width: 66, height: 52 };
+const ICON_ITEM_SIZE = { width: 74, height: 56 };
 const BORDER_WIDTH = 1;
 const ANCHOR_GAPS = [12, 2];
 

@@ -19,6 +19,8 @@ import { useCanvasRef, useWorkspaceStore } from "../WorkspaceProvider";
 
 export interface MenuItem {
   readonly label: string;
+  /** Replaces a label that is too long to show beneath the icon. */
+  readonly shortLabel?: string;
   readonly icon: LucideIcon;
   readonly onPress: () => void;
   readonly isDestructive?: boolean;
@@ -35,11 +37,20 @@ function useLinkItems(symbol: SymbolInstance): MenuItem[] {
   const symbolId = symbol.id;
 
   if (!isOffSheetConnector(symbol)) return [];
-  if (!destination)
-    return [{ label: "Link to sheet", icon: Link, onPress: () => openOverlay({ kind: "link", symbolId }) }];
+  if (!destination) {
+    return [
+      {
+        label: "Link to sheet",
+        shortLabel: "Link",
+        icon: Link,
+        onPress: () => openOverlay({ kind: "link", symbolId }),
+      },
+    ];
+  }
   return [
     {
       label: `Go to ${formatLinkDestination(destination)}`,
+      shortLabel: `Sheet ${destination.sheetNumber}`,
       icon: ArrowRight,
       onPress: () => canvasRef.current?.revealSymbol(destination.symbol.id),
     },

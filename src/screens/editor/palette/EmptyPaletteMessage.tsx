@@ -1,14 +1,12 @@
 import History from "lucide-react-native/icons/history";
 import SearchX from "lucide-react-native/icons/search-x";
-import { View } from "react-native";
-import { IconTile } from "@/components/IconTile";
-import { Typography } from "@/components/Typography";
+import { MessageRow } from "@/components/MessageRow";
 import { hasQuery } from "./palette-contents";
 
 const NO_RESULTS = {
   icon: SearchX,
   title: "No symbols found",
-  message: "Try fewer words, or a shop name such as “ram” or “PO check”.",
+  message: "Try a shop name such as “ram” or “PO check”. For lines and tees, use Connect.",
 };
 const NO_RECENT_SYMBOLS = {
   icon: History,
@@ -18,16 +16,6 @@ const NO_RECENT_SYMBOLS = {
 
 /** It stays at the top of its parent, where the keyboard cannot cover it. */
 export function EmptyPaletteMessage({ query }: { readonly query?: string }) {
-  const { icon, title, message } = hasQuery({ query }) ? NO_RESULTS : NO_RECENT_SYMBOLS;
-  return (
-    <View accessible aria-live="polite" className="flex-row items-center gap-3 p-4">
-      <IconTile icon={icon} />
-      <View className="flex-1">
-        <Typography variant="bodyStrong">{title}</Typography>
-        <Typography variant="detail" color="foregroundSecondary">
-          {message}
-        </Typography>
-      </View>
-    </View>
-  );
+  const content = hasQuery({ query }) ? NO_RESULTS : NO_RECENT_SYMBOLS;
+  return <MessageRow {...content} aria-live="polite" className="p-4" />;
 }

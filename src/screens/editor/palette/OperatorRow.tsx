@@ -21,11 +21,11 @@ export function OperatorRow({ groups, value, onChange }: OperatorRowProps) {
     onPress: () => onChange(group),
   }));
   return (
-    <View className="flex-row items-center gap-2 pl-3" style={{ height: OPERATOR_ROW_HEIGHT }}>
+    <View className="flex-row items-center pl-3" style={{ height: OPERATOR_ROW_HEIGHT }}>
       <Typography variant="caption" color="foregroundTertiary">
         Operator
       </Typography>
-      <ChipRow label="Operator" items={items} contentClassName="pr-3" />
+      <ChipRow label="Operator" items={items} />
     </View>
   );
 }

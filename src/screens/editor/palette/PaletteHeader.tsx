@@ -31,15 +31,7 @@ function usePaletteControls() {
 }
 
 function RecentButton({ label, isSelected, onPress }: ChipItem) {
-  return (
-    <IconButton
-      icon={History}
-      label={label}
-      variant={isSelected ? "filled" : "plain"}
-      color={isSelected ? "accentForeground" : "foreground"}
-      onPress={onPress}
-    />
-  );
+  return <IconButton icon={History} label={label} isSelected={isSelected} onPress={onPress} />;
 }
 
 /** One row for a phone: scrolling tabs, which the search field replaces while it is open. */
@@ -66,7 +58,7 @@ export function CompactPaletteHeader({ onSearchFocus }: { readonly onSearchFocus
     <View className="flex-row items-center pl-1" style={{ height: COMPACT_HEADER_HEIGHT }}>
       <IconButton icon={Search} label={SEARCH_LABEL} onPress={() => setQuery("")} />
       <RecentButton {...recentTab} />
-      <ChipRow label={TABS_LABEL} items={categoryTabs} contentClassName="pr-3" />
+      <ChipRow label={TABS_LABEL} items={categoryTabs} />
     </View>
   );
 }

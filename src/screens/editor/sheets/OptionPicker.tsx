@@ -1,8 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
+import Check from "lucide-react-native/icons/check";
 import type { ComponentProps } from "react";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { ModalSheet } from "@/components/ModalSheet";
+import { colors } from "@/theme/tokens";
 
 /** A longer list fills the screen and is virtualized. */
 const MAX_SHORT_LIST_LENGTH = 10;
@@ -10,6 +12,7 @@ const MAX_SHORT_LIST_LENGTH = 10;
 export interface PickerOption extends ComponentProps<typeof ListRow> {
   readonly id: string;
   readonly onPress: () => void;
+  readonly isCurrent?: boolean;
 }
 
 interface OptionPickerProps {
@@ -46,5 +49,7 @@ function OptionRow({ option, onClose }: { readonly option: PickerOption; readonl
     option.onPress();
   }
 
-  return <ListRow {...option} onPress={chooseOption} />;
+  if (!option.isCurrent) return <ListRow {...option} accessory={null} onPress={chooseOption} />;
+  const checkMark = <Check size={20} color={colors.accentForeground} />;
+  return <ListRow {...option} accessory={checkMark} accessoryLabel="Current" onPress={chooseOption} />;
 }

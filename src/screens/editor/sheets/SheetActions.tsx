@@ -1,4 +1,6 @@
+import { compact } from "es-toolkit";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Layers from "lucide-react-native/icons/layers";
 import Pencil from "lucide-react-native/icons/pencil";
 import Route from "lucide-react-native/icons/route";
 import Trash2 from "lucide-react-native/icons/trash-2";
@@ -13,11 +15,11 @@ import { getActiveSheet } from "@/store/editor-store";
 import { useEditorStore } from "@/store/EditorStoreProvider";
 import { formatCount } from "@/text/format-count";
 import { useWorkspaceStore } from "../WorkspaceProvider";
-import { formatSheetName, getActiveSheetIndex } from "./sheet-name";
+import { getActiveSheetIndex } from "./sheet-name";
 
 export function SheetActions({ onClose }: { readonly onClose: () => void }) {
   const sheet = useEditorStore(getActiveSheet);
-  const sheetName = formatSheetName(sheet, useEditorStore(getActiveSheetIndex));
+  const sheetNumber = useEditorStore(getActiveSheetIndex) + 1;
   const isOnlySheet = useEditorStore((state) => state.project.sheets.length === 1);
   const applyEdit = useEditorStore((state) => state.applyEdit);
   const openOverlay = useWorkspaceStore((state) => state.openOverlay);
@@ -40,20 +42,26 @@ export function SheetActions({ onClose }: { readonly onClose: () => void }) {
   function confirmDeletion() {
     if (!requireAccess(confirmDeletion)) return;
     onClose();
+    const subject = sheet.title === "" ? "It" : `“${sheet.title}”`;
     showDialog({
-      title: `Delete “${sheetName}”?`,
-      message: `It has ${formatCount(sheet.symbols.length, "symbol")}. The remaining sheets will be renumbered.`,
+      title: `Delete sheet ${sheetNumber}?`,
+      message: `${subject} has ${formatCount(sheet.symbols.length, "symbol")}. The remaining sheets will be renumbered.`,
       tone: "error",
       actions: [{ label: "Delete sheet", variant: "destructive", onPress: applyDeletion }, { label: "Cancel" }],
     });
   }
 
   return (
-    <ModalSheet title={sheetName} onDismiss={onClose}>
+    <ModalSheet title={compact([`Sheet ${sheetNumber}`, sheet.title]).join(" · ")} onDismiss={onClose}>
       <ListGroup>
-        <ListRow icon={Pencil} label="Rename" onPress={() => openOverlay({ kind: "renameSheet" })} />
+        <ListRow icon={Pencil} label="Rename" accessory={null} onPress={() => openOverlay({ kind: "renameSheet" })} />
         {!isOnlySheet && (
-          <ListRow icon={ArrowLeftRight} label="Reorder" onPress={() => openOverlay({ kind: "moveSheet" })} />
+          <ListRow
+            icon={ArrowLeftRight}
+            label="Reorder"
+            accessory={null}
+            onPress={() => openOverlay({ kind: "moveSheet" })}
+          />
         )}
         {sheet.connections.length > 0 && (
           <ListRow
@@ -74,6 +82,11 @@ export function SheetActions({ onClose }: { readonly onClose: () => void }) {
           onPress={confirmDeletion}
         />
       </ListGroup>
+      {!isOnlySheet && (
+        <ListGroup>
+          <ListRow icon={Layers} label="All sheets" onPress={() => openOverlay({ kind: "sheetList" })} />
+        </ListGroup>
+      )}
     </ModalSheet>
   );
 }

@@ -1,11 +1,11 @@
-import Check from "lucide-react-native/icons/check";
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
 import File from "lucide-react-native/icons/file";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import { moveSheet } from "@/project/commands/sheets";
 import type { Sheet } from "@/project/types";
 import { useEditorStore } from "@/store/EditorStoreProvider";
 import { formatCount } from "@/text/format-count";
-import { colors } from "@/theme/tokens";
 import { useSymbolCommands } from "../use-symbol-commands";
 import { OptionPicker } from "./OptionPicker";
 import { formatSheetName, getActiveSheetIndex } from "./sheet-name";
@@ -23,7 +23,7 @@ export function SheetSwitcher({ onClose }: PickerProps) {
   const { project, activeSheetId, selectSheet } = useEditorStore((state) => state);
   const options = project.sheets.map(describeSheet).map((option) => ({
     ...option,
-    accessory: option.id === activeSheetId ? <Check size={20} color={colors.accentForeground} /> : null,
+    isCurrent: option.id === activeSheetId,
     onPress: () => selectSheet(option.id),
   }));
   return <OptionPicker title="All sheets" options={options} onClose={onClose} />;
@@ -36,7 +36,9 @@ export function SheetPositionPicker({ onClose }: PickerProps) {
   const applyEdit = useEditorStore((state) => state.applyEdit);
   const options = sheets.map((sheet, targetIndex) => ({
     id: sheet.id,
-    label: `${targetIndex < activeIndex ? "Before" : "After"} ${formatSheetName(sheet, targetIndex)}`,
+    icon: targetIndex < activeIndex ? ArrowLeft : ArrowRight,
+    label: `${targetIndex < activeIndex ? "Before" : "After"} sheet ${targetIndex + 1}`,
+    description: sheet.title || undefined,
     onPress: () => applyEdit("moveSheet", (project, { sheetId }) => moveSheet(project, { sheetId, targetIndex })),
   }));
   return (

@@ -3,12 +3,14 @@ import { range } from "es-toolkit";
 import { MAX_SHEET_COUNT } from "@/project/limits";
 import { buildProject, buildSheet } from "@test/builders";
 import { fillField, openEditor, pressButton, pressControl } from "@test/editor-driver";
+import { PHONE_SIZE } from "@test/render-app";
 
+const NARROW_SIZE = { width: 320, height: 568 };
 const THREE_TITLES = ["Supply", "Clamp", "Cooling"];
 
-function openSheets(titles) {
+function openSheets(titles, windowSize = PHONE_SIZE) {
   const sheets = titles.map((title, index) => buildSheet({ id: `sheet-${index}`, title }));
-  return openEditor({ project: buildProject({ sheets }) });
+  return openEditor({ project: buildProject({ sheets }), windowSize });
 }
 
 function getTabNames(options = {}) {
@@ -45,6 +47,27 @@ test("the list of all sheets opens the chosen one", async () => {
   expect(getTabNames({ selected: true })).toEqual(["Sheet 7"]);
 });
 
+test("a narrow screen shows an inactive tab's number and reads its whole name", async () => {
+  await openSheets(THREE_TITLES, NARROW_SIZE);
+
+  expect(screen.getByRole("tab", { name: "2 Clamp" })).toHaveTextContent("2");
+});
+
+test("a narrow screen reaches the list of all sheets through the active tab", async () => {
+  await openSheets(THREE_TITLES, NARROW_SIZE);
+
+  await pressControl("tab", "1 Supply");
+  await pressButton("All sheets");
+
+  expect(screen.getByRole("button", { name: "1 Supply" })).toHaveAccessibilityValue({ text: "0 symbols, Current" });
+});
+
+test("a title that starts with a digit is separated from the sheet number", async () => {
+  await openSheets(["25 ton press"]);
+
+  expect(getTabNames()).toEqual(["1 · 25 ton press"]);
+});
+
 test("renaming a sheet changes its tab", async () => {
   await openSheets(THREE_TITLES);
 
@@ -57,8 +80,8 @@ test("renaming a sheet changes its tab", async () => {
 });
 
 test.each([
-  ["Before 1 Supply", ["1 Clamp", "2 Supply", "3 Cooling"]],
-  ["After 3 Cooling", ["1 Supply", "2 Cooling", "3 Clamp"]],
+  ["Before sheet 1", ["1 Clamp", "2 Supply", "3 Cooling"]],
+  ["After sheet 3", ["1 Supply", "2 Cooling", "3 Clamp"]],
 ])("moving the second sheet to %j renumbers the tabs", async (position, expectedNames) => {
   await openSheets(THREE_TITLES);
   await pressControl("tab", "2 Clamp");

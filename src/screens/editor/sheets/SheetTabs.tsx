@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Chip } from "@/components/Chip";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { addSheet } from "@/project/commands/sheets";
 import { useEditorStore } from "@/store/EditorStoreProvider";
 import { type ChipItem, ChipRow } from "../ChipRow";
@@ -12,8 +13,12 @@ import { formatSheetName } from "./sheet-name";
 
 /** From this many sheets, a list is faster than scrolling the tabs. */
 const MIN_SHEET_COUNT_FOR_LIST = 5;
+const MAX_TAB_WIDTH = 190;
+const MAX_NARROW_TAB_WIDTH = 136;
 
+/** A narrow screen shows only the numbers of the other sheets, and pins no button beside the tabs. */
 export function SheetTabs() {
+  const { isNarrow } = useScreenLayout();
   // Selecting ids and names, not sheets, keeps 50 tabs from rendering again after every edit.
   const sheetIds = useEditorStore(useShallow((state) => state.project.sheets.map((sheet) => sheet.id)));
   const sheetNames = useEditorStore(useShallow((state) => state.project.sheets.map(formatSheetName)));
@@ -27,31 +32,39 @@ export function SheetTabs() {
     openOverlay({ kind: "sheetActions" });
   }
 
+  const maxWidth = isNarrow ? MAX_NARROW_TAB_WIDTH : MAX_TAB_WIDTH;
   const tabs = sheetIds.map((id, index): ChipItem => {
-    const tab = { label: sheetNames[index] ?? "", onLongPress: () => openSheetActions(id) };
-    if (id !== activeSheetId) return { ...tab, onPress: () => selectSheet(id) };
+    const tab = { label: sheetNames[index] ?? "", maxWidth, onLongPress: () => openSheetActions(id) };
+    if (id !== activeSheetId) {
+      return { ...tab, visibleLabel: isNarrow ? String(index + 1) : tab.label, onPress: () => selectSheet(id) };
+    }
     const accessibilityHint = "Rename, move or delete this sheet";
     return { ...tab, isSelected: true, icon: ChevronDown, accessibilityHint, onPress: tab.onLongPress };
   });
+  const addButton: ChipItem = {
+    role: "button",
+    icon: Plus,
+    label: "Add sheet",
+    visibleLabel: "",
+    onPress: () => applyEdit("addSheet", addSheet, ({ sheetId }) => selectSheet(sheetId)),
+  };
 
   return (
-    <View className="flex-1 flex-row items-center gap-1 pl-2 pr-1.5">
-      <ChipRow label="Sheets" items={tabs} />
-      <Chip
-        role="button"
-        icon={Plus}
-        label="Add sheet"
-        isLabelHidden
-        onPress={() => applyEdit("addSheet", addSheet, ({ sheetId }) => selectSheet(sheetId))}
-      />
-      {sheetIds.length >= MIN_SHEET_COUNT_FOR_LIST && (
-        <Chip
-          role="button"
-          icon={Layers}
-          label="All sheets"
-          isLabelHidden
-          onPress={() => openOverlay({ kind: "sheetList" })}
-        />
+    <View className="flex-1 flex-row items-center">
+      <ChipRow label="Sheets" items={isNarrow ? [...tabs, addButton] : tabs} backgroundColor="background" />
+      {!isNarrow && (
+        <View className="-ml-1 flex-row gap-1.5 pr-1.5">
+          <Chip {...addButton} />
+          {sheetIds.length >= MIN_SHEET_COUNT_FOR_LIST && (
+            <Chip
+              role="button"
+              icon={Layers}
+              label="All sheets"
+              visibleLabel=""
+              onPress={() => openOverlay({ kind: "sheetList" })}
+            />
+          )}
+        </View>
       )}
     </View>
   );
