@@ -1,44 +1,36 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
+import { findViolations } from "./screenshots/accessibility-violations";
 import { loadScreenStates } from "./screenshots/screen-state";
+import { scaleInterfaceText } from "./screenshots/text-scale";
 import { test } from "./support/fixtures";
 
-const MIN_TARGET_SIZE = 44;
-const CONTROL_ROLES = ["button", "link", "menuitem", "radio", "searchbox", "switch", "tab", "textbox"];
-// react-native-web gives every Pressable a tabindex, whether or not it has a role.
-const CONTROL_SELECTOR = ["[tabindex]", "input", "textarea", ...CONTROL_ROLES.map((role) => `[role=${role}]`)].join();
+const STATES = loadScreenStates();
+/** Together they show every control that has an icon above its label. */
+const ICON_LABEL_STATE_NAMES = ["editor-bar-multi-select", "editor-menu-connector"];
 
-/** Describes each control that a screen reader can reach. */
-function readControls(page: Page) {
-  return page.locator(CONTROL_SELECTOR).evaluateAll((elements) => {
-    const topOverlay = [...document.querySelectorAll("[role=dialog], [role=alertdialog], [role=menu]")].at(-1);
-    return elements
-      .filter((element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"))
-      .map((element) => ({
-        role: element.role ?? (element.matches("input, textarea") ? "textbox" : null),
-        name: element.ariaLabel ?? element.textContent.trim(),
-        width: element.offsetWidth,
-        height: element.offsetHeight,
-        isBeneathOverlay: topOverlay !== undefined && !topOverlay.contains(element),
-      }));
-  });
-}
-
-async function findViolations(page: Page): Promise<string[]> {
-  const controls = await readControls(page);
-  const violations = controls.length === 0 ? ["The page has no control."] : [];
-  for (const { role, name, width, height, isBeneathOverlay } of controls) {
-    if (!CONTROL_ROLES.includes(role)) violations.push(`"${name}" has role ${role}.`);
-    if (name === "") violations.push(`A ${role} has no name.`);
-    if (Math.min(width, height) < MIN_TARGET_SIZE) violations.push(`"${name}" is ${width} × ${height} points.`);
-    if (isBeneathOverlay) violations.push(`"${name}" is reachable beneath an overlay.`);
-  }
-  return violations;
-}
-
-for (const { name, openState } of loadScreenStates()) {
+for (const { name, openState } of STATES) {
   test(`every control in ${name} is accessible`, async ({ page, touch }) => {
     await openState({ page, touch });
 
     await expect.poll(() => findViolations(page), { timeout: 5000 }).toEqual([]);
   });
 }
+
+test.describe("at 320 × 568 with 1.3× text", () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  for (const stateName of ICON_LABEL_STATE_NAMES) {
+    test(`no button label in ${stateName} is truncated`, async ({ page, touch }) => {
+      await scaleInterfaceText(page, 1.3);
+      await STATES.find(({ name }) => name === stateName).openState({ page, touch });
+
+      const truncatedLabels = await page
+        .locator(":is([role=button], [role=menuitem]) [dir=auto]")
+        .evaluateAll((labels) =>
+          labels.filter((label) => label.scrollWidth > label.clientWidth).map((label) => label.textContent),
+        );
+
+      expect(truncatedLabels).toEqual([]);
+    });
+  }
+});

@@ -5,6 +5,7 @@ import { type Browser, chromium, type Page } from "@playwright/test";
 import { getChromiumLaunchOptions } from "../../scripts/chromium";
 import { startServer } from "../support/server";
 import { createTouchScreen } from "../support/touch";
+import { findViolations } from "./accessibility-violations";
 import { loadScreenStates, type ScreenState } from "./screen-state";
 import { scaleInterfaceText } from "./text-scale";
 
@@ -36,6 +37,8 @@ async function captureState(page: Page, state: ScreenState, { outputDirectory, s
   try {
     await state.openState({ page, touch });
     await page.waitForTimeout(ANIMATION_DURATION);
+    const violations = await findViolations(page);
+    if (violations.length > 0) throw new Error(violations.join(" "));
   } catch (error) {
     console.error(`${state.name} at ${size}: ${error.message}`);
     process.exitCode = 1;

@@ -12,6 +12,7 @@ import { getControl, searchPalette, tapControls, type TouchPage } from "../../su
 import type { ScreenState } from "../screen-state";
 
 const LONGEST_TITLE = "Hydraulic power unit for the north line baler ".repeat(2).slice(0, MAX_TITLE_TEXT_LENGTH);
+const LONGEST_NOTE = LONGEST_TITLE.padEnd(MAX_NOTE_LENGTH, " 2500 PSI");
 
 const EMPTY_PROJECT = buildProject();
 const PUMP_CIRCUIT = buildPumpCircuit();
@@ -20,8 +21,15 @@ const POWER_UNIT = readReferenceCircuit("power-unit");
 const LARGEST_PROJECT = {
   ...LOG_SPLITTER,
   name: LONGEST_TITLE,
+  titleBlock: { ...LOG_SPLITTER.titleBlock, jobName: LONGEST_TITLE, customer: LONGEST_TITLE, drawnBy: LONGEST_TITLE },
   sheets: [
-    { ...LOG_SPLITTER.sheets[0], title: LONGEST_TITLE },
+    {
+      ...LOG_SPLITTER.sheets[0],
+      title: LONGEST_TITLE,
+      symbols: LOG_SPLITTER.sheets[0].symbols.map((symbol) =>
+        symbol.designator === "A1" ? { ...symbol, note: LONGEST_NOTE } : symbol,
+      ),
+    },
     ...range(1, MAX_SHEET_COUNT).map((index) => buildSheet({ id: `added-sheet-${index}` })),
   ],
 };
@@ -102,6 +110,7 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState("bar-selected-bend", PUMP_CIRCUIT, createCanvasTapStep(BEND), createCanvasTapStep(BEND)),
   defineState("bar-multi-select", PUMP_CIRCUIT, createCanvasTapStep(PUMP), "Select several", "Select all"),
   defineState("legend", LOG_SPLITTER, "Legend", "G1 – gauge, pressure, 0–5000 PSI"),
+  defineState("legend-longest-text", LARGEST_PROJECT, "Legend"),
   defineState("legend-empty", EMPTY_PROJECT, "Legend"),
 
   defineState("menu", LOG_SPLITTER, "Legend", "Actions for V2"),
@@ -116,9 +125,10 @@ export const SCREEN_STATES: ScreenState[] = [
     "Legend",
     "Actions for A1",
     "Notes",
-    createFillStep("Note", LONGEST_TITLE.padEnd(MAX_NOTE_LENGTH + 5, " 2500 PSI")),
+    createFillStep("Note", `${LONGEST_NOTE} max.`),
   ),
   defineState("title-block", LOG_SPLITTER, "Title block"),
+  defineState("title-block-longest-text", LARGEST_PROJECT, "Title block"),
   defineState("title-block-invalid", LOG_SPLITTER, "Title block", createFillStep("Revision", "Second")),
   defineState("title-block-discard", LOG_SPLITTER, "Title block", createFillStep("Revision", "B"), "Close"),
 
@@ -126,5 +136,7 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState("sheet-rename", POWER_UNIT, "1 Supply", "Rename"),
   defineState("sheet-reorder", POWER_UNIT, "1 Supply", "Reorder"),
   defineState("sheet-delete", POWER_UNIT, "1 Supply", "Delete"),
-  defineState("sheet-list", LARGEST_PROJECT, "All sheets"),
+  defineState("sheet-copy-target", PUMP_CIRCUIT, createCanvasTapStep(PUMP), "Select several", "Copy to sheet"),
+  defineState("sheet-limit", LARGEST_PROJECT, "Add sheet"),
+  defineState("sheet-list", LARGEST_PROJECT, `1 ${LONGEST_TITLE}`, "All sheets"),
 ];

@@ -1,5 +1,8 @@
 import type { Page } from "@playwright/test";
+import { buildProject } from "@test/builders";
 import { readReferenceCircuit } from "@test/reference-circuits";
+import { seedBillingScript } from "../../support/billing";
+import { tapControls } from "../../support/editor-controls";
 import { seedProjects } from "../../support/saved-projects";
 import type { ScreenState } from "../screen-state";
 
@@ -50,6 +53,20 @@ export const SCREEN_STATES: ScreenState[] = [
         paperSize: "A4",
       });
       await page.getByText("smaller than 5 pt").waitFor();
+    },
+  },
+  {
+    name: "export-blank-portrait",
+    openState: ({ page }) => openExportScreen(page, buildProject({ orientation: "portrait" })),
+  },
+  {
+    name: "export-view-only",
+    async openState({ page, touch }) {
+      await seedBillingScript(page, { subscription: "lapsed" });
+      await seedProjects(page, [powerUnit]);
+      await page.goto(`/project/${powerUnit.id}/export`);
+      await tapControls({ page, touch }, "Close");
+      await page.getByText("Export needs a subscription").waitFor();
     },
   },
   { name: "export-working", openState: ({ page }) => sharePdf(page, stallFetch) },

@@ -26,7 +26,10 @@ function defineState(name: string, path: string, controlNames: string[], fieldLa
       await seedProjects(page, [PROJECT]);
       await page.goto(path);
       await tapControls({ page, touch }, ...controlNames);
-      await page.getByRole("dialog").getByLabel(fieldLabel, { exact: true }).focus();
+      // On a phone, the palette's search field is behind a button of the same name.
+      const field = page.getByLabel(fieldLabel).last();
+      if ((await field.getAttribute("role")) === "button") await touch.tapTarget(field);
+      await field.focus();
       await showKeyboard(page);
     },
   };
@@ -37,4 +40,8 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState("rename-project", "/", ["Actions for Log splitter", "Rename"], "Name"),
   defineState("title-block", EDITOR_PATH, ["Title block"], "Sheet title"),
   defineState("notes", EDITOR_PATH, ["Legend", "Actions for A1", "Notes"], "Note"),
+  defineState("rename-sheet", EDITOR_PATH, ["Add sheet", "Sheet 2", "Rename"], "Sheet title"),
+  defineState("project-search", "/", [], "Search"),
+  defineState("palette-search", EDITOR_PATH, ["Add sheet"], "Search"),
+  defineState("replace-search", EDITOR_PATH, ["Legend", "Actions for A1", "Replace"], "Search"),
 ];

@@ -3,7 +3,7 @@ import { subMinutes } from "date-fns/subMinutes";
 import { PROJECT_INDEX_KEY } from "@/persistence/project-index";
 import { buildProject } from "@test/builders";
 import { readReferenceCircuit, REFERENCE_CIRCUIT_NAMES } from "@test/reference-circuits";
-import { seedBillingScript } from "../../support/billing";
+import { seedBillingScript, updateBillingScript } from "../../support/billing";
 import { tapControls } from "../../support/editor-controls";
 import { importFile, seedProjectFiles, seedProjects } from "../../support/saved-projects";
 import type { ScreenState } from "../screen-state";
@@ -125,6 +125,19 @@ const STATE_OPENERS: Record<string, ScreenState["openState"]> = {
     await page.getByRole("textbox", { name: "Name" }).fill("Wood splitter");
     await tapControls({ page, touch }, "Save name");
   },
+  async "project-opening"({ page }) {
+    // The project loads in a timeout that starts once the loading screen is in the document.
+    await page.addInitScript(() => {
+      globalThis.setTimeout = new Proxy(setTimeout, {
+        apply(startTimeout, _receiver, parameters) {
+          return document.body?.textContent.includes("Opening project…") && parameters.length === 1
+            ? 0
+            : startTimeout(...parameters);
+        },
+      });
+    });
+    await openPath(page, "/project/any", "Opening project…");
+  },
   "project-not-found": ({ page }) => openPath(page, "/project/missing", "Project not found"),
   async "project-unreadable"({ page }) {
     await seedProjectFiles(page, { "damaged.a.json": "" });
@@ -145,6 +158,12 @@ const STATE_OPENERS: Record<string, ScreenState["openState"]> = {
     await openPath(page, `/project/${PROJECTS[0].id}`, "Recovered the last good save");
   },
   settings: ({ page }) => openPath(page, "/settings", "Default convention"),
+  async "settings-restoring"({ page, touch }) {
+    await seedBillingScript(page, { subscription: "lapsed" });
+    await openPath(page, "/settings", "View only");
+    await updateBillingScript(page, { responseDelay: 60_000 });
+    await tapControls({ page, touch }, "Restore purchases");
+  },
   about: ({ page }) => openPath(page, "/about", "Version"),
   "about-licenses": ({ page }) => openPath(page, "/licenses", "zustand"),
   async "about-license-text"({ page, touch }) {
