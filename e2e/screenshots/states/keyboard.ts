@@ -19,7 +19,7 @@ async function showKeyboard(page: Page) {
   });
 }
 
-function defineState(name: string, path: string, controlNames: string[], fieldLabel: string): ScreenState {
+function defineState(name: string, path: string, controlNames: string[], labelPrefix: string): ScreenState {
   return {
     name: `keyboard-${name}`,
     async openState({ page, touch }) {
@@ -27,7 +27,7 @@ function defineState(name: string, path: string, controlNames: string[], fieldLa
       await page.goto(path);
       await tapControls({ page, touch }, ...controlNames);
       // On a phone, the palette's search field is behind a button of the same name.
-      const field = page.getByLabel(fieldLabel).last();
+      const field = page.getByLabel(new RegExp(`^${labelPrefix}`)).last();
       if ((await field.getAttribute("role")) === "button") await touch.tapTarget(field);
       await field.focus();
       await showKeyboard(page);
