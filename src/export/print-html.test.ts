@@ -1,5 +1,6 @@
 import { AbortError, range } from "es-toolkit";
 import { routeProject } from "@/routing/repair-routes";
+import { buildScene } from "@/scene/build-scene";
 import { buildConnection, buildProject, buildSheet, buildSymbol } from "@test/builders";
 import { buildPrintHtml } from "./print-html";
 
@@ -51,6 +52,15 @@ test("markup and control characters in any field stay text", async () => {
   expect(html).toContain("&lt;b&gt; &amp;");
   expect(html).not.toContain("<b>");
   expect(html).not.toContain("\u0000");
+});
+
+test("printing many sheets keeps the cached scene of the open sheet", async () => {
+  const project = buildProject({ sheets: range(10).map((index) => buildSheet({ id: `sheet-${index}` })) });
+  const scene = buildScene(project, "sheet-0");
+
+  await buildPrintHtml(project, { fonts });
+
+  expect(buildScene(project, "sheet-0")).toBe(scene);
 });
 
 test("onProgress reports each completed sheet", async () => {

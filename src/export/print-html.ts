@@ -2,7 +2,7 @@ import { delay, escape } from "es-toolkit";
 import type { Size } from "@/geometry/box";
 import { UNITS_PER_POINT } from "@/geometry/units";
 import type { Project } from "@/project/types";
-import { buildScene } from "@/scene/build-scene";
+import { buildTransientScene } from "@/scene/build-scene";
 import { getPageSizeInPoints } from "@/scene/paper";
 import type { Scene } from "@/scene/types";
 import type { FontWeight } from "@/text/measure-text";
@@ -75,7 +75,7 @@ export async function buildPrintHtml(project: Project, options: PrintHtmlOptions
   const pages: string[] = [];
   for (const sheet of project.sheets) {
     await delay(0, { signal });
-    pages.push(formatPage(buildScene(project, sheet.id), blockSize));
+    pages.push(formatPage(buildTransientScene(project, sheet), blockSize));
     onProgress?.(pages.length, project.sheets.length);
   }
 

@@ -39,12 +39,12 @@ export class BoxIndex<Entry extends BoxEdges> {
     return undefined;
   }
 
-  /** Returns each entry that overlaps `area` and satisfies `predicate` once, in no specified order. */
-  filter(area: BoxEdges, predicate: (entry: Entry) => boolean): Entry[] {
+  /** Returns up to `maxCount` distinct entries that overlap `area` and satisfy `predicate`, in no specified order. */
+  filter(area: BoxEdges, predicate: (entry: Entry) => boolean, maxCount: number): Entry[] {
     const entries = new Set<Entry>();
     this.find(area, (entry) => {
       if (predicate(entry)) entries.add(entry);
-      return false;
+      return entries.size === maxCount;
     });
     return [...entries];
   }

@@ -88,3 +88,9 @@ export function buildScene(project: Project, sheetId: string): Scene {
   if (!sheet) throw new Error(`The project has no sheet with the id "${sheetId}".`);
   return getSceneBuilder(sheetId)(project, sheet);
 }
+
+/** Like `buildScene`, but adds nothing to the cache, so that a pass over all sheets does not evict the open one. */
+export function buildTransientScene(project: Project, sheet: Sheet): Scene {
+  const builder = buildersBySheetId.get(sheet.id) ?? createSceneBuilder();
+  return builder(project, sheet);
+}

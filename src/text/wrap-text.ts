@@ -1,3 +1,4 @@
+import { sum } from "es-toolkit";
 import { type FontWeight, getAdvanceWidth, measureText, UNITS_PER_EM } from "./measure-text";
 
 export interface Font {
@@ -13,6 +14,8 @@ export interface MeasuredText {
 
 /** The words of a paragraph, or the graphemes of a word. Widths are in font units. */
 interface TextRun {
+  readonly text: string;
+  readonly totalWidth: number;
   readonly parts: readonly string[];
   readonly partWidths: readonly number[];
   readonly separator: string;
@@ -42,7 +45,9 @@ export function normalizeSpaces(text: string): string {
 
 function measureParts(parts: readonly string[], separator: string, fontWeight: FontWeight): TextRun {
   const partWidths = parts.map((part) => getAdvanceWidth(part, fontWeight));
-  return { parts, partWidths, separator, separatorWidth: getAdvanceWidth(separator, fontWeight) };
+  const separatorWidth = getAdvanceWidth(separator, fontWeight);
+  const totalWidth = sum(partWidths) + (parts.length - 1) * separatorWidth;
+  return { text: parts.join(separator), totalWidth, parts, partWidths, separator, separatorWidth };
 }
 
 /** Returns the words of each line of `text` that is not blank. */
@@ -62,8 +67,12 @@ function measureParagraphs(text: string, fontWeight: FontWeight): readonly TextR
 }
 
 /** Joins consecutive parts for as long as the result fits in `maxWidth`. A wider part is a line of its own. */
-function joinParts({ parts, partWidths, separator, separatorWidth }: TextRun, fontSize: number, maxWidth: number) {
-  const maxAdvanceWidth = (maxWidth * UNITS_PER_EM) / fontSize;
+function joinParts(run: TextRun, fontSize: number, maxWidth: number): MeasuredText[] {
+  const fontScale = fontSize / UNITS_PER_EM;
+  const maxAdvanceWidth = maxWidth / fontScale;
+  if (run.totalWidth <= maxAdvanceWidth) return [{ text: run.text, width: run.totalWidth * fontScale }];
+
+  const { parts, partWidths, separator, separatorWidth } = run;
   const lines: MeasuredText[] = [];
   let endIndex = 0;
   while (endIndex < parts.length) {
@@ -74,10 +83,7 @@ function joinParts({ parts, partWidths, separator, separatorWidth }: TextRun, fo
       if (extendedWidth > maxAdvanceWidth) break;
       advanceWidth = extendedWidth;
     }
-    lines.push({
-      text: parts.slice(startIndex, endIndex).join(separator),
-      width: (advanceWidth * fontSize) / UNITS_PER_EM,
-    });
+    lines.push({ text: parts.slice(startIndex, endIndex).join(separator), width: advanceWidth * fontScale });
   }
   return lines;
 }

@@ -87,7 +87,8 @@ function searchRegion(search: LabelSearch, region: Region, gap: number, costLimi
   const maxShift = getShiftBeyond(centeredEdges, direction, anchor.edges) + search.maxGap;
 
   let best: ScoredPosition | undefined;
-  let blockedDepth = Infinity;
+  // The gap must grow by this much before the label is beyond any of the blockers.
+  let minGapIncrease = Infinity;
   let shift = 0;
   while (shift <= maxShift) {
     const isBesideBody = shift <= maxUnambiguousShift;
@@ -97,7 +98,7 @@ function searchRegion(search: LabelSearch, region: Region, gap: number, costLimi
 
     const blocker = findBlocker(search, symbolSide, edges);
     if (blocker) {
-      blockedDepth = Math.min(blockedDepth, getShiftBeyond(centeredEdges, symbolSide.side, blocker));
+      minGapIncrease = Math.min(minGapIncrease, getShiftBeyond(centeredEdges, symbolSide.side, blocker));
       shift = getShiftBeyond(centeredEdges, direction, blocker);
       continue;
     }
@@ -107,13 +108,14 @@ function searchRegion(search: LabelSearch, region: Region, gap: number, costLimi
 
     // A position beyond ambiguousArea may still cost less.
     if (distanceCost + AMBIGUITY_COST < costLimit) best ??= { text, edges, cost: distanceCost + AMBIGUITY_COST };
-    blockedDepth = 0;
+    minGapIncrease = 0;
     shift = getShiftBeyond(centeredEdges, direction, ambiguousArea);
   }
-  region.minGap = gap + blockedDepth;
+  region.minGap = gap + minGapIncrease;
   return best;
 }
 
+/** Ordered by cost. */
 function listRegions({ sides }: LabelAnchor, texts: readonly LabelText[]): Region[] {
   const regions: Region[] = [];
   texts.forEach((text, textIndex) => {
@@ -126,7 +128,8 @@ function listRegions({ sides }: LabelAnchor, texts: readonly LabelText[]): Regio
       );
     }
   });
-  return regions;
+  // `sides` is ordered by cost, so the regions of a single text are too.
+  return texts.length === 1 ? regions : regions.sort((first, second) => first.baseCost - second.baseCost);
 }
 
 /** Returns the free position of lowest cost. `texts` is in order of preference, and `gaps` is ascending. */
@@ -137,17 +140,14 @@ export function findFreePosition(
   gaps: readonly number[],
 ): LabelPosition | undefined {
   const search = { anchor, queries, maxGap: Math.max(...gaps) };
-  let regions = listRegions(anchor, texts);
+  const regions = listRegions(anchor, texts);
   let best: ScoredPosition | undefined;
   for (const gap of gaps) {
-    const remainingRegions: Region[] = [];
     for (const region of regions) {
       const costLimit = best?.cost ?? Infinity;
-      if (region.baseCost + gap * GAP_COST >= costLimit) continue;
-      remainingRegions.push(region);
+      if (region.baseCost + gap * GAP_COST >= costLimit) break;
       if (gap >= region.minGap) best = searchRegion(search, region, gap, costLimit) ?? best;
     }
-    regions = remainingRegions;
   }
   return best;
 }

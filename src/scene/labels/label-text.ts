@@ -44,23 +44,18 @@ export function layOutFullTexts(symbol: SymbolInstance, note: string): [LabelTex
   return [wideText, createLabelText(designator, wrapText(note, NOTE_STYLE, NARROW_NOTE_WIDTH))];
 }
 
-/**
- * Returns ever shorter forms of `fullText` for a note that would otherwise cover the drawing: its first two lines and
- * an ellipsis, then only an ellipsis. The legend always has the whole note.
- */
-export function layOutTruncatedTexts(symbol: SymbolInstance, fullText: LabelText): LabelText[] {
-  const [firstLine, secondLine, thirdLine] = fullText.noteLines;
-  const texts: LabelText[] = [];
-  if (firstLine && secondLine && thirdLine) {
-    texts.push(
-      createLabelText(fullText.designator, [firstLine, createMeasuredText(`${secondLine.text} …`, NOTE_STYLE)]),
-    );
-  }
+/** Returns the first two lines of the note with an ellipsis, or undefined when the note has no more lines. */
+export function truncateNote({ designator, noteLines }: LabelText): LabelText | undefined {
+  const [firstLine, secondLine, thirdLine] = noteLines;
+  if (!firstLine || !secondLine || !thirdLine) return undefined;
+  return createLabelText(designator, [firstLine, createMeasuredText(`${secondLine.text} …`, NOTE_STYLE)]);
+}
+
+/** Returns the designator with an ellipsis in place of the note, or undefined when there is no note to omit. */
+export function omitNote(symbol: SymbolInstance, { noteLines }: LabelText): LabelText | undefined {
   // The first line of a linked connector is its destination, which the legend lacks.
-  if (firstLine && symbol.linkedSymbolId === undefined) {
-    texts.push(createLabelText(createMeasuredText(`${symbol.designator} …`, DESIGNATOR_STYLE), []));
-  }
-  return texts;
+  if (noteLines.length === 0 || symbol.linkedSymbolId !== undefined) return undefined;
+  return createLabelText(createMeasuredText(`${symbol.designator} …`, DESIGNATOR_STYLE), []);
 }
 
 /** Returns 1 for right-aligned lines left of the symbol, 0.5 for lines centered on it, and otherwise 0. */

@@ -27,17 +27,17 @@ export class ObstacleQueries {
     return obstacle;
   }
 
-  /** Returns every obstacle that overlaps `area` and satisfies `predicate`. */
-  listObstacles(area: BoxEdges, predicate = this.defaultPredicate): readonly Obstacle[] {
-    const obstacles = this.index.filter(area, predicate);
+  /** Returns up to `maxCount` obstacles that overlap `area` and satisfy `predicate`. */
+  listObstacles(area: BoxEdges, predicate = this.defaultPredicate, maxCount = Infinity): readonly Obstacle[] {
+    const obstacles = this.index.filter(area, predicate, maxCount);
     this.foundObstacles.push(...obstacles);
-    this.recordExhaustiveQuery(area, predicate);
+    if (obstacles.length < maxCount) this.recordExhaustiveQuery(area, predicate);
     return obstacles;
   }
 
   /**
    * Returns whether every answer still holds after `added` and `removed`. A re-routed net keeps most of its segments,
-   * so an added obstacle with the same edges takes the place of a removed one.
+   * so an added obstacle with the same edges replaces a removed one in the record.
    */
   revalidate(added: BoxIndex<Obstacle>, removed: ReadonlySet<Obstacle>): boolean {
     const hasNearbyAddition = this.exhaustiveArea && added.find(this.exhaustiveArea);

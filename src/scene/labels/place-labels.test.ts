@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import { containsBox } from "@/geometry/box";
 import { getSymbolGeometry } from "@/project/symbol-geometry";
 import { buildConnection, buildSheet, buildSymbol } from "@test/builders";
@@ -120,6 +121,31 @@ describe("a note that fits nowhere near its symbol", () => {
 
     expect(readTexts(scene, "note").join(" ")).toBe(LONG_NOTE);
   });
+});
+
+test("a note is truncated when all of it fits only on the far side of another symbol", () => {
+  const { width, height } = pumpBounds;
+  const valvePositions = range(-3, 4).map((row) => ({ defKey: "needle-valve", x: pumpRight + 20, y: 300 + row * 80 }));
+  // These pumps leave only a space of 120 units on the left, which is too small for the whole note.
+  const pumpPositions = [
+    { x: 300 - width - 120, y: 300 },
+    ...range(3).flatMap((column) => [-height, height].map((offset) => ({ x: 300 - column * width, y: 300 + offset }))),
+  ];
+  const neighbors = [...valvePositions, ...pumpPositions].map((position, index) =>
+    buildSymbol({ id: `neighbor-${index}`, ...position }),
+  );
+
+  const scene = buildSheetScene({ symbols: [{ ...pump, note: LONG_NOTE }, ...neighbors] });
+
+  expect(readTexts(scene, "note")).toHaveLength(2);
+  expect(getLabelBounds(scene).x).toBeLessThan(pumpBounds.x);
+});
+
+test("an edit reuses the label of a distant symbol", () => {
+  const distantPump = buildSymbol({ id: "distant", designator: "P2", x: 600, y: 500 });
+  const bounds = getLabelBounds(buildSheetScene({ symbols: [distantPump, pump] }));
+
+  expect(getLabelBounds(buildSheetScene({ symbols: [{ ...distantPump, x: 610 }, pump] }))).toBe(bounds);
 });
 
 test("every symbol has a label when no position is free", () => {

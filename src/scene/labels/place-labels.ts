@@ -90,6 +90,7 @@ export class LabelPlacer {
   private addArea({ obstacles }: OccupiedArea): void {
     for (const obstacle of obstacles) {
       this.obstacles.insert(obstacle);
+      // Only the revalidation of a previous result reads addedObstacles.
       if (this.previousResults.size > 0) this.addedObstacles.insert(obstacle);
     }
   }

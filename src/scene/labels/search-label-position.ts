@@ -1,11 +1,12 @@
 import { minBy, sumBy } from "es-toolkit";
-import { type BoxEdges, getBoxEdges, getEdgesFromCorners, getOverlapArea } from "@/geometry/box-edges";
+import { expandEdges, getBoxEdges, getEdgesFromCorners, getEdgesGap, getOverlapArea } from "@/geometry/box-edges";
 import { addPoints } from "@/geometry/point";
 import type { SymbolInstance } from "@/project/types";
 import { findFreePosition, type LabelPosition } from "./free-position";
 import { getCenteredEdges, getLabelAnchor, type LabelAnchor } from "./label-anchor";
-import { type LabelText, layOutFullTexts, layOutTruncatedTexts } from "./label-text";
+import { type LabelText, layOutFullTexts, omitNote, truncateNote } from "./label-text";
 import type { ObstacleQueries } from "./obstacle-queries";
+import { CLEARANCES, type Obstacle } from "./obstacles";
 
 const MIN_GAP = 5;
 /** Lines lie on the grid, so each gap after the first starts just beyond a possible line. */
@@ -13,11 +14,19 @@ const NEAR_GAPS = [MIN_GAP, 15, 25, 35, 45] as const;
 /** A designator at these gaps can be taken for that of another symbol, so its note is truncated first. */
 const FAR_GAPS = [65, 85, 115, 155] as const;
 
-/** No position is searched for a symbol in a larger stack, where any label is ambiguous and each search is slow. */
-const MAX_STACKED_SYMBOL_COUNT = 4;
+/** A label that is this much nearer to another symbol than to its own reads as the label of the other. */
+const MISLEADING_GAP_DIFFERENCE = 10;
 
-function countStackedSymbols(symbol: SymbolInstance, queries: ObstacleQueries): number {
-  return queries.listObstacles(getEdgesFromCorners(symbol, symbol), ({ kind }) => kind === "symbol").length;
+/** No position is searched for a symbol in a stack of this size, where any label is ambiguous and each search is slow. */
+const LARGE_STACK_SYMBOL_COUNT = 5;
+
+function isSymbol({ kind }: Obstacle): boolean {
+  return kind === "symbol";
+}
+
+function isInLargeStack(symbol: SymbolInstance, queries: ObstacleQueries): boolean {
+  const origin = getEdgesFromCorners(symbol, symbol);
+  return queries.listObstacles(origin, isSymbol, LARGE_STACK_SYMBOL_COUNT).length === LARGE_STACK_SYMBOL_COUNT;
 }
 
 function findLeastCoveredPosition(anchor: LabelAnchor, text: LabelText, queries: ObstacleQueries) {
@@ -28,9 +37,14 @@ function findLeastCoveredPosition(anchor: LabelAnchor, text: LabelText, queries:
   return edges && { text, edges };
 }
 
+function isMisleading(anchor: LabelAnchor, { edges }: LabelPosition, queries: ObstacleQueries): boolean {
+  const margin = getEdgesGap(edges, anchor.edges) - MISLEADING_GAP_DIFFERENCE - CLEARANCES.symbol;
+  return margin > 0 && queries.findObstacle(expandEdges(edges, margin), isSymbol) !== undefined;
+}
+
 /**
- * Returns the free position of lowest cost. Truncates the note only when no position near the symbol is free for all
- * of it, and returns the least covered position when none is free even then.
+ * Returns the free position of lowest cost. Shortens the note, which the legend always has in full, only when all of it
+ * fits nowhere near the symbol or only where it would mislead. Returns the least covered position when none is free.
  */
 function findBestPosition(
   anchor: LabelAnchor,
@@ -38,16 +52,19 @@ function findBestPosition(
   queries: ObstacleQueries,
 ) {
   const fullPosition = findFreePosition(anchor, queries, fullTexts, NEAR_GAPS);
-  if (fullPosition) return fullPosition;
+  if (fullPosition && !isMisleading(anchor, fullPosition, queries)) return fullPosition;
 
   const [wideText, narrowText = wideText] = fullTexts;
-  const truncatedTexts = layOutTruncatedTexts(anchor.symbol, narrowText);
-  for (const text of truncatedTexts) {
-    const truncatedPosition = findFreePosition(anchor, queries, [text], NEAR_GAPS);
-    if (truncatedPosition) return truncatedPosition;
-  }
-  const shortestText = truncatedTexts.at(-1) ?? wideText;
+  const truncatedText = truncateNote(narrowText);
+  const truncatedPosition = truncatedText && findFreePosition(anchor, queries, [truncatedText], NEAR_GAPS);
+  if (truncatedPosition && !isMisleading(anchor, truncatedPosition, queries)) return truncatedPosition;
+
+  const ellipsisText = omitNote(anchor.symbol, wideText);
+  const shortestText = ellipsisText ?? truncatedText ?? wideText;
   return (
+    fullPosition ??
+    truncatedPosition ??
+    (ellipsisText && findFreePosition(anchor, queries, [ellipsisText], NEAR_GAPS)) ??
     findFreePosition(anchor, queries, [shortestText], FAR_GAPS) ??
     findLeastCoveredPosition(anchor, shortestText, queries)
   );
@@ -62,7 +79,6 @@ export function searchLabelPosition(symbol: SymbolInstance, note: string, querie
     return { text, edges: getBoxEdges(bounds) };
   }
   const anchor = getLabelAnchor(symbol);
-  const isStacked = countStackedSymbols(symbol, queries) > MAX_STACKED_SYMBOL_COUNT;
-  const position = isStacked ? undefined : findBestPosition(anchor, fullTexts, queries);
+  const position = isInLargeStack(symbol, queries) ? undefined : findBestPosition(anchor, fullTexts, queries);
   return position ?? { text, edges: getCenteredEdges(anchor, text, "right", MIN_GAP) };
 }
