@@ -27,6 +27,5 @@ export function buildTouchContext(overrides: Partial<Interaction> = {}, zoom = 1
 }
 
 export function getDesignatorBounds(symbolId: string) {
-  return buildTouchContext().scene.labels.find((label) => label.symbolId === symbolId && label.kind === "designator")
-    .bounds;
+  return buildTouchContext().scene.labels.find((label) => label.symbolId === symbolId).bounds;
 }

@@ -72,7 +72,7 @@ export function createDrawingBuilder() {
     // Items depend on `scale` only through this factor, which is the same for all small scales.
     const weightFactor = getLineWeightFactor(scale);
     return mapNetItems(layout.nets, (net) => buildNetItem(net, scale), [weightFactor]).concat(
-      mapBlockedItems(layout.blockedConnections, (blocked) => buildBlockedConnectionItem(blocked, scale), [
+      mapBlockedItems(layout.blockedConnections, (connection) => buildBlockedConnectionItem(connection, scale), [
         weightFactor,
       ]),
       mapSymbolItems(layout.symbols, (symbol) => buildSymbolItem(symbol, convention, scale), [

@@ -22,9 +22,6 @@ const PORT_LABEL_STYLE: TextStyle = {
   color: "sheetForegroundSecondary",
 };
 
-// Holds one entry per distinct port label in the library.
-const measurePortLabel = memoize((label: string) => createMeasuredText(label, PORT_LABEL_STYLE));
-
 function buildLetterText(letter: ArtworkLetter, placement: SymbolPlacement): SceneText {
   const style: TextStyle = { kind: "letter", fontSize: letter.fontSize, fontWeight: "bold", color: "sheetForeground" };
   const line = createMeasuredText(letter.text, style);
@@ -34,7 +31,7 @@ function buildLetterText(letter: ArtworkLetter, placement: SymbolPlacement): Sce
 
 /** `labelBounds` fits the wider convention, so a narrower label moves within it toward the stub. */
 function buildPortLabelText(label: string, port: PortGeometry, labelBounds: Box): SceneText {
-  const line = measurePortLabel(label);
+  const line = createMeasuredText(label, PORT_LABEL_STYLE);
   const stubX = port.x - SIDE_DIRECTIONS[port.side].x * GRID_STEP;
   const x = clamp(stubX - line.width / 2, labelBounds.x, labelBounds.x + labelBounds.width - line.width);
   const baselineY = getCenteredBaseline(labelBounds.y + labelBounds.height / 2, PORT_LABEL_FONT_SIZE);

@@ -50,7 +50,7 @@ function coversDrawing(table: Box, { bounds, areas }: Drawing): boolean {
   return areas.some(({ edges, obstacles }) => isCovered(edges) && obstacles.some(isCovered));
 }
 
-function holdsDrawing({ scale, frame, legend, titleBlock }: PageLayout, drawing: Drawing): boolean {
+function containsDrawing({ scale, frame, legend, titleBlock }: PageLayout, drawing: Drawing): boolean {
   const clearance = MIN_CLEARANCE / scale;
   return (
     containsBox(frame, expandBox(drawing.bounds, clearance)) &&
@@ -98,10 +98,10 @@ function findLayoutAtScale(sizes: PageSizes, drawing: Drawing, scale: number): P
     const y = findOriginCoordinate(drawing.bounds, area, scale, "y");
     if (x === undefined || y === undefined) continue;
     const layout = createPageLayout(sizes, { x, y }, scale);
-    if (holdsDrawing(layout, drawing)) return layout;
+    if (containsDrawing(layout, drawing)) return layout;
   }
   const layout = createPageLayout(sizes, { x: 0, y: 0 }, scale);
-  return holdsDrawing(layout, drawing) ? layout : undefined;
+  return containsDrawing(layout, drawing) ? layout : undefined;
 }
 
 function getNextScalePercent(percent: number): number {
@@ -113,7 +113,7 @@ function getNextScalePercent(percent: number): number {
 /** Returns the page at the largest step of print scale at which it holds `drawing`. At 100% the frame is at (0, 0). */
 export function layOutPage(sizes: PageSizes, drawing: Drawing | undefined): PageLayout {
   const fullSizeLayout = createPageLayout(sizes, { x: 0, y: 0 }, 1);
-  if (!drawing || holdsDrawing(fullSizeLayout, drawing)) return fullSizeLayout;
+  if (!drawing || containsDrawing(fullSizeLayout, drawing)) return fullSizeLayout;
   for (let percent = getNextScalePercent(100); percent > 0; percent = getNextScalePercent(percent)) {
     const layout = findLayoutAtScale(sizes, drawing, percent / 100);
     if (layout) return layout;
