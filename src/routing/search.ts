@@ -35,7 +35,7 @@ const THOROUGH_LEVEL = { spacing: 2, stepEstimate: 11, maxExpansionCount: 3000, 
 /** Spares a long line on a small sheet the detours of a fast level, when the thorough level runs out of budget. */
 const INTERMEDIATE_LEVEL = { spacing: 4, stepEstimate: 16, maxExpansionCount: 1500, minExpansionsPerStep: 2 };
 const FAST_LEVELS = [
-  { spacing: 4, stepEstimate: 20, maxExpansionCount: 60, minExpansionsPerStep: 1 },
+  { spacing: 4, stepEstimate: 20, maxExpansionCount: 60, minExpansionsPerStep: 1.5 },
   { spacing: 12, stepEstimate: 40, maxExpansionCount: 3000, minExpansionsPerStep: 0 },
 ];
 /** The first finds a long way around a row of large symbols, and the second a way through a narrow gap. */
