@@ -32,20 +32,23 @@ function getAndroidName(element) {
   return element.$["android:name"];
 }
 
-test("Android requests only the permissions for billing, the network state and haptics", () => {
+test("Android requests only the permissions for billing and the network state", () => {
   const [removed, requested] = partition(androidManifest["uses-permission"], ({ $ }) => $["tools:node"] === "remove");
   const allPermissions = uniq([...requested.map(getAndroidName), ...readLibraryPermissions()]);
 
   expect(difference(allPermissions, removed.map(getAndroidName)).sort()).toEqual([
     "android.permission.ACCESS_NETWORK_STATE",
     "android.permission.INTERNET",
-    "android.permission.VIBRATE",
     "com.android.vending.BILLING",
   ]);
 });
 
 test("Android excludes the app from cloud backup", () => {
   expect(androidManifest.application[0].$["android:allowBackup"]).toBe("false");
+});
+
+test("Android keeps a left-to-right layout in every system language", () => {
+  expect(androidManifest.application[0].$["android:supportsRtl"]).toBe("false");
 });
 
 test("Android allows both orientations", () => {
