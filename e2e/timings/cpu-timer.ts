@@ -11,7 +11,10 @@ const MAX_IDLE_CPU_TIME = 3;
 
 export interface Timing {
   name: string;
+  /** From the start of the action until the thread is first idle. */
   cpuTime: number;
+  /** In the SETTLE_DURATION after that: the autosave, the circuit check and other deferred work. */
+  deferredCpuTime: number;
 }
 
 export interface TimerOptions {
@@ -22,7 +25,7 @@ export interface TimerOptions {
 
 export type TimeAction = Awaited<ReturnType<typeof createCpuTimer>>;
 
-/** Returns a function that reports the main thread's CPU time from the start of an action until the thread is idle. */
+/** Returns a function that runs an action and reports the main thread's CPU time. */
 export async function createCpuTimer(page: Page, { onTiming, profileDirectory }: TimerOptions) {
   const session = await page.context().newCDPSession(page);
   await session.send("Performance.enable", { timeDomain: "threadTicks" });
@@ -46,7 +49,10 @@ export async function createCpuTimer(page: Page, { onTiming, profileDirectory }:
     if (profileDirectory) await session.send("Profiler.start");
     const startCpuTime = await readCpuTimeWhenIdle();
     await runAction();
-    onTiming({ name, cpuTime: ((await readCpuTimeWhenIdle()) - startCpuTime) / stepCount });
+    const idleCpuTime = await readCpuTimeWhenIdle();
+    await page.waitForTimeout(SETTLE_DURATION);
+    const deferredCpuTime = (await readCpuTimeWhenIdle()) - idleCpuTime;
+    onTiming({ name, cpuTime: (idleCpuTime - startCpuTime) / stepCount, deferredCpuTime });
     if (!profileDirectory) return;
     const { profile } = await session.send("Profiler.stop");
     writeFileSync(join(profileDirectory, `${name}.cpuprofile`), JSON.stringify(profile));

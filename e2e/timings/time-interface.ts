@@ -2,7 +2,7 @@
 import { mkdirSync } from "node:fs";
 import { parseArgs } from "node:util";
 import { type BrowserContext, chromium } from "@playwright/test";
-import { groupBy, mapValues, medianBy, range, round } from "es-toolkit";
+import { groupBy, mapValues, medianBy, range } from "es-toolkit";
 import { z } from "zod";
 import type { Project } from "@/project/types";
 import { generateRoutedProject } from "../../scripts/benchmark/routed-project";
@@ -80,9 +80,12 @@ async function main() {
   stopServer();
 
   const samplesByName = groupBy(timings, ({ name }) => name);
-  const medians = mapValues(samplesByName, (samples) => medianBy(samples, ({ cpuTime }) => cpuTime));
+  const medians = mapValues(samplesByName, (samples) => ({
+    ms: Math.round(medianBy(samples, ({ cpuTime }) => cpuTime)),
+    "deferred ms": Math.round(medianBy(samples, ({ deferredCpuTime }) => deferredCpuTime)),
+  }));
   console.log(`Median CPU time of the main thread, with seed ${seed} and ${runCount} runs`);
-  console.table(mapValues(medians, (cpuTime) => ({ ms: round(cpuTime, 1) })));
+  console.table(medians);
 }
 
 void main();

@@ -11,6 +11,7 @@ import { EmptySheetHint } from "./EmptySheetHint";
 import { CanvasLayers } from "./layers/CanvasLayers";
 import { createTouchHandlers } from "./touch-handlers";
 import { useCanvasModel } from "./use-canvas-model";
+import { useRoutingPreparation } from "./use-routing-preparation";
 import { useWindowOrigin } from "./use-window-origin";
 
 interface EditorCanvasProps {
@@ -29,6 +30,7 @@ export function EditorCanvas({ ref, bottomInset, onOpenContextMenu, ...pageCallb
   const { viewRef, measureWindowOrigin } = useWindowOrigin();
   const updateViewport = useViewportLayout(model.cameraStore, bottomInset);
   const isSheetEmpty = useEditorStore((state) => getActiveSheet(state).symbols.length === 0);
+  useRoutingPreparation();
 
   const controller = useMemo(() => createCanvasController(model, measureWindowOrigin), [model, measureWindowOrigin]);
   const touchHandlers = useMemo(() => createTouchHandlers(model), [model]);

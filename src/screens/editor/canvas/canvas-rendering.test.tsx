@@ -4,9 +4,11 @@ import { Profiler } from "react";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import * as pageBackgroundModule from "@/components/camera/PageBackground";
 import { addPoints } from "@/geometry/point";
+import * as gridSnapshotModule from "@/routing/grid-snapshot";
 import { dragOnCanvas, getRenderedCamera, pressCanvas, pressTwoFingers, tapSymbol } from "@test/canvas-driver";
 import { openEditor, pressButton } from "@test/editor-driver";
 import { PUMP } from "@test/pump-circuit";
+import { advanceTime } from "@test/render-app";
 import { EMPTY_POINT } from "@test/touch-context";
 import { generateProject } from "../../../../scripts/benchmark/generate-project";
 import * as editorScreenModule from "../EditorScreen";
@@ -81,6 +83,15 @@ test("a drag renders the static layer twice", async () => {
   await finger.releaseFinger();
 
   expect(renderPageBackground).toHaveBeenCalledTimes(2);
+});
+
+test("the routing grid of an open sheet is built before its first edit", async () => {
+  await openEditor();
+  const getGridSnapshot = jest.spyOn(gridSnapshotModule, "getGridSnapshot");
+
+  await advanceTime(1000);
+
+  expect(getGridSnapshot).toHaveBeenCalled();
 });
 
 test("a 300-symbol sheet has at most 500 SVG elements at any zoom, also during a drag of every symbol", async () => {
