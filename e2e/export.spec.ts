@@ -38,6 +38,17 @@ test("a pinch enlarges a tapped page", async ({ page, touch }) => {
   await expect.poll(async () => (await paper.boundingBox())?.width).toBeGreaterThan(2 * initialWidth);
 });
 
+test("a double tap enlarges a tapped page", async ({ page, touch }) => {
+  await touch.tapTarget(page.getByRole("button", { name: "Zoom in on Sheet 1 of 3" }));
+  const sheet = page.getByRole("img", { name: "Sheet 1 of 3" });
+  const paper = sheet.getByTestId("page-background");
+  const initialWidth = (await paper.boundingBox()).width;
+
+  await sheet.dblclick();
+
+  await expect.poll(async () => (await paper.boundingBox())?.width).toBeGreaterThan(1.9 * initialWidth);
+});
+
 test("the shared PNG has the pixel size that the screen shows", async ({ page, touch }) => {
   await touch.tapTarget(page.getByRole("radio", { name: "PNG, current sheet" }));
   await expect(page.getByText("1320 × 1020 px")).toBeVisible();

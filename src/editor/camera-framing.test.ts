@@ -27,6 +27,12 @@ describe("getFitCamera", () => {
     expect(isVisible(getFitCamera({ page: PAGE }, PORTRAIT), PAGE, PORTRAIT)).toBe(true);
   });
 
+  test("shows the whole width of the page when it fits beside a drawing at its edge", () => {
+    const camera = getFitCamera({ page: PAGE, drawingBounds: { x: 20, y: 100, width: 100, height: 400 } }, LANDSCAPE);
+
+    expect(isVisible(camera, { ...PAGE, y: 100, height: 400 }, LANDSCAPE)).toBe(true);
+  });
+
   test("does not magnify a single symbol to fill the canvas", () => {
     expect(getFitCamera({ page: PAGE, drawingBounds: SYMBOL_BOUNDS }, PORTRAIT).zoom).toBe(1.25);
   });

@@ -48,7 +48,12 @@ export function getCameraLimits({ page }: SceneBounds, viewport: Viewport): Came
 /** Shows the whole drawing, or the whole page of an empty sheet. */
 export function getFitCamera({ page, drawingBounds = page }: SceneBounds, viewport: Viewport): Camera {
   const zoom = Math.min(getFitZoom(drawingBounds, viewport), MAX_WORKING_ZOOM);
-  return centerCamera(getBoxCenter(drawingBounds), viewport, zoom);
+  const camera = centerCamera(getBoxCenter(drawingBounds), viewport, zoom);
+  // Centering a drawing that is at one side of the page would show the background there and cut off the other side.
+  const leftAlignedX = FRAMING_PADDING - page.x * zoom;
+  const rightAlignedX = viewport.width - FRAMING_PADDING - (page.x + page.width) * zoom;
+  const x = clamp(camera.x, Math.min(leftAlignedX, rightAlignedX), Math.max(leftAlignedX, rightAlignedX));
+  return { ...camera, x };
 }
 
 /** Pans by the shortest distance that shows `bounds`. An axis on which `bounds` does not fit is unchanged. */

@@ -47,8 +47,7 @@ export function findOverlappedSymbols(sheet: Sheet, box: Box): SymbolInstance[] 
 }
 
 export function findNearestDesignator(labels: readonly SceneLabel[], point: Point, radius: number) {
-  const designators = labels.filter((label) => label.kind === "designator");
-  return findNearest(designators, radius, ({ bounds }) => getDistanceToBox(point, bounds));
+  return findNearest(labels, radius, ({ bounds }) => getDistanceToBox(point, bounds));
 }
 
 /** On a stretch that several connections share, returns the oldest. */

@@ -21,8 +21,7 @@ const MAX_ADJACENT_LABEL_GAP = 20;
 
 /** Returns the bounds of each symbol together with its designator label, unless the label has been moved away. */
 export function getLabeledBounds(scene: Scene, symbols: readonly SymbolInstance[]): Box[] {
-  const designators = scene.labels.filter((label) => label.kind === "designator");
-  const labelBoundsById = new Map(designators.map((label) => [label.symbolId, label.bounds]));
+  const labelBoundsById = new Map(scene.labels.map((label) => [label.symbolId, label.bounds]));
   return symbols.map((symbol) => {
     const { bounds } = getSymbolGeometry(symbol);
     const labelBounds = labelBoundsById.get(symbol.id);

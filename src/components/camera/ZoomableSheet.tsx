@@ -2,10 +2,13 @@ import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
+import { toSheetPoint } from "@/editor/camera";
+import { getZoomedInCamera } from "@/editor/camera-framing";
+import type { Point } from "@/geometry/point";
 import type { Scene } from "@/scene/types";
 import { createCameraGestures } from "./camera-gestures";
 import { CameraLayer } from "./CameraLayer";
-import { createCameraStore } from "./camera-store";
+import { type CameraStore, createCameraStore } from "./camera-store";
 import { PageBackground } from "./PageBackground";
 import { SceneItems } from "./SceneItems";
 import { SheetSvg } from "./SheetSvg";
@@ -13,21 +16,30 @@ import { useCameraValues } from "./use-camera-values";
 import { useViewportLayout } from "./use-viewport-layout";
 
 interface ZoomableSheetProps {
-  /** The camera keeps the page bounds of the first scene. Change the component's key to show another sheet. */
+  /** The camera keeps the bounds of the first scene. Change the component's key to show another sheet. */
   readonly scene: Scene;
   readonly label: string;
 }
 
-/** A read-only page that fills its parent, opens fitted, and pans and zooms. */
+function createSheetGesture(cameraStore: CameraStore) {
+  const { animateCamera } = cameraStore.getState();
+
+  function zoomInAt(screenPoint: Point) {
+    animateCamera(({ camera, viewport }) => getZoomedInCamera(camera, toSheetPoint(camera, screenPoint), viewport));
+  }
+
+  const doubleTap = Gesture.Tap().numberOfTaps(2).runOnJS(true).onStart(zoomInAt);
+  const cameraGestures = createCameraGestures(cameraStore, { testIdPrefix: "sheet", minPanPointerCount: 1 });
+  return Gesture.Race(doubleTap, Gesture.Simultaneous(...cameraGestures));
+}
+
+/** A read-only page that fills its parent, opens fitted to its drawing, and pans and zooms. */
 export function ZoomableSheet({ scene, label }: ZoomableSheetProps) {
   const values = useCameraValues();
-  const [cameraStore] = useState(() => createCameraStore(values, { getScene: () => ({ page: scene.page }) }));
+  const [cameraStore] = useState(() => createCameraStore(values, { getScene: () => scene }));
   const view = useStore(cameraStore, (state) => state.view);
   const handleLayout = useViewportLayout(cameraStore);
-  const gesture = useMemo(
-    () => Gesture.Simultaneous(...createCameraGestures(cameraStore, { testIdPrefix: "sheet", minPanPointerCount: 1 })),
-    [cameraStore],
-  );
+  const gesture = useMemo(() => createSheetGesture(cameraStore), [cameraStore]);
 
   return (
     <GestureDetector gesture={gesture}>

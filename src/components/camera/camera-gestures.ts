@@ -3,6 +3,9 @@ import type { Point } from "@/geometry/point";
 import type { CameraStore } from "./camera-store";
 import { createCameraWorklets } from "./camera-worklets";
 
+/** Movement in screen points that turns a tap or long-press into a drag. */
+export const TOUCH_SLOP = 8;
+
 interface CameraGestureOptions {
   readonly testIdPrefix: string;
   readonly minPanPointerCount: 1 | 2;
@@ -49,7 +52,7 @@ export function createCameraGestures(cameraStore: CameraStore, options: CameraGe
     .minPointers(minPanPointerCount)
     .averageTouches(true)
     .enableTrackpadTwoFingerGesture(true)
-    .minDistance(1)
+    .minDistance(minPanPointerCount === 1 ? TOUCH_SLOP : 1)
     .onStart(({ numberOfPointers, x, y, translationX, translationY }) => {
       // The translation can omit the movement before activation, which would shift the sheet under the fingers.
       const start = focalPoint.get();

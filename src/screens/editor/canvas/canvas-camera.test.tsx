@@ -71,6 +71,14 @@ test("an empty sheet shows the whole page and a hint until the first drop zooms 
   expect(screen.queryByText("Drag a symbol here to start")).toBeNull();
 });
 
+test("the hint points to the palette while it is closed", async () => {
+  await openEditor({ project: buildProject() });
+
+  await pressButton("Legend");
+
+  expect(screen.getByText("Open Symbols to start")).toBeOnTheScreen();
+});
+
 test("the hint does not cover the first symbol while it is dragged", async () => {
   await openEditor({ project: buildProject() });
 

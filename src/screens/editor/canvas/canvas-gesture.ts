@@ -1,15 +1,13 @@
 import { Platform } from "react-native";
 import { Gesture, MouseButton, PointerType } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
-import { createCameraGestures } from "@/components/camera/camera-gestures";
+import { createCameraGestures, TOUCH_SLOP } from "@/components/camera/camera-gestures";
 import { createCameraWorklets } from "@/components/camera/camera-worklets";
 import { toSheetPoint } from "@/editor/camera";
 import type { Point } from "@/geometry/point";
 import type { TouchHandlers } from "./touch-handlers";
 import type { CanvasModel } from "./use-canvas-model";
 
-/** Movement in screen points that turns a tap or long-press into a drag. */
-const TOUCH_SLOP = 8;
 const LONG_PRESS_DURATION = 500;
 /** A slow press is still a tap unless it opens the context menu. */
 const MAX_TAP_DURATION = 3000;

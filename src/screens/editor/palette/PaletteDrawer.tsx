@@ -32,7 +32,7 @@ const DrawerBody = memo(function DrawerBody({ isGrid, onDragChange }: DrawerBody
   const { width } = useWindowDimensions();
   const setExpanded = useWorkspaceStore((state) => state.setDrawerExpanded);
   const contents = usePaletteContents();
-  const handlers = usePlacementHandlers(onDragChange);
+  const handlers = usePlacementHandlers({ hasCompactHeader: true, onDragChange });
   const hasOperatorRow = isGrid || hasCollapsedOperatorRow(contents.filter);
   return (
     <>

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { PaletteBody } from "./PaletteBody";
 import { CompactPaletteHeader, FullPaletteHeader } from "./PaletteHeader";
@@ -7,10 +8,16 @@ import { usePaletteContents, usePlacementHandlers } from "./use-palette";
 export function PalettePanel({ width }: { readonly width: number }) {
   const { isTablet } = useScreenLayout();
   const contents = usePaletteContents();
-  const handlers = usePlacementHandlers();
+  const handlers = usePlacementHandlers({ hasCompactHeader: !isTablet });
   return (
     <>
-      {isTablet ? <FullPaletteHeader /> : <CompactPaletteHeader />}
+      {isTablet ? (
+        <FullPaletteHeader />
+      ) : (
+        <View className="pb-0.5 pt-1">
+          <CompactPaletteHeader />
+        </View>
+      )}
       <PaletteBody {...contents} layout="grid" width={width} handlers={handlers} />
     </>
   );

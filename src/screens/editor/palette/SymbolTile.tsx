@@ -16,6 +16,10 @@ export const TILE_MARGIN = 4;
 const MIN_TILE_WIDTH = 112;
 const PREVIEW_HEIGHTS = { regular: 64, short: 48 };
 const PREVIEW_MARGIN = 6;
+const TOP_PADDING = 8;
+/** The label has the larger padding once the tile is wide enough for it. */
+const MIN_LABEL_PADDING = 2;
+const MAX_LABEL_PADDING = 8;
 const LABEL_LINE_COUNT = 3;
 const LABEL_LINE_HEIGHT = 16;
 
@@ -35,6 +39,7 @@ export function useMinTileSize(): TileSize {
 }
 
 interface SymbolTileProps extends TileSize {
+  readonly minWidth: number;
   readonly definition: SymbolDefinition;
   readonly scrollAxis: ScrollAxis;
   readonly handlers: TileHandlers;
@@ -42,10 +47,11 @@ interface SymbolTileProps extends TileSize {
 }
 
 export const SymbolTile = memo(function SymbolTile(props: SymbolTileProps) {
-  const { definition, width, height, previewHeight, scrollAxis, handlers, isSelected } = props;
+  const { definition, width, minWidth, height, previewHeight, scrollAxis, handlers, isSelected } = props;
   const { key: defKey } = definition;
   const { title, suffix } = getTileLabel(definition.name);
   const gesture = useMemo(() => createTileGesture(defKey, scrollAxis, handlers), [defKey, scrollAxis, handlers]);
+  const labelPadding = clamp((width - minWidth) / 2, MIN_LABEL_PADDING, MAX_LABEL_PADDING);
   const selectionClass = isSelected ? "border-accentForeground bg-accent/25" : "border-outline bg-cardBackground";
 
   return (
@@ -57,8 +63,8 @@ export const SymbolTile = memo(function SymbolTile(props: SymbolTileProps) {
           aria-selected={isSelected}
           testID={`palette-tile-${defKey}`}
           onPress={() => handlers.onPress(defKey)}
-          className={`items-center rounded-card border px-0.5 active:opacity-60 ${selectionClass}`}
-          style={{ width, height, paddingTop: PREVIEW_MARGIN }}
+          className={`items-center rounded-card border active:opacity-60 ${selectionClass}`}
+          style={{ width, height, paddingTop: TOP_PADDING }}
         >
           <SymbolPreview
             defKey={defKey}
@@ -66,7 +72,7 @@ export const SymbolTile = memo(function SymbolTile(props: SymbolTileProps) {
             height={previewHeight}
             color={colors.foreground}
           />
-          <View className="flex-1 justify-center">
+          <View className="flex-1 justify-center" style={{ paddingHorizontal: labelPadding }}>
             <Typography
               variant="caption"
               color="foregroundSecondary"

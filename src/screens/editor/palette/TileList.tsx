@@ -8,8 +8,8 @@ import type { TileHandlers } from "./tile-gesture";
 const LIST_PADDING = 8;
 
 const LAYOUTS = {
-  // A row ends with half a tile, which shows that it scrolls.
-  row: { scrollAxis: "horizontal", partialTileCount: 0.5, windowSize: 3 },
+  // A row ends with part of a tile, which shows that it scrolls.
+  row: { scrollAxis: "horizontal", partialTileCount: 0.35, windowSize: 3 },
   grid: { scrollAxis: "vertical", partialTileCount: 0, windowSize: 2 },
 } as const;
 
@@ -53,6 +53,7 @@ export function TileList({ definitions, layout, width, handlers, selectedKey }: 
         <SymbolTile
           definition={item}
           {...minTileSize}
+          minWidth={minTileSize.width}
           width={cellWidth - 2 * TILE_MARGIN}
           scrollAxis={scrollAxis}
           handlers={handlers}

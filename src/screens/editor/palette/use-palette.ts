@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 import { Keyboard } from "react-native";
 import type { Point } from "@/geometry/point";
-import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { useSettingsStore } from "@/store/AppStoresProvider";
 import type { OperatorGroup } from "@/symbols/operator-groups";
 import { useCanvasRef, useWorkspaceStore } from "../WorkspaceProvider";
@@ -18,10 +17,15 @@ export function usePaletteContents() {
   return { ...contents, filter, onOperatorChange };
 }
 
-/** Returns handlers that place a tile's symbol on the canvas. `onDragChange` must keep its identity. */
-export function usePlacementHandlers(onDragChange?: (isDragging: boolean) => void): TileHandlers {
+interface PlacementOptions {
+  readonly hasCompactHeader: boolean;
+  /** A change of its identity cancels the drag in progress. */
+  readonly onDragChange?: (isDragging: boolean) => void;
+}
+
+/** Returns handlers that place a tile's symbol on the canvas. */
+export function usePlacementHandlers({ hasCompactHeader, onDragChange }: PlacementOptions): TileHandlers {
   const canvasRef = useCanvasRef();
-  const { isTablet } = useScreenLayout();
   const setDrawerExpanded = useWorkspaceStore((state) => state.setDrawerExpanded);
   const closeSearch = useWorkspaceStore((state) => state.closePaletteSearch);
 
@@ -32,8 +36,8 @@ export function usePlacementHandlers(onDragChange?: (isDragging: boolean) => voi
     }
 
     function finishPlacement() {
-      // On a phone the search field replaces the tabs. Closing it leaves a tab or a new search one tap away.
-      if (!isTablet) closeSearch();
+      // The compact header's search field replaces the tabs. Closing it leaves a tab or a new search one tap away.
+      if (hasCompactHeader) closeSearch();
     }
 
     return {
@@ -55,5 +59,5 @@ export function usePlacementHandlers(onDragChange?: (isDragging: boolean) => voi
         },
       },
     };
-  }, [canvasRef, isTablet, setDrawerExpanded, closeSearch, onDragChange]);
+  }, [canvasRef, hasCompactHeader, setDrawerExpanded, closeSearch, onDragChange]);
 }
