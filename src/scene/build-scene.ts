@@ -30,7 +30,8 @@ function createSceneBuilder(): SceneBuilder {
   const { getLegendLayout, getLegendItems } = createLegendBuilder();
   const memoizeTitleBlock = createMemo<SceneItem>();
   const memoizeScene = createMemo<Scene>();
-  const memoizeByProject = createMemo<Scene>();
+  /** Holds one entry. The key is weak, so that a builder does not retain a closed project. */
+  let latestScene = new WeakMap<Project, Scene>();
 
   function getTitleBlockItem(project: Project, sheet: Sheet, { titleBlock: bounds, scale }: PageLayout): SceneItem {
     const cells = listTitleBlockCells(project, sheet);
@@ -67,7 +68,11 @@ function createSceneBuilder(): SceneBuilder {
   }
 
   // Store selectors call buildScene many times with one project, and getScene reads every symbol.
-  return (project, sheet) => memoizeByProject(() => getScene(project, sheet), [project]);
+  return (project, sheet) => {
+    const scene = latestScene.get(project) ?? getScene(project, sheet);
+    if (!latestScene.has(project)) latestScene = new WeakMap([[project, scene]]);
+    return scene;
+  };
 }
 
 function getSceneBuilder(sheetId: string): SceneBuilder {

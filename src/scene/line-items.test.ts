@@ -3,7 +3,7 @@ import { UNITS_PER_MILLIMETER } from "@/geometry/units";
 import { getNetGeometries } from "@/routing/net-geometry";
 import { repairRoutes } from "@/routing/repair-routes";
 import { buildConnection, buildProject, buildSheet, buildSymbol } from "@test/builders";
-import { buildPumpGrid, buildSheetScene, findPaths } from "@test/scene-builders";
+import { buildPumpGrid, findPaths } from "@test/scene-builders";
 import { buildScene } from "./build-scene";
 import { buildNetItem, buildPolylineItem, getBlockedCurve } from "./line-items";
 import { formatCircle, formatPolyline } from "./path-data";

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import fontMetrics from "./font-metrics.json";
 
 export type FontWeight = "regular" | "bold";
@@ -17,12 +18,12 @@ const FIRST_FULL_WIDTH_CODE_POINT = 0x2000;
 const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
 
 /** Returns the width in ems of a character that the sheet font lacks and a system font draws. */
-function estimateFallbackWidth(codePoint: number): number {
+const estimateFallbackWidth = memoize((codePoint: number): number => {
   const character = String.fromCodePoint(codePoint);
   if (ZERO_WIDTH_PATTERN.test(character)) return 0;
   if (PICTOGRAPH_PATTERN.test(character)) return 1.25;
   return codePoint < FIRST_FULL_WIDTH_CODE_POINT ? 0.6 : 1;
-}
+});
 
 /** Returns the width of one line in the sheet font, without kerning, in font units. */
 export function getAdvanceWidth(text: string, fontWeight: FontWeight): number {

@@ -31,9 +31,6 @@ const GRAPHEME_PATTERN = /\p{Regional_Indicator}{2}|.(?:[\p{M}\p{Emoji_Modifier}
 /** More than the notes and symbol names of a full sheet. */
 const MAX_CACHED_TEXT_COUNT = 1000;
 
-/** By text. Each note is wrapped at several widths, for its label and for the legend. */
-const paragraphCaches: Record<FontWeight, Map<string, readonly TextRun[]>> = { regular: new Map(), bold: new Map() };
-
 export function createMeasuredText(text: string, font: Font): MeasuredText {
   return { text, width: measureText(text, font.fontSize, font.fontWeight) };
 }
@@ -50,21 +47,30 @@ function measureParts(parts: readonly string[], separator: string, fontWeight: F
   return { text: parts.join(separator), totalWidth, parts, partWidths, separator, separatorWidth };
 }
 
-/** Returns the words of each line of `text` that is not blank. */
-function measureParagraphs(text: string, fontWeight: FontWeight): readonly TextRun[] {
-  const cache = paragraphCaches[fontWeight];
-  const cachedParagraphs = cache.get(text);
-  if (cachedParagraphs) return cachedParagraphs;
+/** Each note is wrapped at several widths, for its label and for the legend, and is measured only once. */
+function memoizeByText<Result extends object>(measure: (text: string, fontWeight: FontWeight) => Result) {
+  const caches: Record<FontWeight, Map<string, Result>> = { regular: new Map(), bold: new Map() };
+  return (text: string, fontWeight: FontWeight): Result => {
+    const cache = caches[fontWeight];
+    if (cache.size > MAX_CACHED_TEXT_COUNT) cache.clear();
+    const result = cache.get(text) ?? measure(text, fontWeight);
+    cache.set(text, result);
+    return result;
+  };
+}
 
-  const paragraphs = text
+/** Returns the words of each line of `text` that is not blank. */
+const measureParagraphs = memoizeByText((text, fontWeight): readonly TextRun[] =>
+  text
     .split(LINE_BREAK_PATTERN)
     .map(normalizeSpaces)
     .filter((paragraph) => paragraph !== "")
-    .map((paragraph) => measureParts(paragraph.split(" "), " ", fontWeight));
-  if (cache.size >= MAX_CACHED_TEXT_COUNT) cache.clear();
-  cache.set(text, paragraphs);
-  return paragraphs;
-}
+    .map((paragraph) => measureParts(paragraph.split(" "), " ", fontWeight)),
+);
+
+const measureGraphemes = memoizeByText((word, fontWeight) =>
+  measureParts(word.match(GRAPHEME_PATTERN) ?? [], "", fontWeight),
+);
 
 /** Joins consecutive parts for as long as the result fits in `maxWidth`. A wider part is a line of its own. */
 function joinParts(run: TextRun, fontSize: number, maxWidth: number): MeasuredText[] {
@@ -88,10 +94,6 @@ function joinParts(run: TextRun, fontSize: number, maxWidth: number): MeasuredTe
   return lines;
 }
 
-function splitWord(word: string, { fontSize, fontWeight }: Font, maxWidth: number): MeasuredText[] {
-  return joinParts(measureParts(word.match(GRAPHEME_PATTERN) ?? [], "", fontWeight), fontSize, maxWidth);
-}
-
 /**
  * Breaks `text` at line breaks, at spaces, and between graphemes in a word that is wider than `maxWidth`.
  * Normalizes spaces and omits blank lines.
@@ -102,7 +104,7 @@ export function wrapText(text: string, font: Font, maxWidth: number): MeasuredTe
   for (const paragraph of measureParagraphs(text, font.fontWeight)) {
     for (const line of joinParts(paragraph, font.fontSize, maxWidth)) {
       if (line.width <= maxWidth) lines.push(line);
-      else lines.push(...splitWord(line.text, font, maxWidth));
+      else lines.push(...joinParts(measureGraphemes(line.text, font.fontWeight), font.fontSize, maxWidth));
     }
   }
   return lines;

@@ -10,9 +10,9 @@ import { CLEARANCES, type Obstacle } from "./obstacles";
 
 const MIN_GAP = 5;
 /** Lines lie on the grid, so each gap after the first starts just beyond a possible line. */
-const NEAR_GAPS = [MIN_GAP, 15, 25, 35, 45] as const;
+const NEAR_GAPS = [MIN_GAP, 15, 25, 35, 45];
 /** A designator at these gaps can be taken for that of another symbol, so its note is truncated first. */
-const FAR_GAPS = [65, 85, 115, 155] as const;
+const FAR_GAPS = [65, 85, 115, 155];
 
 /** A label that is this much nearer to another symbol than to its own reads as the label of the other. */
 const MISLEADING_GAP_DIFFERENCE = 10;
