@@ -9,7 +9,7 @@ import { buildTitleBlockItem, listTitleBlockCells } from "./page/title-block";
 import { getFrameSize } from "./paper";
 import { formatBox } from "./path-data";
 import { createPagePath, PAGE_STYLES } from "./path-styles";
-import type { Scene, SceneItem, SceneLabel } from "./types";
+import type { Scene, SceneItem } from "./types";
 
 /** A builder holds one scene and its parts, so this bounds the memory of all cached scenes. */
 const MAX_BUILDER_COUNT = 5;
@@ -51,11 +51,7 @@ function createSceneBuilder(): SceneBuilder {
       getTitleBlockItem(project, sheet, pageLayout),
       buildFrameItem(pageLayout),
     );
-    const labels = placedLabels.map((label): SceneLabel => ({
-      symbolId: label.symbol.id,
-      kind: "designator",
-      bounds: label.bounds,
-    }));
+    const labels = placedLabels.map((label) => ({ symbolId: label.symbol.id, bounds: label.bounds }));
     return { ...pageLayout, drawingBounds: bounds, items, labels };
   }
 

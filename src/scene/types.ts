@@ -45,7 +45,6 @@ export interface SceneItem {
 /** A designator with its note. */
 export interface SceneLabel {
   readonly symbolId: string;
-  readonly kind: "designator";
   readonly bounds: Box;
 }
 
