@@ -46,15 +46,6 @@ test("setting the same note changes nothing", () => {
   expect(setSymbolNote(original, { ...target, note: "6 GPM" }).project).toBe(original);
 });
 
-test("an undefined labelOffset restores automatic placement", () => {
-  const { project } = setLabelOffset(buildPumpProject({ labelOffset: { x: 50, y: 0 } }), {
-    ...target,
-    labelOffset: undefined,
-  });
-
-  expect(project).toStrictEqual(buildPumpProject());
-});
-
 test("setLabelOffset rejects a position past the coordinate limits", () => {
   const result = setLabelOffset(buildPumpProject(), { ...target, labelOffset: { x: 9900, y: 0 } });
 

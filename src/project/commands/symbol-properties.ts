@@ -34,14 +34,8 @@ export function setSymbolNote(project: Project, parameters: SymbolTarget & { not
   return updateSymbol(project, parameters, (symbol) => ({ ...symbol, note: parameters.note }));
 }
 
-/** An undefined `labelOffset` restores automatic placement. */
-export function setLabelOffset(
-  project: Project,
-  parameters: SymbolTarget & { labelOffset: Point | undefined },
-): EditResult {
+export function setLabelOffset(project: Project, parameters: SymbolTarget & { labelOffset: Point }): EditResult {
   const { sheetId, symbolId, labelOffset } = parameters;
-  if (!labelOffset) return updateSymbol(project, parameters, (symbol) => omit(symbol, ["labelOffset"]));
-
   const sheet = findSheet(project, sheetId);
   const symbol = sheet && findSymbol(sheet, symbolId);
   if (!symbol) return rejectEdit("symbolNotFound");
