@@ -140,7 +140,7 @@ describe("in the Editor, the Paywall opens from", () => {
     await expectPaywall(app, () => pressButton("Remove bend"));
   });
 
-  test.each(["Rename", "Reorder", "Delete"])("%s in a sheet's menu", async (name) => {
+  test.each(["Rename", "Reorder", "Tidy lines", "Delete"])("%s in a sheet's menu", async (name) => {
     const app = await openLapsedEditor();
     await pressControl("tab", "Sheet 1");
 
