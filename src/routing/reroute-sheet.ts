@@ -1,4 +1,5 @@
-import { isEqual, omit } from "es-toolkit";
+import { isEqual } from "es-toolkit";
+import { removeRoute } from "@/project/commands/connections";
 import { replaceSheet, type SheetTarget } from "@/project/commands/update";
 import { type EditResult, rejectEdit } from "@/project/edit-result";
 import { findSheet } from "@/project/lookup";
@@ -17,8 +18,7 @@ export function rerouteSheet(project: Project, { sheetId }: SheetTarget): EditRe
   const sheet = findSheet(project, sheetId);
   if (!sheet) return rejectEdit("sheetNotFound");
 
-  const connections = sheet.connections.map((connection) => omit(connection, ["route", "isRouteBlocked"]));
-  const reroutedSheet = repairRoutes({ ...sheet, connections });
+  const reroutedSheet = repairRoutes({ ...sheet, connections: sheet.connections.map(removeRoute) });
   const isWorse = countBlockedConnections(reroutedSheet) > countBlockedConnections(sheet);
   if (isWorse || isEqual(reroutedSheet.connections, sheet.connections)) return { ok: true, project };
   return { ok: true, project: replaceSheet(project, reroutedSheet) };
