@@ -11,9 +11,9 @@ const MAX_IDLE_CPU_TIME = 3;
 
 export interface Timing {
   name: string;
-  /** From the start of the action until the thread is first idle. */
-  cpuTime: number;
-  /** In the SETTLE_DURATION after that: the autosave, the circuit check and other deferred work. */
+  /** Until the action's result is on screen. */
+  responseCpuTime: number;
+  /** After that: animations, the circuit check, the autosave and the filling of caches. */
   deferredCpuTime: number;
 }
 
@@ -43,16 +43,16 @@ export async function createCpuTimer(page: Page, { onTiming, profileDirectory }:
     return cpuTime - previousCpuTime < MAX_IDLE_CPU_TIME ? cpuTime : readCpuTimeWhenIdle();
   }
 
-  /** Locators run on the page's main thread, so resolve them before `runAction`. */
+  /** `runAction` resolves when its result is on screen. Locators run on the page's main thread, so it avoids them. */
   return async function timeAction(name: string, runAction: () => Promise<unknown>, stepCount = 1) {
     await page.waitForTimeout(SETTLE_DURATION);
     if (profileDirectory) await session.send("Profiler.start");
     const startCpuTime = await readCpuTimeWhenIdle();
     await runAction();
-    const idleCpuTime = await readCpuTimeWhenIdle();
+    const endCpuTime = await readCpuTime();
     await page.waitForTimeout(SETTLE_DURATION);
-    const deferredCpuTime = (await readCpuTimeWhenIdle()) - idleCpuTime;
-    onTiming({ name, cpuTime: (idleCpuTime - startCpuTime) / stepCount, deferredCpuTime });
+    const deferredCpuTime = (await readCpuTimeWhenIdle()) - endCpuTime;
+    onTiming({ name, responseCpuTime: (endCpuTime - startCpuTime) / stepCount, deferredCpuTime });
     if (!profileDirectory) return;
     const { profile } = await session.send("Profiler.stop");
     writeFileSync(join(profileDirectory, `${name}.cpuprofile`), JSON.stringify(profile));

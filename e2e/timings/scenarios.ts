@@ -2,7 +2,7 @@ import type { Locator } from "@playwright/test";
 import { minBy } from "es-toolkit";
 import { toSheetPoint } from "@/editor/camera";
 import { getBoxCenter } from "@/geometry/box";
-import { addPoints, getDistance } from "@/geometry/point";
+import { addPoints, getDistance, type Point } from "@/geometry/point";
 import type { Project, Sheet } from "@/project/types";
 import { getSymbolCenter } from "@test/symbol-points";
 import { getSettledCamera, getWindowPoint, hoverPaletteSymbol } from "../support/canvas";
@@ -18,12 +18,14 @@ export interface TimedPage extends TouchPage {
   timeAction: TimeAction;
 }
 
-/** Throws unless the tap shows `expectedElement`. */
-async function timeTap({ touch, timeAction }: TimedPage, name: string, target: Locator, expectedElement: Locator) {
+/** The response ends with the first frame that has an element matching the CSS `resultSelector`. */
+async function timeTap({ page, touch, timeAction }: TimedPage, name: string, target: Locator, resultSelector: string) {
   await target.tap({ trial: true });
   const point = getBoxCenter(await target.boundingBox());
-  await timeAction(name, () => touch.tapTarget(point));
-  await expectedElement.waitFor();
+  await timeAction(name, async () => {
+    await touch.tapTarget(point);
+    await page.waitForFunction((selector) => document.querySelector(selector) !== null, resultSelector);
+  });
 }
 
 async function timeZoom({ page, touch, timeAction }: TimedPage) {
@@ -34,16 +36,23 @@ async function timeZoom({ page, touch, timeAction }: TimedPage) {
   } while ((await getSettledCamera(page)).zoom < MIN_EDITING_ZOOM);
 }
 
-async function timeSymbolDrag({ page, touch, timeAction }: TimedPage, sheet: Sheet) {
-  const viewCenter = toSheetPoint(await getSettledCamera(page), CANVAS_CENTER);
-  const symbolCenter = minBy(sheet.symbols.map(getSymbolCenter), (center) => getDistance(center, viewCenter));
-  const start = await getWindowPoint(page, symbolCenter);
+async function timeDrag({ page, touch, timeAction }: TimedPage, dropName: string, start: Point, end: Point) {
   await touch.addFinger(start);
   // A finger that waited for the timer without moving would open the context menu.
-  await touch.moveFingers(addPoints(start, { x: 0, y: 200 }));
-  await timeAction("drag step", () => touch.moveFingers(addPoints(start, { x: 0, y: 30 })), MOVE_STEP_COUNT);
+  await touch.moveFingersBy({ x: 0, y: 200 });
+  await timeAction("drag step", () => touch.moveFingers(end), MOVE_STEP_COUNT);
   await page.getByTestId("canvas-drag-layer").waitFor();
-  await timeAction("drop after a move", touch.releaseFingers);
+  await timeAction(dropName, touch.releaseFingers);
+}
+
+async function timeSymbolMoves(device: TimedPage, sheet: Sheet) {
+  const viewCenter = toSheetPoint(await getSettledCamera(device.page), CANVAS_CENTER);
+  const symbolCenter = minBy(sheet.symbols.map(getSymbolCenter), (center) => getDistance(center, viewCenter));
+  const start = await getWindowPoint(device.page, symbolCenter);
+  const end = addPoints(start, { x: 0, y: 30 });
+  // Chromium compiles the router during the first edit.
+  await timeDrag(device, "drop after the first move", start, end);
+  await timeDrag(device, "drop after the second move", end, start);
 }
 
 async function timePalette(device: TimedPage) {
@@ -51,19 +60,18 @@ async function timePalette(device: TimedPage) {
   await tapControls(device, "Symbols");
   await hoverPaletteSymbol(page, touch, "pump-fixed", toSheetPoint(await getSettledCamera(page), CANVAS_CENTER));
   await timeAction("drop from the palette", touch.releaseFingers);
-  await timeTap(device, "palette tab", getControl(page, "Motors"), page.getByTestId(/^palette-tile-motor/).first());
+  await timeTap(device, "palette tab", getControl(page, "Motors"), "[data-testid=palette-tile-motor-fixed]");
 }
 
 /** Starts on the Projects list. `project` has two sheets, and room for one more symbol on the first. */
 export async function timeEditor(device: TimedPage, project: Project) {
   const { page } = device;
-  await timeTap(device, "open", getControl(page, `Open ${project.name}`), page.getByTestId("canvas-static-layer"));
+  await timeTap(device, "open", getControl(page, `Open ${project.name}`), "[data-testid=canvas-static-layer]");
   await timeZoom(device);
-  await timeSymbolDrag(device, project.sheets[0]);
+  await timeSymbolMoves(device, project.sheets[0]);
   await timePalette(device);
-  const selectedTab = page.getByRole("tab", { name: "Sheet 2", selected: true });
-  await timeTap(device, "sheet switch", getControl(page, "Sheet 2"), selectedTab);
-  await timeTap(device, "preview", getControl(page, "Export"), page.getByTestId("page-preview"));
+  await timeTap(device, "sheet switch", getControl(page, "Sheet 2"), '[aria-label="Sheet 2"][aria-selected=true]');
+  await timeTap(device, "preview", getControl(page, "Export"), "[data-testid=page-preview] svg");
 }
 
 export async function timeProjectList({ page, touch, timeAction }: TimedPage, { name }: Project) {

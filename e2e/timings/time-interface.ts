@@ -81,7 +81,7 @@ async function main() {
 
   const samplesByName = groupBy(timings, ({ name }) => name);
   const medians = mapValues(samplesByName, (samples) => ({
-    ms: Math.round(medianBy(samples, ({ cpuTime }) => cpuTime)),
+    "response ms": Math.round(medianBy(samples, ({ responseCpuTime }) => responseCpuTime)),
     "deferred ms": Math.round(medianBy(samples, ({ deferredCpuTime }) => deferredCpuTime)),
   }));
   console.log(`Median CPU time of the main thread, with seed ${seed} and ${runCount} runs`);
