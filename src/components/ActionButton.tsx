@@ -15,6 +15,8 @@ const VARIANT_STYLES = {
 
 interface ActionButtonProps {
   readonly label: string;
+  /** Shown instead of `label`, which screen readers still read. */
+  readonly visibleLabel?: string;
   readonly onPress: () => void;
   readonly variant?: keyof typeof VARIANT_STYLES;
   readonly icon?: LucideIcon;
@@ -39,7 +41,7 @@ export function ActionButton(props: ActionButtonProps) {
     >
       {isBusy ? <ActivityIndicator color={colors[color]} /> : Icon && <Icon size={20} color={colors[color]} />}
       <Typography variant="bodyStrong" color={color} className="shrink text-center">
-        {label}
+        {props.visibleLabel ?? label}
       </Typography>
     </Pressable>
   );

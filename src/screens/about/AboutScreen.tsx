@@ -23,7 +23,7 @@ const SECTIONS = [
     icon: DatabaseBackup,
     title: "Keeping a copy",
     paragraphs: [
-      "To back up a project or move it to another device, choose “Share project file” in its menu. Open that file later with “Import project”.",
+      "To back up a project or move it to another device, choose “Share project file” in its menu. Open that file later with “Import” on the Projects screen.",
     ],
   },
   {

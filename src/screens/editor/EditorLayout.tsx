@@ -6,14 +6,12 @@ import { ToolBar } from "./bars/ToolBar";
 import { CanvasArea } from "./CanvasArea";
 import { EditorHeader } from "./header/EditorHeader";
 import { SidePanel } from "./panels/SidePanel";
-import { useEditorBackButton } from "./use-editor-back-button";
 import { useEmptySheetPalette } from "./use-panels";
 import { useWorkspaceStore } from "./WorkspaceProvider";
 
 export function EditorLayout() {
   const { isLandscape } = useScreenLayout();
   const hasOverlay = useWorkspaceStore((state) => state.overlay !== undefined);
-  useEditorBackButton();
   useEmptySheetPalette();
 
   return (

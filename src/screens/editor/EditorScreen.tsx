@@ -1,5 +1,6 @@
 import { InteractionStoreProvider } from "./canvas/InteractionStoreProvider";
 import { EditorLayout } from "./EditorLayout";
+import { ModeBackHandler } from "./ModeBackHandler";
 import { OverlayHost } from "./OverlayHost";
 import { WorkspaceProvider } from "./WorkspaceProvider";
 
@@ -8,6 +9,7 @@ export function EditorScreen() {
     <InteractionStoreProvider>
       <WorkspaceProvider>
         <EditorLayout />
+        <ModeBackHandler />
         <OverlayHost />
       </WorkspaceProvider>
     </InteractionStoreProvider>

@@ -44,7 +44,7 @@ export const ProjectCard = memo(function ProjectCard({ summary, currentTime, onO
         className={`flex-1 gap-3 p-3 active:bg-inputBackground ${isStacked ? "flex-col" : "flex-row items-center"}`}
       >
         <ProjectThumbnail summary={summary} scale={thumbnailScale} />
-        <View className="shrink gap-0.5 pr-7">
+        <View className="shrink gap-0.5 pr-6">
           <Typography variant="bodyStrong" numberOfLines={2}>
             {name}
           </Typography>

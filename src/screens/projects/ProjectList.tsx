@@ -56,7 +56,7 @@ export function ProjectList({ bottomPadding, onOpen, onOpenMenu }: ProjectListPr
         <ProjectsHeading>
           {isSearchBesideTitle && searchField}
           <View className="-mr-3">
-            <ImportButton />
+            <ImportButton visibleLabel="Import" />
           </View>
         </ProjectsHeading>
         {!isSearchBesideTitle && searchField}

@@ -5,7 +5,7 @@ import { Typography } from "@/components/Typography";
 /** `children` are controls beside the title. */
 export function ProjectsHeading({ children }: PropsWithChildren) {
   return (
-    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between">
+    <View className="min-h-11 flex-row items-center justify-between">
       <Typography variant="display" role="heading">
         Projects
       </Typography>

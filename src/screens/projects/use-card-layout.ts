@@ -2,7 +2,7 @@ import { useScreenLayout } from "@/hooks/use-screen-layout";
 
 /** A stacked card has its thumbnail above the text. */
 const CARD_FORMATS = {
-  narrow: { isStacked: false, minWidth: 340, thumbnailScale: 0.8 },
+  narrow: { isStacked: false, minWidth: 340, thumbnailScale: 0.75 },
   phone: { isStacked: false, minWidth: 340, thumbnailScale: 1 },
   tablet: { isStacked: true, minWidth: 240, thumbnailScale: 2 },
 };

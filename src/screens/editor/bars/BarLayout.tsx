@@ -17,10 +17,10 @@ export function BarLayout({ title, hint, actions, children }: BarLayoutProps) {
   const isSingleRow = isLandscape || isTablet;
   useLiveAnnouncement(title);
   return (
-    <View className={isSingleRow ? "flex-row-reverse items-center py-1.5" : "flex-col pb-2 pt-0.5"}>
+    <View className={isSingleRow ? "flex-row-reverse items-center py-1.5" : "flex-col gap-0.5 pb-2 pt-0.5"}>
       <View className={`min-h-12 flex-row items-center pl-3 pr-1 ${isSingleRow ? "flex-1" : "flex-none"}`}>
         <View accessible aria-live="polite" className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-          <Typography variant="label" numberOfLines={1}>
+          <Typography variant="label" numberOfLines={2}>
             {title}
           </Typography>
           {hint !== undefined && (

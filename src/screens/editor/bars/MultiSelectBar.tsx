@@ -39,6 +39,7 @@ export function MultiSelectBar() {
         <ToolButton
           icon={FileInput}
           label="Copy to sheet"
+          visibleLabel="Copy to…"
           isDisabled={isEmpty}
           onPress={() => openOverlay({ kind: "copyToSheet", symbolIds })}
         />

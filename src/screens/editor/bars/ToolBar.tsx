@@ -3,6 +3,7 @@ import MousePointer2 from "lucide-react-native/icons/mouse-pointer-2";
 import PanelBottom from "lucide-react-native/icons/panel-bottom";
 import Shapes from "lucide-react-native/icons/shapes";
 import Spline from "lucide-react-native/icons/spline";
+import { memo } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Tool } from "@/editor/interaction";
@@ -13,7 +14,7 @@ import type { Panel } from "../workspace-store";
 import { useWorkspaceStore } from "../WorkspaceProvider";
 import { ToolButton } from "./ToolButton";
 
-export function ToolBar({ isVertical }: { readonly isVertical: boolean }) {
+export const ToolBar = memo(function ToolBar({ isVertical }: { readonly isVertical: boolean }) {
   const insets = useSafeAreaInsets();
   const isPanelIndependent = useCanShowPanelWithModeBar();
   const tool = useInteractionStore((state) => state.tool);
@@ -52,7 +53,7 @@ export function ToolBar({ isVertical }: { readonly isVertical: boolean }) {
       <View
         role="toolbar"
         aria-label="Tools"
-        className={`w-full ${isVertical ? "max-h-[340px] flex-1 flex-col" : "min-h-[54px] max-w-form flex-row px-1"}`}
+        className={`w-full ${isVertical ? "max-h-[340px] flex-1 flex-col" : "min-h-[54px] max-w-form flex-row px-0.5"}`}
       >
         <ToolButton icon={MousePointer2} label="Select" {...getToolProps("select")} />
         {!isPanelIndependent && symbolsButton}
@@ -65,4 +66,4 @@ export function ToolBar({ isVertical }: { readonly isVertical: boolean }) {
       </View>
     </View>
   );
-}
+});

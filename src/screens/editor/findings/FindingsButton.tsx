@@ -29,13 +29,14 @@ export function FindingsButton() {
   );
 }
 
+/** Larger text would hide the icon. The panel shows the count at the system text size. */
 function CountBadge({ findings }: { readonly findings: readonly Finding[] }) {
   const hasFault = getFindingsTone(findings) === "warning";
   return (
     <View
-      className={`absolute right-0 top-0 min-w-[21px] items-center rounded-full border-2 border-background px-1 py-px ${hasFault ? "bg-statusWarning" : "bg-accent"}`}
+      className={`absolute -right-0.5 top-0 min-w-5 items-center rounded-full border-2 border-background px-1 py-px ${hasFault ? "bg-statusWarning" : "bg-accent"}`}
     >
-      <Typography variant="iconLabel" color={hasFault ? "background" : "foreground"}>
+      <Typography variant="iconLabel" allowFontScaling={false} color={hasFault ? "background" : "foreground"}>
         {findings.length > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : findings.length}
       </Typography>
     </View>

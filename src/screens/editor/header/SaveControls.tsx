@@ -27,7 +27,9 @@ export function SaveStatus() {
   const { text, icon: Icon, iconColor, textColor } = STATUS_STYLES[status];
   return (
     <View testID="save-status" className="flex-row items-center gap-1">
-      <Icon size={12} color={colors[iconColor]} />
+      <View>
+        <Icon size={12} color={colors[iconColor]} />
+      </View>
       <Typography variant="caption" color={textColor} className="shrink">
         {text}
       </Typography>

@@ -33,8 +33,8 @@ export function LegendPanel() {
         ListEmptyComponent={
           <MessageRow
             icon={List}
-            title="No symbols on this sheet"
-            message="Each symbol that you place is listed here with its note."
+            title="No symbols yet"
+            message="Each symbol on this sheet will be listed here."
             className="p-4"
           />
         }

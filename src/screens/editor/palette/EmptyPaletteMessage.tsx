@@ -11,7 +11,7 @@ const NO_RESULTS = {
 const NO_RECENT_SYMBOLS = {
   icon: History,
   title: "No recent symbols",
-  message: "The symbols that you place are kept here for next time.",
+  message: "The symbols that you place are kept here.",
 };
 
 /** It stays at the top of its parent, where the keyboard cannot cover it. */

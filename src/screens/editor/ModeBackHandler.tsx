@@ -3,8 +3,11 @@ import { getModeBarKind } from "./bars/mode-bar-kind";
 import { useInteractionStore, useInteractionStoreApi } from "./canvas/InteractionStoreProvider";
 import { useEndMode } from "./use-panels";
 
-/** Back cancels a line in progress, then ends the mode. Overlays and drawers register their own handlers. */
-export function useEditorBackButton(): void {
+/**
+ * Back cancels a line in progress, then ends the mode. Overlays and drawers register their own handlers.
+ * As a hook, it would render the whole Editor again whenever the screen's focus changes.
+ */
+export function ModeBackHandler() {
   const interactionStore = useInteractionStoreApi();
   const hasMode = useInteractionStore((state) => getModeBarKind(state) !== undefined);
   const endMode = useEndMode();
@@ -14,4 +17,6 @@ export function useEditorBackButton(): void {
     if (connectState.kind === "drawing") cancelConnection();
     else endMode();
   }, hasMode);
+
+  return null;
 }
