@@ -11,7 +11,7 @@ import { suppressClicksAfterCanvasTouches } from "./browser/canvas-clicks";
 import { createBrowserDeviceServices } from "./browser/device-services";
 import { createBrowserExportServices } from "./browser/export-services";
 import { createBrowserStorageServices } from "./browser/storage-services";
-import { suppressClicksAfterTileDrags } from "./browser/tile-clicks";
+import { emulateTileGestureCancellation } from "./browser/tile-gestures";
 
 // On a phone only billing is replaced.
 const platformServices =
@@ -21,7 +21,7 @@ const platformServices =
 
 if (Platform.OS === "web") {
   suppressClicksAfterCanvasTouches();
-  suppressClicksAfterTileDrags();
+  emulateTileGestureCancellation();
 }
 
 registerApp({ ...platformServices, ...createDevBillingServices() }, createElement(BillingControlPanel));

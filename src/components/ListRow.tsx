@@ -43,7 +43,7 @@ export function ListRow(props: ListRowProps) {
         )}
       </View>
       {value !== undefined && (
-        <Typography variant="detail" color="foregroundSecondary" numberOfLines={2} className="flex-1 text-right">
+        <Typography variant="detail" color="foregroundSecondary" className="flex-1 text-right">
           {value}
         </Typography>
       )}

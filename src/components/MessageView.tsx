@@ -37,7 +37,7 @@ export function MessageView({
       <Typography variant={isSmall ? "heading" : "title"} role="heading" className="text-center">
         {title}
       </Typography>
-      <Typography color="foregroundSecondary" className="mt-2 max-w-[300px] text-center">
+      <Typography color="foregroundSecondary" className="mt-2 max-w-[280px] text-center">
         {message}
       </Typography>
       {children !== undefined && <View className="mt-5 w-full max-w-[260px] gap-2">{children}</View>}

@@ -110,7 +110,7 @@ function PreviewPage({ project, sheet, size, isCentered, onZoom }: PreviewPagePr
       aria-label={`Zoom in on ${formatSheetNumber(project, sheet)}`}
       onPress={() => onZoom(sheet)}
       className="bg-sheetBackground active:opacity-90"
-      style={{ marginHorizontal: PAGE_GAP / 2 }}
+      style={{ ...size, marginHorizontal: PAGE_GAP / 2 }}
     >
       {scene && (
         <SceneView scene={scene} viewBox={scene.page} width={size.width} height={size.height} detail="preview" />

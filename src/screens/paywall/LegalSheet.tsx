@@ -1,6 +1,7 @@
+import { View } from "react-native";
 import { ModalSheet } from "@/components/ModalSheet";
+import { Typography } from "@/components/Typography";
 import type { LegalDocument } from "./legal-documents";
-import { LegalText } from "./LegalText";
 
 interface LegalSheetProps {
   readonly document: LegalDocument;
@@ -10,7 +11,16 @@ interface LegalSheetProps {
 export function LegalSheet({ document, onDismiss }: LegalSheetProps) {
   return (
     <ModalSheet title={document.title} onDismiss={onDismiss}>
-      <LegalText document={document} />
+      {document.sections.map(({ heading, text }) => (
+        <View key={heading} className="gap-1">
+          <Typography variant="bodyStrong" role="heading">
+            {heading}
+          </Typography>
+          <Typography variant="detail" color="foregroundSecondary">
+            {text}
+          </Typography>
+        </View>
+      ))}
     </ModalSheet>
   );
 }

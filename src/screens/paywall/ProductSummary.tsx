@@ -16,14 +16,15 @@ const FEATURES = [
   { icon: Printer, title: "Print-ready PDF", message: "A title block on every sheet" },
 ];
 
-interface ProductSummaryProps {
-  readonly isSymbolVisible: boolean;
-  /** Uses a smaller heading and one line per feature. */
-  readonly isCompact: boolean;
-}
+const VARIANT_STYLES = {
+  tablet: { isSymbolVisible: false, isCompact: false, headingVariant: "display" },
+  full: { isSymbolVisible: true, isCompact: false, headingVariant: "display" },
+  compact: { isSymbolVisible: true, isCompact: true, headingVariant: "title" },
+  minimal: { isSymbolVisible: false, isCompact: true, headingVariant: "heading" },
+} as const;
 
-export function ProductSummary({ isSymbolVisible, isCompact }: ProductSummaryProps) {
-  const headingVariant = isCompact ? "title" : "display";
+export function ProductSummary({ variant }: { readonly variant: keyof typeof VARIANT_STYLES }) {
+  const { isSymbolVisible, isCompact, headingVariant } = VARIANT_STYLES[variant];
   const FeatureRow = isCompact ? CompactFeatureRow : MessageRow;
   return (
     <View className={isCompact ? "gap-3" : "gap-4"}>
@@ -32,12 +33,8 @@ export function ProductSummary({ isSymbolVisible, isCompact }: ProductSummaryPro
           <SymbolPreview defKey={SYMBOL_KEY} {...SYMBOL_SIZE} color={colors.accentForeground} />
         </View>
       )}
-      {/* Without the symbol, the heading shares its row with the Close button. */}
-      <Typography
-        variant={isSymbolVisible ? headingVariant : "heading"}
-        role="heading"
-        className={isSymbolVisible ? "pr-0" : "pr-12"}
-      >
+      {/* The minimal heading shares its row with the Close button. */}
+      <Typography variant={headingVariant} role="heading" className={variant === "minimal" ? "pr-12" : "pr-0"}>
         Shop-ready schematics, from{"\u00A0"}your{"\u00A0"}pocket
       </Typography>
       <View className={isCompact ? "gap-2" : "gap-3"}>

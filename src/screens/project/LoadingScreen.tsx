@@ -4,14 +4,16 @@ import { IconButton } from "@/components/IconButton";
 import { ScreenFrame } from "@/components/ScreenFrame";
 import { Typography } from "@/components/Typography";
 import { useNavigateBack } from "@/hooks/use-navigate-back";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { colors } from "@/theme/tokens";
 
 /** An outline of the Editor's header above a spinner. */
 export function LoadingScreen() {
+  const { isTablet } = useScreenLayout();
   const navigateBack = useNavigateBack();
   return (
     <ScreenFrame>
-      <View className="flex-row items-center gap-1 p-1">
+      <View className={`flex-row items-center ${isTablet ? "gap-3 p-3" : "gap-1 p-1"}`}>
         <IconButton icon={ArrowLeft} label="Back" onPress={navigateBack} />
         <View className="gap-2">
           <View className="h-4 w-32 rounded-full bg-outline" />

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Wrench from "lucide-react-native/icons/wrench";
 import { Component, type PropsWithChildren, useEffect } from "react";
 import { ActionButton } from "@/components/ActionButton";
@@ -34,7 +33,7 @@ function RecoveryScreen({ onRestart }: { readonly onRestart: () => void }) {
         title="Something went wrong"
         message="Portline couldn't show this screen. Your edits are kept."
       >
-        <ActionButton label="Back to projects" icon={RotateCcw} onPress={onRestart} />
+        <ActionButton label="Back to projects" onPress={onRestart} />
       </MessageView>
     </ScreenFrame>
   );

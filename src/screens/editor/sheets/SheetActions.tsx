@@ -9,10 +9,11 @@ import { ListRow } from "@/components/ListRow";
 import { ModalSheet } from "@/components/ModalSheet";
 import { deleteSheet } from "@/project/commands/sheets";
 import { rerouteSheet } from "@/routing/reroute-sheet";
-import { useEntitlementStore, useNotificationStore } from "@/store/AppStoresProvider";
+import { useAppStores } from "@/store/AppStoresProvider";
 import { EDIT_ERROR_MESSAGES } from "@/store/edit-error-messages";
 import { getActiveSheet } from "@/store/editor-store";
 import { useEditorStore } from "@/store/EditorStoreProvider";
+import { runWithAccess } from "@/store/run-with-access";
 import { formatCount } from "@/text/format-count";
 import { useWorkspaceStore } from "../WorkspaceProvider";
 import { getActiveSheetIndex } from "./sheet-name";
@@ -23,9 +24,8 @@ export function SheetActions({ onClose }: { readonly onClose: () => void }) {
   const isOnlySheet = useEditorStore((state) => state.project.sheets.length === 1);
   const applyEdit = useEditorStore((state) => state.applyEdit);
   const openOverlay = useWorkspaceStore((state) => state.openOverlay);
-  const requireAccess = useEntitlementStore((state) => state.requireAccess);
-  const showDialog = useNotificationStore((state) => state.showDialog);
-  const showToast = useNotificationStore((state) => state.showToast);
+  const { entitlement, notifications } = useAppStores();
+  const { showDialog, showToast } = notifications.getState();
 
   function rerouteLines() {
     applyEdit("rerouteSheet", rerouteSheet, ({ project }) => {
@@ -40,7 +40,6 @@ export function SheetActions({ onClose }: { readonly onClose: () => void }) {
   }
 
   function confirmDeletion() {
-    if (!requireAccess(confirmDeletion)) return;
     onClose();
     const subject = sheet.title === "" ? "It" : `“${sheet.title}”`;
     showDialog({
@@ -79,7 +78,7 @@ export function SheetActions({ onClose }: { readonly onClose: () => void }) {
           accessory={null}
           isDestructive
           isDisabled={isOnlySheet}
-          onPress={confirmDeletion}
+          onPress={() => runWithAccess(entitlement, confirmDeletion)}
         />
       </ListGroup>
       {!isOnlySheet && (

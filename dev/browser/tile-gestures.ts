@@ -8,7 +8,7 @@ const MAX_CLICK_DISTANCE = 16;
  * tile after a hold or a mouse drag, which would place its symbol twice, and scrolls the list under a held tile, which
  * would cancel its drag.
  */
-export function suppressClicksAfterTileDrags(): void {
+export function emulateTileGestureCancellation(): void {
   let press: { startEvent: PointerEvent; isHeld: boolean } | undefined;
   let holdTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
