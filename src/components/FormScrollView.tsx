@@ -25,6 +25,7 @@ export function FormScrollView({ children }: PropsWithChildren) {
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
+        className="grow-0"
         onLayout={handleLayout}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       >

@@ -37,8 +37,7 @@ export function ContextMenu({ symbol, anchorBox, onClose }: ContextMenuProps) {
   const safeArea = getBoxFromCorners({ x: left, y: top }, { x: width - right, y: height - bottom });
   const { layout, box } = getMenuPlacement(items.length, anchorBox, expandBox(safeArea, -SCREEN_MARGIN));
   const title = `${symbol.designator} · ${getSymbolDefinition(symbol.defKey).name}`;
-  // Less than the full width, so that rounding to pixels cannot wrap the last column.
-  const gridColumnPercentage = 98 / Math.ceil(items.length / 2);
+  const gridColumnCount = Math.ceil(items.length / 2);
   const buttons = items.map((item) => (
     <ContextMenuItem key={item.label} item={item} layout={layout} onClose={onClose} />
   ));
@@ -59,13 +58,15 @@ export function ContextMenu({ symbol, anchorBox, onClose }: ContextMenuProps) {
           </View>
         )}
         {layout === "grid" ? (
-          <View className="flex-1 flex-row flex-wrap content-stretch pb-1 pl-1.5">
-            {buttons.map((button) => (
-              <View key={button.key} style={{ width: `${gridColumnPercentage}%` }}>
-                {button}
-              </View>
-            ))}
-          </View>
+          chunk(buttons, gridColumnCount).map((rowButtons, rowIndex) => (
+            <View key={rowIndex} className="flex-1 flex-row px-1 pb-1">
+              {rowButtons.map((button) => (
+                <View key={button.key} style={{ width: `${100 / gridColumnCount}%` }}>
+                  {button}
+                </View>
+              ))}
+            </View>
+          ))
         ) : (
           <ScrollView horizontal={layout === "row"} bounces={false} contentContainerClassName="grow">
             {buttons}
