@@ -74,6 +74,7 @@ test.each([
 
 test.each([
   ["honda engine", "engine"],
+  ["relief 2500", "relief"],
   ["return line filter", "return filter"],
 ])("a modifier in %j that leaves no match is ignored", (query, matchedQuery) => {
   expect(searchKeys(query)).toEqual(searchKeys(matchedQuery));

@@ -134,11 +134,13 @@ function parseQuery(query: string): readonly string[] {
   return removeStopWords(terms.map(correctSpelling));
 }
 
-/** The last term names the part. Each term before it is kept only if a match remains: "honda engine" is "engine". */
-function omitUnmatchedModifiers(terms: readonly string[]): string[] {
-  const keptTerms = terms.slice(-1);
-  for (const modifier of terms.slice(0, -1).reverse()) {
-    if (findEntries([modifier, ...keptTerms]).length > 0) keptTerms.unshift(modifier);
+/** The last word names the part. Each other term is kept only if a match remains: "honda engine 200" is "engine". */
+function omitUnmatchedModifiers(terms: readonly string[]): readonly string[] {
+  const nounIndex = terms.findLastIndex((term) => /\p{L}/u.test(term));
+  if (nounIndex === -1) return terms;
+  const keptTerms = terms.slice(nounIndex, nounIndex + 1);
+  for (const modifier of terms.toSpliced(nounIndex, 1).reverse()) {
+    if (findEntries([modifier, ...keptTerms]).length > 0) keptTerms.push(modifier);
   }
   return keptTerms;
 }
