@@ -34,11 +34,10 @@ export function getSelectionBox(bounds: Box, zoom: number): Box {
   return expandBox(bounds, SELECTION_PADDING / zoom);
 }
 
-/** Prefers the top right corner of `box`, then its other corners, then a point on a side that clears the buttons. */
+/** Prefers the top right corner of `box`, then its other corners, then the highest visible point of a side. */
 function findReachablePoint(box: Box, { visibleBounds, zoom }: TouchContext): Point {
   const area = expandBox(visibleBounds, -HANDLE_EDGE_MARGIN / zoom);
-  const clearance = BUTTON_CLEARANCE / zoom;
-  const reachableArea = { ...area, y: area.y + clearance, height: area.height - 2 * clearance };
+  const reachableArea = { ...area, height: area.height - BUTTON_CLEARANCE / zoom };
   const right = box.x + box.width;
   const bottom = box.y + box.height;
   const sideY = clamp(reachableArea.y, box.y, bottom);

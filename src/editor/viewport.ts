@@ -7,7 +7,7 @@ const MAX_RENDER_PIXEL_COUNT = 10_000_000;
 const MAX_OVERSCAN = 200;
 /** Keeps the camera arithmetic finite when a panel covers the whole canvas. */
 const MIN_VISIBLE_HEIGHT = 96;
-/** Height of the buttons that float over the top and bottom of the visible area, with their margin. */
+/** Height of the buttons that float over the bottom of the visible area, with their margin. */
 export const BUTTON_CLEARANCE = 54;
 
 /** The size of the canvas. All lengths are in screen points. */
