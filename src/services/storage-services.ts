@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { attempt } from "es-toolkit";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { Platform } from "react-native";
@@ -49,12 +50,11 @@ function createFileStore(directoryName: string): FileStore {
 }
 
 async function readPickedFile(file: File): Promise<string> {
-  try {
-    return await file.text();
-  } finally {
-    // The iOS picker always hands over a copy. On Android, `file` is the user's own document.
-    if (Platform.OS === "ios") file.delete();
-  }
+  const text = await file.text();
+  // On Android, `file` is the user's own document. On iOS it is a temporary copy, which the system deletes eventually
+  // if this fails.
+  if (Platform.OS === "ios") attempt(() => file.delete());
+  return text;
 }
 
 async function pickFile(): Promise<PickedFile | undefined> {

@@ -3,15 +3,16 @@ import { memo } from "react";
 import { Path, Text, TSpan } from "react-native-svg";
 import type { DisplayList } from "@/scene/display-list";
 import type { ScenePath, SceneText } from "@/scene/types";
-import tokens from "@/theme/tokens.json";
+import { colors, fontFamilies } from "@/theme/tokens";
+import { INVISIBLE_FILL } from "./invisible-fill";
 
 // Android resolves a bundled font only by its family name, so each weight is its own family.
-const FONT_FAMILIES = { regular: tokens.fontFamilies.sheetRegular, bold: tokens.fontFamilies.sheetBold };
+const FONT_FAMILIES = { regular: fontFamilies.sheetRegular, bold: fontFamilies.sheetBold };
 
 interface DisplayListViewProps {
-  displayList: DisplayList;
+  readonly displayList: DisplayList;
   /** Replaces the color of every path and text. */
-  color?: string;
+  readonly color?: string;
 }
 
 /** Two texts have one key only when they coincide, as the labels of two equal symbols at one position do. */
@@ -19,7 +20,7 @@ function getTextKey({ x, y, text }: SceneText): string {
   return `${x} ${y} ${text}`;
 }
 
-function ScenePathView({ path, color }: { path: ScenePath; color: string }) {
+function ScenePathView({ path, color }: { readonly path: ScenePath; readonly color: string }) {
   const { styleName, pathData, stroke, lineCap } = path;
   const testID = `scene-path-${styleName}`;
   if (!stroke) return <Path testID={testID} d={pathData} fill={color} />;
@@ -27,9 +28,7 @@ function ScenePathView({ path, color }: { path: ScenePath; color: string }) {
     <Path
       testID={testID}
       d={pathData}
-      // Without a fill, iOS also clips the stroke to its own outline, which is slower and fades thin lines.
-      fill={color}
-      fillOpacity={0}
+      {...INVISIBLE_FILL}
       stroke={color}
       strokeWidth={stroke.width}
       strokeDasharray={stroke.dashArray}
@@ -39,7 +38,12 @@ function ScenePathView({ path, color }: { path: ScenePath; color: string }) {
   );
 }
 
-const SceneTextView = memo(function SceneTextView({ sceneText, color }: { sceneText: SceneText; color: string }) {
+interface SceneTextViewProps {
+  readonly sceneText: SceneText;
+  readonly color: string;
+}
+
+const SceneTextView = memo(function SceneTextView({ sceneText, color }: SceneTextViewProps) {
   const { kind, text, x, y, fontSize, fontWeight, boldPrefixLength } = sceneText;
   const textProps = {
     testID: `scene-text-${kind}`,
@@ -63,10 +67,10 @@ export const DisplayListView = memo(function DisplayListView({ displayList, colo
   return (
     <>
       {displayList.paths.map((path) => (
-        <ScenePathView key={path.styleName} path={path} color={color ?? tokens.colors[path.color]} />
+        <ScenePathView key={path.styleName} path={path} color={color ?? colors[path.color]} />
       ))}
       {uniqBy(displayList.texts, getTextKey).map((text) => (
-        <SceneTextView key={getTextKey(text)} sceneText={text} color={color ?? tokens.colors[text.color]} />
+        <SceneTextView key={getTextKey(text)} sceneText={text} color={color ?? colors[text.color]} />
       ))}
     </>
   );

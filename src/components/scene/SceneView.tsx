@@ -9,16 +9,16 @@ import { DisplayListView } from "./DisplayListView";
 const DETAIL_OPTIONS = { thumbnail: {}, preview: { minFontSize: 1 }, full: FULL_DETAIL };
 
 interface SceneViewProps {
-  scene: Scene;
+  readonly scene: Scene;
   /** The area to show in sheet units. It is scaled to fit and centered. */
-  viewBox: Box;
-  width: number;
-  height: number;
+  readonly viewBox: Box;
+  readonly width: number;
+  readonly height: number;
   /**
    * "thumbnail" omits illegible text. "preview" draws text of one screen point or more, up to the element limit.
    * "full" draws everything; use it for an exported image.
    */
-  detail?: keyof typeof DETAIL_OPTIONS;
+  readonly detail?: keyof typeof DETAIL_OPTIONS;
 }
 
 /** Draws a scene on a transparent background. */

@@ -5,12 +5,12 @@ import { buildSymbolPreview } from "@/scene/symbol-preview";
 import { DisplayListView } from "./DisplayListView";
 
 interface SymbolPreviewProps {
-  defKey: string;
-  width: number;
-  height: number;
-  color: string;
+  readonly defKey: string;
+  readonly width: number;
+  readonly height: number;
+  readonly color: string;
   /** Limit of screen points per sheet unit. The default is 1. */
-  maxZoom?: number;
+  readonly maxZoom?: number;
 }
 
 export const SymbolPreview = memo(function SymbolPreview({

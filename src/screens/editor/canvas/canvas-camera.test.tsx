@@ -15,7 +15,6 @@ import {
   layOutCanvas,
   pressCanvas,
   pressTwoFingers,
-  tapPort,
   tapSymbol,
 } from "@test/canvas-driver";
 import { openEditor, pressButton, pressControl } from "@test/editor-driver";

@@ -19,7 +19,7 @@ interface TouchCallbacks {
   readonly onOpenLegend: () => void;
 }
 
-interface Touch {
+interface ActiveTouch {
   /** In sheet units. */
   readonly startPoint: Point;
   /** The drag that a movement starts. Absent when the touch pans. */
@@ -41,7 +41,7 @@ export function createTouchHandlers(model: CanvasModel) {
   const { editor, interaction, notifications, cameraStore, dragStore, edits, touchValues } = model;
   const { startDrag, updateDrag, commitDrag, cancelDrag } = dragStore.getState();
   /** Undefined once a second finger or the context menu has taken over the touch. */
-  let touch: Touch | undefined;
+  let touch: ActiveTouch | undefined;
   let previousTap: HandledTap | undefined;
   let callbacks: TouchCallbacks | undefined;
 

@@ -7,7 +7,8 @@ export function useWindowOrigin() {
   const viewRef = useRef<View>(null);
   const originRef = useRef<Point>({ x: 0, y: 0 });
 
-  // An ancestor can move the view without a layout event, so each read measures again.
+  // An ancestor can move the view without a layout event, so each read measures again. On a phone the callback
+  // runs before measureInWindow returns; elsewhere the result is that of the previous call.
   const measureWindowOrigin = useCallback(() => {
     viewRef.current?.measureInWindow((x, y) => {
       originRef.current = { x, y };

@@ -11,6 +11,7 @@ import type { Point } from "@/geometry/point";
 import type { Segment } from "@/geometry/polyline";
 import { buildDisplayList } from "@/scene/display-list";
 import { formatBox, formatCircle, formatPolyline } from "@/scene/path-data";
+import type { SceneItem } from "@/scene/types";
 import { colors } from "@/theme/tokens";
 import type { DragStore } from "../drag-store";
 import { AccentShapes, BendMarkers, SelectionBoxes } from "./Markers";
@@ -39,6 +40,13 @@ function AlignmentGuides({ guides, zoom }: { readonly guides: readonly Segment[]
   );
 }
 
+function buildMovedArtwork(items: readonly SceneItem[], zoom: number) {
+  const bounds = getUnionBox(items.map((item) => item.bounds));
+  if (!bounds) return undefined;
+  const displayList = buildDisplayList(items, { viewport: bounds, zoom, maxElementCount: MAX_MOVED_ELEMENT_COUNT });
+  return { bounds, displayList };
+}
+
 interface DragFrameViewProps {
   readonly view: RenderedView;
   readonly preview: DragPreview;
@@ -47,15 +55,12 @@ interface DragFrameViewProps {
 
 function DragFrameView({ view, preview: { movedItems, getFrame }, offset }: DragFrameViewProps) {
   const { zoom } = view.camera;
-  const movedDisplayList = useMemo(() => {
-    const viewport = getUnionBox(movedItems.map((item) => item.bounds));
-    return viewport && buildDisplayList(movedItems, { viewport, zoom, maxElementCount: MAX_MOVED_ELEMENT_COUNT });
-  }, [movedItems, zoom]);
+  const movedArtwork = useMemo(() => buildMovedArtwork(movedItems, zoom), [movedItems, zoom]);
 
   const { lineItems, highlights, guides, bends, marquee } = getFrame(offset);
   const marquees = marquee ? [marquee] : [];
   const contentBoxes = [
-    ...movedItems.map((item) => translateBox(item.bounds, offset)),
+    ...(movedArtwork ? [translateBox(movedArtwork.bounds, offset)] : []),
     ...lineItems.map((item) => item.bounds),
     ...guides.map(({ start, end }) => getBoxFromCorners(start, end)),
     ...highlights,
@@ -65,9 +70,9 @@ function DragFrameView({ view, preview: { movedItems, getFrame }, offset }: Drag
     <SheetSvg testID="canvas-drag-layer" view={view} contentBoxes={contentBoxes}>
       <SelectionBoxes testID="canvas-drag-highlights" zoom={zoom} boxes={highlights} />
       <SceneItems items={lineItems} view={view} color={colors.accent} />
-      {movedDisplayList && (
+      {movedArtwork && (
         <G transform={`translate(${offset.x} ${offset.y})`}>
-          <DisplayListView displayList={movedDisplayList} />
+          <DisplayListView displayList={movedArtwork.displayList} />
         </G>
       )}
       <AlignmentGuides guides={guides} zoom={zoom} />

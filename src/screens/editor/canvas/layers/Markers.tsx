@@ -1,4 +1,5 @@
 import { Path } from "react-native-svg";
+import { INVISIBLE_FILL } from "@/components/scene/invisible-fill";
 import { getSelectionBox } from "@/editor/selection-geometry";
 import { type Box, expandBox } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
@@ -28,9 +29,6 @@ function formatRoundedBox(box: Box, cornerRadius: number): string {
     `h${-width}${formatCorner(-1, -1)}v${-height}${formatCorner(1, -1)}z`,
   ].join("");
 }
-
-/** With fill="none", iOS rasterizes a stroke twice, first as a clip mask. */
-export const INVISIBLE_FILL = { fill: colors.sheetBackground, fillOpacity: 0 };
 
 const SHAPE_FILLS = {
   tinted: { fill: colors.accent, fillOpacity: 0.09 },

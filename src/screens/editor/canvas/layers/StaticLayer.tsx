@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { PageBackground } from "@/components/camera/PageBackground";
 import { SceneItems } from "@/components/camera/SceneItems";
 import { SheetSvg } from "@/components/camera/SheetSvg";
+import { INVISIBLE_FILL } from "@/components/scene/invisible-fill";
 import { buildGridPath } from "@/editor/grid";
 import { getConnectionPolyline } from "@/editor/hit-test";
 import { getRenderBounds, type RenderedView } from "@/editor/viewport";
@@ -16,7 +17,7 @@ import { useEditorStore } from "@/store/EditorStoreProvider";
 import { colors } from "@/theme/tokens";
 import { getActiveScene } from "../canvas-dependencies";
 import type { DragStore } from "../drag-store";
-import { INVISIBLE_FILL, LineHighlight } from "./Markers";
+import { LineHighlight } from "./Markers";
 
 function Grid({ scene, view }: { readonly scene: Scene; readonly view: RenderedView }) {
   const isGridVisible = useSettingsStore((state) => state.isGridVisible);
@@ -34,6 +35,7 @@ function Grid({ scene, view }: { readonly scene: Scene; readonly view: RenderedV
         strokeWidth={stroke.width}
         strokeDasharray={stroke.dashArray}
       />
+      {/* Hides the grid behind the two tables. */}
       <Path d={formatBox(scene.legend) + formatBox(scene.titleBlock)} fill={colors.sheetBackground} />
     </>
   );
