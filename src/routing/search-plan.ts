@@ -6,7 +6,7 @@ import type { CellRange, RoutingGrid } from "./grid";
 import { CLEARANCE_STEP_COUNT, createHeuristic } from "./heuristic";
 
 /** The parts of the two ends, and the symbols between them, that guide one search. */
-export interface SearchPlan {
+interface SearchPlan {
   /** The parts of the source that are nearest to the target, nearest first. */
   readonly origins: readonly [Goal, ...Goal[]];
   readonly goals: readonly Goal[];
