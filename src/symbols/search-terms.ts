@@ -4,10 +4,10 @@ import { deburr, windowed } from "es-toolkit";
 const SIZE_PATTERNS = [
   // "3000 psi", "2.5in", '4" bore' and "1/4 npt"
   /\d[\d./]*[\s-]*(["”]|(psi|bar|gpm|lpm|hp|kw|rpm|cc|gal|gallon|liter|litre|micron|ton|in|inch|mm|npt)(es|s)?\b)/g,
+  // "4x24" and "3.5 x 8", but not "4x3"
+  /\d[\d./]*\s*[x×]\s*(\d{2,}|[5-9])/g,
   // "1/2", "3/4" and "5/16", none of which is a valve's ports and positions
   /\b(1\/[24]|3\/4|\d+\/(8|16))\b/g,
-  // "4x24" and "3.5 x 8", but not "4x3"
-  /\d[\d.]*\s*[x×]\s*([5-9]|\d{2,})/g,
 ];
 
 /** Applied in order to lowercase text, so that each spelling of a term yields the same token. */
@@ -45,7 +45,7 @@ const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
 const TERM_PATTERN = /\d\/\d(?!\d)|\d+|\p{L}+/gu;
 
 /** Words that people add to a part's name, or leave out, without changing its meaning. */
-const STOP_WORDS = new Set(["hydraulic", "hyd", "with", "and", "for", "the", "of", "bore", "npt"]);
+const STOP_WORDS = new Set(["hydraulic", "hyd", "with", "and", "for", "the", "of", "x", "bore", "npt"]);
 
 function getSingular(term: string): string {
   if (term.length <= 3) return term;

@@ -64,6 +64,8 @@ test.each([
 test.each([
   ["1/2 check valve", "check valve"],
   ['hose 3/8"', "hose"],
+  ["hose 1/2 x 60", "hose"],
+  ['cylinder 4" x 24"', "cylinder"],
   ["22 GPM pump", "pump"],
   ["5hp motor", "motor"],
   ["tank 10 gallons", "tank"],

@@ -85,7 +85,7 @@ export const STEERING_UNITS = [
     key: "steering-unit",
     category: "directionalValve",
     name: "steering unit, open center",
-    aliases: ["orbitrol", "orbital valve", "hydrostatic steering"],
+    aliases: ["orbitrol", "steering valve", "orbital valve", "hydrostatic steering"],
     ports: STEERING_PORTS,
     behavior: { paths: deriveSpoolPaths(getSpool("4-3-tandem")) },
     drawing: drawSteeringUnit(OPEN_CENTER_SPOOL),

@@ -15,7 +15,7 @@ export const CYLINDER_DOUBLE_ACTING = defineSymbol({
   key: "cylinder-double-acting",
   category: "actuator",
   name: "cylinder, double acting",
-  aliases: ["ram", "tie rod cylinder", "welded cylinder", "log splitter cylinder", "two-way cylinder"],
+  aliases: ["ram", "lift cylinder", "tie rod cylinder", "welded cylinder", "log splitter cylinder", "two-way cylinder"],
   ports: CYLINDER_PORTS,
   behavior: DOUBLE_ACTING_BEHAVIOR,
   drawing: drawCylinder(),

@@ -24,7 +24,7 @@ export const GAUGE_TEMPERATURE = defineSymbol({
   key: "gauge-temperature",
   category: "instrumentation",
   name: "gauge, temperature",
-  aliases: ["thermometer", "temp gauge"],
+  aliases: ["thermometer", "temp gauge", "oil temp gauge"],
   ports: [defineProbePort(20, 40)],
   behavior: TANK_ACCESSORY_BEHAVIOR,
   drawing: drawTemperatureGauge(),
