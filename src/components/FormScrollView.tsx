@@ -2,7 +2,7 @@ import { type PropsWithChildren, useRef, useState } from "react";
 import { type HostInstance, type LayoutChangeEvent, ScrollView, View } from "react-native";
 
 /** Centers the focused field when the keyboard shortens the view. iOS scrolls to a field only as it gains focus. */
-export function FormScrollView({ children }: PropsWithChildren) {
+export function FormScrollView({ bottomInset, children }: PropsWithChildren<{ readonly bottomInset: number }>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<HostInstance>(null);
@@ -26,6 +26,7 @@ export function FormScrollView({ children }: PropsWithChildren) {
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         className="grow-0"
+        contentContainerStyle={{ paddingBottom: bottomInset }}
         onLayout={handleLayout}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
@@ -34,7 +35,7 @@ export function FormScrollView({ children }: PropsWithChildren) {
           collapsable={false}
           onFocus={(event) => (focusedFieldRef.current = event.target)}
           onBlur={() => (focusedFieldRef.current = null)}
-          className="gap-4 px-5 pb-3 pt-2"
+          className="gap-4 px-5 pb-4 pt-2.5"
         >
           {children}
         </View>

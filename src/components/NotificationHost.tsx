@@ -79,14 +79,14 @@ function ToastView({ toast }: { readonly toast: Toast }) {
   const Icon = TONE_ICONS[toast.tone];
   return (
     <Animated.View pointerEvents="none" style={[{ position: "absolute", top, left, right }, entranceStyle]}>
-      <View className="flex-row justify-center px-3 pt-1">
+      <View className="items-center px-3 pt-1">
         <View
           testID="toast"
-          className="min-h-[52px] max-w-form shrink flex-row items-center gap-3 rounded-card border border-outlineStrong bg-inputBackground px-4 py-3"
+          className="min-h-[52px] w-full max-w-[420px] flex-row items-center gap-3 rounded-card border border-outlineStrong bg-inputBackground px-4 py-3"
           style={{ boxShadow: overlayShadow }}
         >
           <Icon size={20} color={colors[TONE_STYLES[toast.tone].color]} />
-          <Typography variant="label" className="shrink">
+          <Typography variant="label" className="flex-1">
             {toast.message}
           </Typography>
         </View>

@@ -6,6 +6,8 @@ import type { Size } from "@/geometry/box";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 
 const SIDE_COLUMN_WIDTH = 380;
+const TYPICAL_SIDE_COLUMN_HEIGHT = 545;
+const MIN_SIDE_COLUMN_TOP = 8;
 /** Height of the title bar, the preview's caption and their margins. */
 const PREVIEW_SURROUND_HEIGHT = 120;
 const PHONE_PREVIEW_HEIGHT_RATIO = 0.36;
@@ -28,9 +30,12 @@ export function ExportLayout({ titleBar, formatPicker, renderPreview, actions, c
   const footer = <ScreenFooter>{actions}</ScreenFooter>;
 
   if (isLandscape) {
+    const contentHeight = height - top - bottom;
+    // Centering the column by its actual height would move the format picker when the format changes.
+    const columnTop = Math.max(MIN_SIDE_COLUMN_TOP, (contentHeight - TYPICAL_SIDE_COLUMN_HEIGHT) / 2);
     const previewSize = {
       width: contentWidth - SIDE_COLUMN_WIDTH,
-      height: height - top - bottom - PREVIEW_SURROUND_HEIGHT,
+      height: contentHeight - PREVIEW_SURROUND_HEIGHT,
     };
     return (
       <View className="flex-1 flex-row">
@@ -38,14 +43,12 @@ export function ExportLayout({ titleBar, formatPicker, renderPreview, actions, c
           {titleBar}
           <View className="flex-1 justify-center pb-2">{renderPreview(previewSize)}</View>
         </View>
-        <View className="justify-center pt-2" style={{ width: SIDE_COLUMN_WIDTH }}>
-          <View className="max-h-[560px] flex-1">
-            {picker}
-            <ScrollView className="mt-3" contentContainerClassName="pb-3">
-              {options}
-            </ScrollView>
-            {footer}
-          </View>
+        <View style={{ width: SIDE_COLUMN_WIDTH, paddingTop: columnTop }}>
+          {picker}
+          <ScrollView className="mt-3 grow-0" contentContainerClassName="pb-3">
+            {options}
+          </ScrollView>
+          {footer}
         </View>
       </View>
     );

@@ -27,14 +27,18 @@ export const EditorHeader = memo(function EditorHeader() {
     <View className="border-b border-outline">
       <View className={`flex-row items-center ${isTablet ? "gap-2 px-3 py-2" : "px-1 py-0.5"}`}>
         <IconButton icon={ArrowLeft} label="Back" onPress={navigateBack} />
-        <View className={`pl-1 pr-2 ${isLandscape ? "min-w-24 max-w-[22%]" : "flex-1"}`}>
+        <View className={`pl-1 pr-2 ${isLandscape ? "min-w-24 max-w-[24%]" : "flex-1"}`}>
           <Typography variant={isTablet ? "heading" : "bodyStrong"} role="heading" numberOfLines={1}>
             {projectName}
           </Typography>
           <SaveStatus />
         </View>
         {isLandscape && <SheetTabs />}
-        {!isNarrow && <ConventionToggle />}
+        {!isNarrow && (
+          <View className="pr-0.5">
+            <ConventionToggle />
+          </View>
+        )}
         {!isFindingsButtonInTabRow && <FindingsButton />}
         <SaveButton />
         <ExportButton />

@@ -3,7 +3,7 @@ import Layers from "lucide-react-native/icons/layers";
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { Chip } from "@/components/Chip";
+import { IconButton } from "@/components/IconButton";
 import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { addSheet } from "@/project/commands/sheets";
 import { useEditorStore } from "@/store/EditorStoreProvider";
@@ -16,9 +16,9 @@ const MIN_SHEET_COUNT_FOR_LIST = 5;
 const MAX_TAB_WIDTH = 190;
 const MAX_NARROW_TAB_WIDTH = 136;
 
-/** A narrow screen shows only the numbers of the other sheets, and pins no button beside the tabs. */
+/** Where few titles would fit, an inactive tab shows only its number. */
 export function SheetTabs() {
-  const { isNarrow } = useScreenLayout();
+  const { isNarrow, isTablet } = useScreenLayout();
   // Selecting ids and names, not sheets, keeps 50 tabs from rendering again after every edit.
   const sheetIds = useEditorStore(useShallow((state) => state.project.sheets.map((sheet) => sheet.id)));
   const sheetNames = useEditorStore(useShallow((state) => state.project.sheets.map(formatSheetName)));
@@ -32,37 +32,35 @@ export function SheetTabs() {
     openOverlay({ kind: "sheetActions" });
   }
 
+  const hasManySheets = sheetIds.length >= MIN_SHEET_COUNT_FOR_LIST;
+  const areTitlesHidden = isNarrow || (hasManySheets && !isTablet);
   const maxWidth = isNarrow ? MAX_NARROW_TAB_WIDTH : MAX_TAB_WIDTH;
   const tabs = sheetIds.map((id, index): ChipItem => {
     const tab = { label: sheetNames[index] ?? "", maxWidth, onLongPress: () => openSheetActions(id) };
     if (id !== activeSheetId) {
-      return { ...tab, visibleLabel: isNarrow ? String(index + 1) : tab.label, onPress: () => selectSheet(id) };
+      return { ...tab, visibleLabel: areTitlesHidden ? String(index + 1) : tab.label, onPress: () => selectSheet(id) };
     }
     const accessibilityHint = "Rename, move or delete this sheet";
     return { ...tab, isSelected: true, icon: ChevronDown, accessibilityHint, onPress: tab.onLongPress };
   });
-  const addButton: ChipItem = {
-    role: "button",
+  const addButton = {
     icon: Plus,
     label: "Add sheet",
-    visibleLabel: "",
     onPress: () => applyEdit("addSheet", addSheet, ({ sheetId }) => selectSheet(sheetId)),
   };
 
   return (
     <View className="flex-1 flex-row items-center">
-      <ChipRow label="Sheets" items={isNarrow ? [...tabs, addButton] : tabs} backgroundColor="background" />
+      <ChipRow
+        label="Sheets"
+        items={isNarrow ? [...tabs, { ...addButton, role: "button", visibleLabel: "" }] : tabs}
+        backgroundColor="background"
+      />
       {!isNarrow && (
-        <View className="-ml-1 flex-row gap-1.5 pr-1.5">
-          <Chip {...addButton} />
-          {sheetIds.length >= MIN_SHEET_COUNT_FOR_LIST && (
-            <Chip
-              role="button"
-              icon={Layers}
-              label="All sheets"
-              visibleLabel=""
-              onPress={() => openOverlay({ kind: "sheetList" })}
-            />
+        <View className="-ml-2 flex-row">
+          <IconButton {...addButton} />
+          {hasManySheets && (
+            <IconButton icon={Layers} label="All sheets" onPress={() => openOverlay({ kind: "sheetList" })} />
           )}
         </View>
       )}
