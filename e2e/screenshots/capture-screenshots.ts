@@ -56,6 +56,7 @@ async function captureStates(browser: Browser, states: ScreenState[], options: C
     hasTouch: true,
     isMobile: true,
   });
+  // Any file of the export gives access to its storage without starting the app.
   const storagePage = await context.newPage();
   await storagePage.goto("/metadata.json");
   for (const state of states) {

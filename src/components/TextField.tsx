@@ -1,5 +1,6 @@
 import { type Ref, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
+import { useScreenLayout } from "@/hooks/use-screen-layout";
 import { colors } from "@/theme/tokens";
 import { FormField } from "./FormField";
 import { MAX_FONT_SCALE } from "./Typography";
@@ -23,7 +24,8 @@ export function TextField({ label, errorMessage, className, onFocus, onBlur, ...
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? "border-accentForeground" : "border-outlineStrong";
   const borderClass = errorMessage === undefined ? validBorderClass : "border-statusError";
-  const heightClass = inputProps.multiline ? "min-h-24" : "min-h-12";
+  const multilineHeightClass = useScreenLayout().isShort ? "min-h-[72px]" : "min-h-24";
+  const heightClass = inputProps.multiline ? multilineHeightClass : "min-h-12";
   return (
     <FormField label={label} errorMessage={errorMessage} className={className}>
       <TextInput

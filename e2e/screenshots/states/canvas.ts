@@ -56,6 +56,6 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState("marquee", buildPumpCircuit, async (context) => {
     await tapPoints(context, getSymbolCenter(PUMP));
     await tapControls(context, "Select several");
-    await startDrag(context, { x: 180, y: 140 }, { x: 220, y: 170 });
+    await startDrag(context, { x: 180, y: 185 }, { x: 220, y: 125 });
   }),
 ];
