@@ -16,9 +16,9 @@ const INPUT_STYLE: CSSProperties = {
   font: `16px ${fontFamilies.interfaceRegular}`,
 };
 
-export function BrowserDatePicker({ label, value, onChange }: DatePickerProps) {
+export function BrowserDatePicker({ label, value, errorMessage, onChange }: DatePickerProps) {
   return (
-    <FormField label={label}>
+    <FormField label={label} errorMessage={errorMessage}>
       <input
         type="date"
         max="9999-12-31"

@@ -61,7 +61,7 @@ export function ModalSheet({ title, onDismiss, action, isFullHeight = false, chi
         >
           {!isSingleRow && (
             <GestureDetector gesture={dismissGesture}>
-              <View collapsable={false} className="gap-1 pb-1 pl-5 pr-2 pt-2">
+              <View collapsable={false} className={`gap-1 pb-1 pr-2 pt-2 ${isFullHeight ? "pl-3.5" : "pl-5"}`}>
                 {!isCentered && <View className="h-1 w-9 self-center rounded-full bg-outlineStrong" />}
                 <View className="flex-row items-center gap-2">
                   <Typography variant="title" role="heading" numberOfLines={2} className="flex-1">

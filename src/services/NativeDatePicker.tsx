@@ -11,11 +11,12 @@ export interface DatePickerProps {
   readonly label: string;
   /** Local calendar date, formatted yyyy-MM-dd. */
   readonly value: string;
+  readonly errorMessage?: string;
   readonly onChange: (value: string) => void;
 }
 
 /** iOS shows its compact picker in place. Android opens its dialog from a field. */
-export function NativeDatePicker({ label, value, onChange }: DatePickerProps) {
+export function NativeDatePicker({ label, value, errorMessage, onChange }: DatePickerProps) {
   // parseISO reads a date without a time as local midnight, whereas `new Date` reads it as UTC.
   const date = parseISO(value);
 
@@ -24,7 +25,7 @@ export function NativeDatePicker({ label, value, onChange }: DatePickerProps) {
   }
 
   return (
-    <FormField label={label}>
+    <FormField label={label} errorMessage={errorMessage}>
       {Platform.OS === "android" ? (
         <Pressable
           role="button"

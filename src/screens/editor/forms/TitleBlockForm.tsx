@@ -88,7 +88,14 @@ export function TitleBlockForm({ onClose }: { readonly onClose: () => void }) {
           <Controller
             control={control}
             name="date"
-            render={({ field }) => <DatePicker label="Date" value={field.value} onChange={field.onChange} />}
+            render={({ field, fieldState }) => (
+              <DatePicker
+                label="Date"
+                errorMessage={fieldState.error?.message}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
           />
         </View>
       </View>

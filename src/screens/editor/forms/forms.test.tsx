@@ -92,6 +92,14 @@ describe("Title block", () => {
     });
   });
 
+  test("a five-digit year is refused with a message", async () => {
+    await openTitleBlock();
+
+    await pickDate(new Date(10_000, 0, 1));
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Use a date in the form 2027-01-31.");
+  });
+
   test("one undo reverts the whole form", async () => {
     const { readSavedProject } = await openTitleBlock();
     await fillField("Customer", "Acme");
