@@ -62,19 +62,26 @@ export function getJunctionCost(grid: RoutingGrid, netId: number, cell: number):
   return cost;
 }
 
-/** The result is Infinity when the segment is obstructed, or touches its net outside `contactCells`. */
-function getSegmentCost(
-  grid: RoutingGrid,
+/** Returns whether the segment meets a symbol or another net, or touches its own net outside `contactCells`. */
+function isSegmentObstructed(
+  { owners, cellSteps }: RoutingGrid,
   netId: number,
-  segment: CellSegment,
+  { startCell, endCell, direction }: CellSegment,
   contactCells: readonly number[],
-): number {
-  const { owners } = grid;
-  const trackStep = 2 * grid.cellSteps[segment.direction];
-  const stopTrack = getTrack(segment.endCell, segment.direction) + trackStep;
+): boolean {
+  const trackStep = 2 * cellSteps[direction];
+  const stopTrack = getTrack(endCell, direction) + trackStep;
+  for (let track = getTrack(startCell, direction); track !== stopTrack; track += trackStep) {
+    if ((owners[track] !== FREE || owners[track ^ 1] === netId) && !contactCells.includes(track >> 1)) return true;
+  }
+  return false;
+}
+
+function getSegmentCost(grid: RoutingGrid, netId: number, { startCell, endCell, direction }: CellSegment): number {
+  const trackStep = 2 * grid.cellSteps[direction];
+  const stopTrack = getTrack(endCell, direction) + trackStep;
   let cost = -STEP_COST;
-  for (let track = getTrack(segment.startCell, segment.direction); track !== stopTrack; track += trackStep) {
-    if ((owners[track] !== FREE || owners[track ^ 1] === netId) && !contactCells.includes(track >> 1)) return Infinity;
+  for (let track = getTrack(startCell, direction); track !== stopTrack; track += trackStep) {
     cost += STEP_COST + getTrackCost(grid, netId, track);
   }
   return cost;
@@ -82,12 +89,12 @@ function getSegmentCost(
 
 /** Returns the cost of adding `path`, or Infinity when it is obstructed or touches its net between its ends. */
 export function getPathCost(grid: RoutingGrid, netId: number, path: readonly Point[]): number {
-  const endCells = [...path.slice(0, 1), ...path.slice(-1)].map((point) => getCell(grid, point));
+  const endCells = [path[0], path.at(-1)].filter((point) => point !== undefined).map((point) => getCell(grid, point));
+  const segments = getCellSegments(grid, path);
+  // Most candidate paths are obstructed, which takes less work to detect than their cost takes to sum.
+  if (segments.some((segment) => isSegmentObstructed(grid, netId, segment, endCells))) return Infinity;
   let cost = -BEND_COST;
   for (const cell of endCells) cost += getJunctionCost(grid, netId, cell);
-  for (const segment of getCellSegments(grid, path)) {
-    cost += BEND_COST + getSegmentCost(grid, netId, segment, endCells);
-    if (cost === Infinity) break;
-  }
+  for (const segment of segments) cost += BEND_COST + getSegmentCost(grid, netId, segment);
   return cost;
 }

@@ -1,10 +1,20 @@
-import { difference, groupBy, union } from "es-toolkit";
+import { difference, union } from "es-toolkit";
 import { type Box, expandBox, getUnionBox, hasOverlap, isSameBox } from "@/geometry/box";
+import { getSegments } from "@/geometry/polyline";
 import { GRID_STEP } from "@/geometry/units";
 import type { SymbolGeometry } from "@/project/symbol-geometry";
 import { entersAnyBox, overlapsAnyBox } from "./contact";
-import { clearPath, createEmptyGrid, occupyPath, type RoutingGrid } from "./grid";
-import { addSymbolObstacle, closePorts, getSymbolRange, openPorts, removeSymbolObstacle } from "./obstacles";
+import { EXIT_RESERVATION_COSTS } from "./costs";
+import { clearPath, createEmptyGrid, occupyPath, resizeGrid, type RoutingGrid } from "./grid";
+import {
+  addSymbolObstacle,
+  clearExits,
+  closePorts,
+  getSymbolRange,
+  openPorts,
+  removeSymbolObstacle,
+  reserveExits,
+} from "./obstacles";
 import { loadStoredRoutes } from "./route-loader";
 import type { RouteMap, RouteTask } from "./route-task";
 
@@ -18,10 +28,12 @@ interface GridSnapshot {
 
 /** Room for lines around the outermost symbols and lines. */
 const AREA_MARGIN = 200;
-/** The edges of the area are multiples of this, so that few edits change the area and discard the snapshot. */
+/** The edges of the area are multiples of this, so that few edits resize the grid. */
 const AREA_INCREMENT = 500;
 /** Beyond this count, as on another sheet, an empty grid is a faster start than the previous one. */
 const MAX_REMOVED_SYMBOL_COUNT = 20;
+/** The reserved exits of two symbols can overlap when the gap between them is less than this. */
+const SHARED_EXIT_DISTANCE = (2 * EXIT_RESERVATION_COSTS.length + 1) * GRID_STEP;
 
 let cachedSnapshot: GridSnapshot | undefined;
 /** Reused because allocating a grid takes longer than overwriting one. */
@@ -37,12 +49,6 @@ export function getGridArea(boxes: readonly Box[]): Box {
   return { x, y, width: right - x, height: bottom - y };
 }
 
-function isReusable(snapshot: GridSnapshot, area: Box, symbols: readonly SymbolGeometry[]): boolean {
-  return (
-    isSameBox(snapshot.grid.area, area) && difference(snapshot.symbols, symbols).length <= MAX_REMOVED_SYMBOL_COUNT
-  );
-}
-
 /** Removes from the grid and from `routes` each route that `tasks` lacks or that touches one of `changedSymbols`. */
 function unloadStaleRoutes(
   { grid, routes, tasks: previousTasks }: GridSnapshot,
@@ -51,7 +57,9 @@ function unloadStaleRoutes(
 ): void {
   const currentTasks = new Set(tasks);
   const changedAreas = changedSymbols.map(({ bounds }) => expandBox(bounds, GRID_STEP));
-  const staleTasks: RouteTask[] = [];
+  const staleNetIds = new Set<number>();
+  const staleColumns = new Set<number>();
+  const staleRows = new Set<number>();
   for (const task of previousTasks) {
     const route = routes.get(task.connection);
     if (!route) continue;
@@ -59,42 +67,60 @@ function unloadStaleRoutes(
     if (!isTouched && currentTasks.has(task)) continue;
     clearPath(grid, route);
     routes.delete(task.connection);
-    staleTasks.push(task);
+    staleNetIds.add(task.netId);
+    for (const { x, y } of route) {
+      staleColumns.add(x);
+      staleRows.add(y);
+    }
   }
 
-  // Clearing a route also frees the tracks that it shares with the other routes of its net.
-  const staleTasksByNetId = groupBy(staleTasks, ({ netId }) => netId);
-  for (const { connection, netId, bounds } of previousTasks) {
-    const isAffected = staleTasksByNetId[netId]?.some((stale) =>
-      hasOverlap(expandBox(stale.bounds, GRID_STEP), bounds),
-    );
-    const route = isAffected && routes.get(connection);
-    if (route) occupyPath(grid, netId, route);
+  // Clearing a route also frees the tracks that it shares with collinear segments of the other routes of its net.
+  for (const { connection, netId } of previousTasks.filter((task) => staleNetIds.has(task.netId))) {
+    for (const { start, end } of getSegments(routes.get(connection) ?? [])) {
+      const isCollinear = start.x === end.x ? staleColumns.has(start.x) : staleRows.has(start.y);
+      if (isCollinear) occupyPath(grid, netId, [start, end]);
+    }
   }
+}
+
+/** Returns those of `symbols` that are nearer than `distance` to one of `otherSymbols`. */
+function findNearbySymbols(
+  symbols: readonly SymbolGeometry[],
+  otherSymbols: readonly SymbolGeometry[],
+  distance: number,
+): SymbolGeometry[] {
+  return otherSymbols
+    .map(({ bounds }) => expandBox(bounds, distance))
+    .flatMap((area) => symbols.filter(({ bounds }) => hasOverlap(area, bounds)));
 }
 
 /** Overwrites the grid and the routes of `previous`. */
 function updateSnapshot(
   previous: GridSnapshot,
+  area: Box,
   symbols: readonly SymbolGeometry[],
   tasks: readonly RouteTask[],
 ): GridSnapshot {
   const { routes } = previous;
-  const grid = { ...previous.grid, symbolRanges: symbols.map(({ bounds }) => getSymbolRange(previous.grid, bounds)) };
   const removedSymbols = difference(previous.symbols, symbols);
-  // Removing a symbol also clears the cells that it shares with its neighbors, so they are added again.
-  const neighborSymbols = removedSymbols
-    .map(({ bounds }) => expandBox(bounds, GRID_STEP))
-    .flatMap((area) => symbols.filter(({ bounds }) => hasOverlap(area, bounds)));
-  const addedSymbols = union(difference(symbols, previous.symbols), neighborSymbols);
+  const newSymbols = difference(symbols, previous.symbols);
+  // Removing a symbol also clears the cells and exits that it shares with its neighbors, so they are added again.
+  const neighborSymbols = findNearbySymbols(symbols, removedSymbols, SHARED_EXIT_DISTANCE);
+  const addedSymbols = union(newSymbols, findNearbySymbols(neighborSymbols, removedSymbols, GRID_STEP));
 
   unloadStaleRoutes(previous, tasks, [...removedSymbols, ...addedSymbols]);
   for (const task of previous.tasks) {
-    if (!routes.has(task.connection)) closePorts(grid, task);
+    if (!routes.has(task.connection)) closePorts(previous.grid, task);
   }
-  for (const { bounds } of removedSymbols) removeSymbolObstacle(grid, bounds);
-  for (const { bounds } of addedSymbols) addSymbolObstacle(grid, bounds);
+  for (const symbol of removedSymbols) {
+    removeSymbolObstacle(previous.grid, symbol.bounds);
+    clearExits(previous.grid, symbol);
+  }
 
+  const resizedGrid = isSameBox(previous.grid.area, area) ? previous.grid : resizeGrid(previous.grid, area);
+  const grid = { ...resizedGrid, symbolRanges: symbols.map(({ bounds }) => getSymbolRange(resizedGrid, bounds)) };
+  for (const { bounds } of addedSymbols) addSymbolObstacle(grid, bounds);
+  for (const symbol of union(newSymbols, neighborSymbols)) reserveExits(grid, symbol);
   const unloadedTasks = tasks.filter(({ connection }) => !routes.has(connection));
   for (const task of unloadedTasks) openPorts(grid, task);
   loadStoredRoutes(grid, unloadedTasks, routes);
@@ -111,10 +137,10 @@ export function getGridSnapshot(
   tasks: readonly RouteTask[],
 ): GridSnapshot {
   const previous: GridSnapshot =
-    cachedSnapshot && isReusable(cachedSnapshot, area, symbols)
+    cachedSnapshot && difference(cachedSnapshot.symbols, symbols).length <= MAX_REMOVED_SYMBOL_COUNT
       ? cachedSnapshot
       : { grid: createEmptyGrid(area), symbols: [], tasks: [], routes: new Map() };
-  cachedSnapshot = updateSnapshot(previous, symbols, tasks);
+  cachedSnapshot = updateSnapshot(previous, area, symbols, tasks);
   return cachedSnapshot;
 }
 
@@ -124,6 +150,6 @@ export function getWorkingGrid({ grid }: GridSnapshot): RoutingGrid {
   const { owners, penalties, branches } = workingGrid;
   owners.set(grid.owners);
   branches.set(grid.branches);
-  penalties.fill(0);
+  penalties.set(grid.penalties);
   return { ...grid, owners, penalties, branches };
 }

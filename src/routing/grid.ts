@@ -1,4 +1,4 @@
-import type { Box } from "@/geometry/box";
+import { type Box, expandBox, getIntersectionBox } from "@/geometry/box";
 import type { Point } from "@/geometry/point";
 import { GRID_STEP } from "@/geometry/units";
 import {
@@ -77,6 +77,23 @@ export function createEmptyGrid(area: Box): RoutingGrid {
 export function getCell({ area, columnCount }: RoutingGrid, point: Point): number {
   // `| 0` stores the quotient as an integer, which an interpreter adds faster than a floating-point number.
   return (((point.y - area.y) * columnCount + point.x - area.x) / GRID_STEP) | 0;
+}
+
+/** Returns a grid for `area` with the cells that it has in common with `grid`, except the outermost cells of both. */
+export function resizeGrid(grid: RoutingGrid, area: Box): RoutingGrid {
+  const resizedGrid = createEmptyGrid(area);
+  const commonArea = getIntersectionBox(expandBox(grid.area, -GRID_STEP), expandBox(area, -GRID_STEP));
+  if (!commonArea) return resizedGrid;
+  const { x, width } = commonArea;
+  for (let y = commonArea.y; y <= commonArea.y + commonArea.height; y += GRID_STEP) {
+    const startCell = getCell(grid, { x, y });
+    const stopCell = startCell + width / GRID_STEP + 1;
+    const targetCell = getCell(resizedGrid, { x, y });
+    resizedGrid.owners.set(grid.owners.subarray(2 * startCell, 2 * stopCell), 2 * targetCell);
+    resizedGrid.penalties.set(grid.penalties.subarray(2 * startCell, 2 * stopCell), 2 * targetCell);
+    resizedGrid.branches.set(grid.branches.subarray(startCell, stopCell), targetCell);
+  }
+  return resizedGrid;
 }
 
 export function getCellPoint({ area, columnCount }: RoutingGrid, cell: number): Point {

@@ -90,34 +90,42 @@ function raisePenalty({ penalties }: RoutingGrid, track: number, penalty: number
   if (penalty > (penalties[track] ?? 0)) penalties[track] = penalty;
 }
 
-function reserveExit(grid: RoutingGrid, port: PortGeometry): void {
-  const direction = EXIT_DIRECTIONS[port.side];
-  const cell = getCell(grid, port);
-  const trackStep = 2 * grid.cellSteps[direction];
-  const exitTrack = getTrack(cell, direction) + trackStep;
-  raisePenalty(grid, exitTrack ^ 1, EXIT_CROSSING_COST);
-  if (grid.branches[cell] !== 0) return;
-  for (let index = 0; index < EXIT_RESERVATION_COSTS.length; index++) {
-    const track = exitTrack + index * trackStep;
-    raisePenalty(grid, track, EXIT_RESERVATION_COSTS[index] ?? 0);
-    if (index > 0) raisePenalty(grid, track ^ 1, EXIT_CLEARANCE_COST);
+/** Adds the costs that keep new lines clear of the exits of the symbol's ports. */
+export function reserveExits(grid: RoutingGrid, { ports }: SymbolGeometry): void {
+  for (const port of ports) {
+    EXIT_RESERVATION_COSTS.forEach((cost, index) => {
+      const track = getExitTrack(grid, port, index + 1);
+      raisePenalty(grid, track, cost);
+      raisePenalty(grid, track ^ 1, index === 0 ? EXIT_CROSSING_COST : EXIT_CLEARANCE_COST);
+    });
   }
 }
 
-/** Adds the costs that keep new lines clear of the exits of ports. */
-export function reserveExits(grid: RoutingGrid, symbols: readonly SymbolGeometry[]): void {
-  for (const { ports } of symbols) {
-    for (const port of ports) reserveExit(grid, port);
+/** Removes every cost from the exits of the symbol's ports, including those that a nearby symbol added. */
+export function clearExits(grid: RoutingGrid, { ports }: SymbolGeometry): void {
+  for (const port of ports) {
+    for (let stepCount = 1; stepCount <= EXIT_RESERVATION_COSTS.length; stepCount++) {
+      const track = getExitTrack(grid, port, stepCount);
+      grid.penalties[track] = 0;
+      grid.penalties[track ^ 1] = 0;
+    }
+  }
+}
+
+function releaseExit(grid: RoutingGrid, port: PortGeometry): void {
+  const { penalties, cellSteps } = grid;
+  let track = getExitTrack(grid, port, 0);
+  for (const cost of EXIT_RESERVATION_COSTS) {
+    track += 2 * cellSteps[EXIT_DIRECTIONS[port.side]];
+    if (penalties[track] === cost) penalties[track] = 0;
+    if (penalties[track ^ 1] === EXIT_CLEARANCE_COST) penalties[track ^ 1] = 0;
   }
 }
 
 /** The reservation of an exit applies to other nets, so it is removed before the port's own net is routed. */
 export function releaseExits(grid: RoutingGrid, portPairs: readonly PortPair[]): void {
-  for (const port of portPairs.flatMap(({ from, to }) => [from, to])) {
-    EXIT_RESERVATION_COSTS.forEach((cost, index) => {
-      const track = getExitTrack(grid, port, index + 1);
-      if (grid.penalties[track] === cost) grid.penalties[track] = 0;
-      if (grid.penalties[track ^ 1] === EXIT_CLEARANCE_COST) grid.penalties[track ^ 1] = 0;
-    });
+  for (const { from, to } of portPairs) {
+    releaseExit(grid, from);
+    releaseExit(grid, to);
   }
 }

@@ -4,7 +4,7 @@ import type { SymbolGeometry } from "@/project/symbol-geometry";
 import type { RoutingGrid } from "./grid";
 import { getGridArea, getGridSnapshot, getWorkingGrid } from "./grid-snapshot";
 import { linkNet, type PendingNet } from "./link-net";
-import { isPortCovered, isSymbolCell, openPorts, releaseExits, reserveExits } from "./obstacles";
+import { isPortCovered, isSymbolCell, openPorts, releaseExits } from "./obstacles";
 import { optimizeNets } from "./optimize-nets";
 import { getBendCells, routeThroughBends } from "./route-bends";
 import { createRouteLoader, loadStoredRoutes } from "./route-loader";
@@ -71,11 +71,12 @@ export function routeStages(
   firstStage: readonly RouteTask[],
   secondStage: readonly RouteTask[],
 ): RoutingResult {
-  const area = getGridArea([...symbols, ...firstStage, ...secondStage].map(({ bounds }) => bounds));
+  const allTasks = firstStage.concat(secondStage);
+  const area = getGridArea([...symbols, ...allTasks].map(({ bounds }) => bounds));
   const snapshot = getGridSnapshot(area, symbols, firstStage);
   const routes = new Map(snapshot.routes);
   const failedTasks: RouteTask[] = [];
-  if (routes.size === firstStage.length + secondStage.length) return { routes, failedTasks };
+  if (routes.size === allTasks.length) return { routes, failedTasks };
 
   const grid = getWorkingGrid(snapshot);
   for (const task of secondStage) openPorts(grid, task);
@@ -85,7 +86,9 @@ export function routeStages(
     if (pendingTasks.length === 0) return;
     const tryOccupyRoute = createRouteLoader(grid);
     for (const task of pendingTasks) getRetainedPaths?.(task).forEach((path) => tryOccupyRoute(task.netId, path));
-    reserveExits(grid, symbols);
+    const pendingNetIds = new Set(pendingTasks.map(({ netId }) => netId));
+    const routedTasks = allTasks.filter(({ netId, connection }) => pendingNetIds.has(netId) && routes.has(connection));
+    releaseExits(grid, routedTasks);
     routePendingTasks({ grid, budget }, pendingTasks, routes);
     failedTasks.push(...pendingTasks.filter(({ connection }) => !routes.has(connection)));
   }
