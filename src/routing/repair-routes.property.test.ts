@@ -123,7 +123,7 @@ test("the routes of an edit do not depend on earlier calls", () => {
   assertForRandomEdits(ALL_COMMANDS, (edit) => edits.push(edit));
 
   for (const { before, edited, after } of edits.map((edit) => structuredClone(edit))) {
-    // A sheet with another area discards the cached grid.
+    // A distant sheet has no cell in common with the cached grid, so it leaves none of them.
     buildRoutedSheet([buildSymbolAt("pump", 3000, 3000)], [buildConnection("pump.P", "pump.S")]);
 
     expect(repairRoutes(edited, before)).toEqual(after);
