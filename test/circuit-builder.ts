@@ -14,9 +14,9 @@ export interface Netlist {
 }
 
 function buildLine(line: string) {
-  const words = line.split(" ");
-  const [firstPort, ...otherPorts] = words.filter((word) => word.includes("."));
-  const lineType = words.find((word) => !word.includes(".")) ?? "working";
+  const tokens = line.split(" ");
+  const [firstPort, ...otherPorts] = tokens.filter((token) => token.includes("."));
+  const lineType = tokens.find((token) => !token.includes(".")) ?? "working";
   return otherPorts.map((port) => buildConnection(firstPort, port, { lineType }));
 }
 

@@ -58,3 +58,7 @@ export function transformBox(box: Box, placement: Placement): Box {
 export function transformSide(side: Side, placement: Placement): Side {
   return ROTATED_SIDES[placement.rotation][placement.isMirrored ? MIRRORED_SIDES[side] : side];
 }
+
+export function translateTowardSide({ x, y }: Point, side: Side, distance: number): Point {
+  return { x: x + SIDE_DIRECTIONS[side].x * distance, y: y + SIDE_DIRECTIONS[side].y * distance };
+}

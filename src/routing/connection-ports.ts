@@ -1,6 +1,3 @@
-import { SIDE_DIRECTIONS } from "@/geometry/placement";
-import type { Point } from "@/geometry/point";
-import { GRID_STEP } from "@/geometry/units";
 import { findPort } from "@/project/lookup";
 import type { PortGeometry } from "@/project/symbol-geometry";
 import type { Connection, Sheet } from "@/project/types";
@@ -21,9 +18,4 @@ export function getConnectionPorts(sheet: Sheet, connection: Connection): PortPa
     from: getPort(sheet, connection.fromSymbolId, connection.fromPortId),
     to: getPort(sheet, connection.toSymbolId, connection.toPortId),
   };
-}
-
-/** Returns the grid point in front of `port`. */
-export function getPortExit({ x, y, side }: PortGeometry): Point {
-  return { x: x + SIDE_DIRECTIONS[side].x * GRID_STEP, y: y + SIDE_DIRECTIONS[side].y * GRID_STEP };
 }

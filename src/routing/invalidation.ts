@@ -1,8 +1,10 @@
 import { groupBy, partition } from "es-toolkit";
 import { type Box, expandBox, hasOverlap } from "@/geometry/box";
+import { translateTowardSide } from "@/geometry/placement";
 import type { Point } from "@/geometry/point";
 import { getPolylineBounds } from "@/geometry/polyline";
-import { getPortExit } from "./connection-ports";
+import { GRID_STEP } from "@/geometry/units";
+import type { PortGeometry } from "@/project/symbol-geometry";
 import { entersAnyBox, getContactBoxes } from "./contact";
 import type { Net } from "./nets";
 import { getWaypoints, replaceStoredRoute, type RouteTask } from "./route-task";
@@ -44,8 +46,9 @@ function findSplitNets(tasks: readonly RouteTask[], { reducedNets, previousNets 
 /** Returns the tasks whose route turns on the grid point in front of another net's port, which closes that port. */
 function findExitBlockers(tasks: readonly RouteTask[]): RouteTask[] {
   const getPointKey = ({ x, y }: Point) => `${x},${y}`;
+  const getExitKey = (port: PortGeometry) => getPointKey(translateTowardSide(port, port.side, GRID_STEP));
   const netIdsByExit = new Map(
-    tasks.flatMap(({ netId, from, to }) => [from, to].map((port) => [getPointKey(getPortExit(port)), netId] as const)),
+    tasks.flatMap(({ netId, from, to }) => [from, to].map((port) => [getExitKey(port), netId] as const)),
   );
   return tasks.filter(({ netId, storedRoute }) =>
     storedRoute?.slice(1, -1).some((corner) => (netIdsByExit.get(getPointKey(corner)) ?? netId) !== netId),

@@ -1,5 +1,5 @@
 import { type Box, expandBox, getBoxFromCorners, getUnionBox, hasOverlap } from "@/geometry/box";
-import { type Side, SIDE_DIRECTIONS } from "@/geometry/placement";
+import { type Side, translateTowardSide } from "@/geometry/placement";
 import type { Point } from "@/geometry/point";
 import { getPolylineLength, simplifyOrthogonalPolyline } from "@/geometry/polyline";
 import { GRID_STEP, snapToGrid } from "@/geometry/units";
@@ -17,8 +17,7 @@ const CLEARANCE = 2 * GRID_STEP;
 const VERTEX_COST = 5 * GRID_STEP;
 
 export function getExitPoint({ point, side }: PatternEnd): Point {
-  if (!side) return point;
-  return { x: point.x + SIDE_DIRECTIONS[side].x * CLEARANCE, y: point.y + SIDE_DIRECTIONS[side].y * CLEARANCE };
+  return side ? translateTowardSide(point, side, CLEARANCE) : point;
 }
 
 /** Returns straight, L, Z and U shapes within `area`, cheapest first. */
