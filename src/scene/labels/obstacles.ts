@@ -1,7 +1,7 @@
 import { memoize } from "es-toolkit";
 import { containsBox } from "@/geometry/box";
 import { type BoxEdges, getBoxEdges, getEdgesFromCorners, getUnionEdges, translateEdges } from "@/geometry/box-edges";
-import { SIDE_DIRECTIONS } from "@/geometry/placement";
+import { translateTowardSide } from "@/geometry/placement";
 import type { Point } from "@/geometry/point";
 import { getPolylineBounds, getSegments } from "@/geometry/polyline";
 import { GRID_STEP } from "@/geometry/units";
@@ -46,8 +46,7 @@ export function createObstacle(
 
 /** A label stays out of the first grid step of a line from `port`, even before the port is connected. */
 export function getPortExitObstacle(port: PortGeometry): Obstacle {
-  const direction = SIDE_DIRECTIONS[port.side];
-  const end = { x: port.x + direction.x * GRID_STEP, y: port.y + direction.y * GRID_STEP };
+  const end = translateTowardSide(port, port.side, GRID_STEP);
   return createObstacle("line", getEdgesFromCorners(port, end));
 }
 

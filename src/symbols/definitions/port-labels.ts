@@ -1,7 +1,7 @@
 import { minBy, range, sortBy } from "es-toolkit";
 import { type Box, expandBox, getBoxFromCorners, hasOverlap, type Size } from "@/geometry/box";
-import { type Side, SIDE_DIRECTIONS } from "@/geometry/placement";
-import { getDistance, type Point } from "@/geometry/point";
+import { type Side, SIDE_DIRECTIONS, translateTowardSide } from "@/geometry/placement";
+import { getDistance } from "@/geometry/point";
 import { GRID_STEP } from "@/geometry/units";
 import { CONNECTION_STROKES } from "@/symbols/strokes";
 import { type Artwork, PORT_LABEL_FONT_SIZE, type PortDefinition } from "@/symbols/types";
@@ -95,8 +95,7 @@ function listCandidateBoxes(port: PortDefinition, shape: LabeledShape, orientati
 
 /** Returns the area of a line that leaves `port` in the direction of its stub. */
 function getConnectionBox(port: PortDefinition): Box {
-  const direction = SIDE_DIRECTIONS[port.side];
-  const end: Point = { x: port.x + direction.x * CONNECTION_LENGTH, y: port.y + direction.y * CONNECTION_LENGTH };
+  const end = translateTowardSide(port, port.side, CONNECTION_LENGTH);
   return expandBox(getBoxFromCorners(port, end), CONNECTION_STROKES.working.width / 2);
 }
 
